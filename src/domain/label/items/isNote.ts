@@ -1,0 +1,35 @@
+import { createLazyGetter } from '@/domain/dictionary/createLazyGetter';
+
+import placeNames from '../data/placeNames.json';
+import { toKeyPattern } from '../text/characterFolding';
+import { toKey } from '../text/normalizeText';
+
+const NOTE_PATTERN = toKeyPattern(
+  new RegExp(
+    [
+      /(?:製造|産|不使用|無添加)$/,
+      /^(?:非?遺伝子組み?換え?(?:$|で[なは]|不分別|の?混入)|分別生産流通)/,
+      /^(?:その他|他|等|など|濃縮還元|殺菌|粉末|液状|粗砕|本醸造|養殖|天然|解凍|抽出物|無水|[生原]産[国地]名?)$/,
+      /^[^a-zァ-ヺ\u3400-\u9fff〓]*$/,
+    ]
+      .map(({ source }) => source)
+      .join('|'),
+  ),
+);
+const QUANTITY_PATTERN = toKeyPattern(/\d{1,4}(?:%|k?g|m[gl])(?:未満|以上|以下)?(?:使用)?$/);
+const ALTERNATIVE_PATTERN = toKeyPattern(/又は|または|及び/);
+
+const getPlaceKeys = createLazyGetter(() => new Set(placeNames.names.map(toKey)));
+
+function isSingleNote(key: string): boolean {
+  return (
+    NOTE_PATTERN.test(key) ||
+    getPlaceKeys().has(key) ||
+    (/[都府県]$/.test(key) && getPlaceKeys().has(key.slice(0, -1)))
+  );
+}
+
+/** Tests for an item that is not an ingredient: an origin, a GM note, a share or a process. */
+export function isNote(key: string): boolean {
+  return key.replace(QUANTITY_PATTERN, '').split(ALTERNATIVE_PATTERN).every(isSingleNote);
+}

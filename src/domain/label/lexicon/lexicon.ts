@@ -1,0 +1,115 @@
+import { createLazyGetter } from '@/domain/dictionary/createLazyGetter';
+import type { DictionaryEntry } from '@/domain/dictionary/dictionaryEntry';
+import { getAllEntries } from '@/domain/dictionary/entries';
+
+import ambiguousAdditiveNames from '../data/ambiguousAdditiveNames.json';
+import commonFoods from '../data/commonFoods.json';
+import { toKey } from '../text/normalizeText';
+import { readAllergenTerms, type AllergenTerm } from './allergenTerms';
+import { generateMisreadTerms } from './misreadTerms';
+
+/** Whether an additive's name also denotes a food, and which it means in a list with no slash. */
+export type Ambiguity = 'none' | 'usuallyAdditive' | 'usuallyFood';
+
+/** Everything that one key can mean. カゼインNa is both an additive and a term for milk. */
+export interface Word {
+  key: string;
+  spelling: string;
+  entry: DictionaryEntry | null;
+  ambiguity: Ambiguity;
+  allergenTerms: AllergenTerm[];
+  /** False for a word that is only prose or only a probable misread. */
+  isIngredient: boolean;
+}
+
+export interface Lexicon {
+  wordsByKey: Map<string, Word>;
+  /** Words of `PREFIX_LENGTH` characters or more, longest first. */
+  wordsByPrefix: Map<string, Word[]>;
+}
+
+export const PREFIX_LENGTH = 2;
+
+function addWord(wordsByKey: Map<string, Word>, key: string, spelling: string): Word {
+  let word = wordsByKey.get(key);
+  if (word === undefined) {
+    word = {
+      key,
+      spelling,
+      entry: null,
+      ambiguity: 'none',
+      allergenTerms: [],
+      isIngredient: false,
+    };
+    wordsByKey.set(key, word);
+  }
+  return word;
+}
+
+function addIngredient(wordsByKey: Map<string, Word>, spelling: string): Word {
+  const word = addWord(wordsByKey, toKey(spelling), spelling);
+  word.isIngredient = true;
+  return word;
+}
+
+function addAdditiveNames(wordsByKey: Map<string, Word>): void {
+  for (const entry of getAllEntries()) {
+    for (const name of entry.names.concat(entry.spellingVariants)) {
+      addIngredient(wordsByKey, name).entry ??= entry;
+    }
+  }
+  for (const ambiguity of ['usuallyAdditive', 'usuallyFood'] as const) {
+    for (const name of ambiguousAdditiveNames[ambiguity]) {
+      addIngredient(wordsByKey, name).ambiguity = ambiguity;
+    }
+  }
+}
+
+function addAllergenTerms(wordsByKey: Map<string, Word>): void {
+  const misreadTerms = readAllergenTerms().flatMap((term) => {
+    const word = addWord(wordsByKey, toKey(term.spelling), term.spelling);
+    // えび and エビ have one key. The first term has the strongest kind.
+    if (word.allergenTerms.some(({ allergenId }) => allergenId === term.allergenId)) {
+      return [];
+    }
+    word.allergenTerms.push(term);
+    word.isIngredient ||= term.kind !== 'prose';
+    return generateMisreadTerms(word.key, term);
+  });
+  for (const { key, term } of misreadTerms) {
+    if (!wordsByKey.has(key)) {
+      addWord(wordsByKey, key, term.spelling).allergenTerms.push(term);
+    }
+  }
+}
+
+function groupWordsByPrefix(words: Word[]): Map<string, Word[]> {
+  const wordsByPrefix = new Map<string, Word[]>();
+  for (const word of words.filter(({ key }) => key.length >= PREFIX_LENGTH)) {
+    const prefix = word.key.slice(0, PREFIX_LENGTH);
+    const group = wordsByPrefix.get(prefix) ?? [];
+    group.push(word);
+    wordsByPrefix.set(prefix, group);
+  }
+  wordsByPrefix.forEach((group) =>
+    group.sort((first, second) => second.key.length - first.key.length),
+  );
+  return wordsByPrefix;
+}
+
+export const getLexicon = createLazyGetter((): Lexicon => {
+  const wordsByKey = new Map<string, Word>();
+  addAdditiveNames(wordsByKey);
+  commonFoods.names.forEach((name) => addIngredient(wordsByKey, name));
+  addAllergenTerms(wordsByKey);
+  return { wordsByKey, wordsByPrefix: groupWordsByPrefix([...wordsByKey.values()]) };
+});
+
+export function findWord(key: string): Word | undefined {
+  return getLexicon().wordsByKey.get(key);
+}
+
+/** Tests for the name of a use, which a bracket of substances can follow: 着色料, 酸味料. */
+export function isUseName({ entry }: Word): boolean {
+  return entry?.kind === 'useName' || entry?.kind === 'collective';
+}

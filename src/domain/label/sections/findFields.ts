@@ -1,0 +1,82 @@
+import fieldHeadings from '../data/fieldHeadings.json';
+import { toKeyPattern } from '../text/characterFolding';
+import { isClauseBoundary, type NormalizedText, type Span } from '../text/normalizedText';
+
+/** `preamble` is the text before the first heading. */
+export type FieldKind = 'preamble' | 'name' | 'ingredients' | 'additives' | 'allergens' | 'other';
+
+/** One row of the panel. The span is its value: from its heading to the next heading. */
+export interface Field extends Span {
+  kind: FieldKind;
+}
+
+interface HeadingRule {
+  kind: FieldKind;
+  pattern: RegExp;
+  /** Set for a word that also ends other words: 漬け原材料, 主要原料. */
+  needsBoundary?: boolean;
+}
+
+const HEADING_RULES: HeadingRule[] = [
+  { kind: 'name', pattern: toKeyPattern(/(?:種類別)?名称|[商製]?品名|種類別/g) },
+  // Any one character of 原材料名 may be misread.
+  { kind: 'ingredients', pattern: toKeyPattern(/原?材料名|原材.名|原.?料名/g) },
+  {
+    kind: 'ingredients',
+    pattern: toKeyPattern(/原材料(?![のにはを(中[]|として|配合)|(?:原料|材料)(?=[:\]])/g),
+    needsBoundary: true,
+  },
+  {
+    kind: 'additives',
+    pattern: toKeyPattern(/(?<!無)(?:食品)?添加物名?(?![のはをも不無等]|など)/g),
+  },
+  {
+    kind: 'allergens',
+    pattern: toKeyPattern(
+      /(?:(?:本品|本製品|原材料)中?に)?(?:含まれ(?:てい)?る)?(?:アレルギー(?:物質|情報|表示)|アレルゲン(?:情報|表示)?|特定原材料等?)/g,
+    ),
+  },
+  { kind: 'other', pattern: toKeyPattern(new RegExp(fieldHeadings.otherHeadings.join('|'), 'g')) },
+  { kind: 'other', pattern: toKeyPattern(/(?:エネルギー|熱量)(?=:?\d)/g) },
+];
+
+interface Heading extends Span {
+  kind: FieldKind;
+}
+
+/** Extends a heading over the marks that set it off: 【名称】, 名称:, 名称/. */
+function includeDecoration(key: string, { kind, start, end }: Heading): Heading {
+  const isBracketed = /^[([][)\]]$/.test(key.charAt(start - 1) + key.charAt(end));
+  const padding = isBracketed ? 1 : 0;
+  const hasSeparator = /[:/]/.test(key.charAt(end + padding));
+  return { kind, start: start - padding, end: end + padding + (hasSeparator ? 1 : 0) };
+}
+
+function findHeadings(text: NormalizedText): Heading[] {
+  return HEADING_RULES.flatMap(({ kind, pattern, needsBoundary }) =>
+    [...text.key.matchAll(pattern)]
+      .filter(({ index }) => !needsBoundary || isClauseBoundary(text, index))
+      .map((match) =>
+        includeDecoration(text.key, {
+          kind,
+          start: match.index,
+          end: match.index + match[0].length,
+        }),
+      )
+      // In 小麦(原産国:カナダ) the heading is part of a note.
+      .filter(({ start }) => kind !== 'other' || text.key.charAt(start - 1) !== '('),
+  ).sort((first, second) => first.start - second.start || second.end - first.end);
+}
+
+export function findFields(text: NormalizedText): Field[] {
+  let field: Field = { kind: 'preamble', start: 0, end: text.key.length };
+  const fields = [field];
+  for (const { kind, start, end } of findHeadings(text)) {
+    if (start >= field.start) {
+      field.end = start;
+      field = { kind, start: end, end: text.key.length };
+      fields.push(field);
+    }
+  }
+  return fields;
+}

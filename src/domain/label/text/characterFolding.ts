@@ -1,0 +1,54 @@
+import { createLazyGetter } from '@/domain/dictionary/createLazyGetter';
+
+import characterFolding from '../data/characterFolding.json';
+
+const FIRST_HIRAGANA_CODE = 'ぁ'.charCodeAt(0);
+const LAST_HIRAGANA_CODE = 'ゖ'.charCodeAt(0);
+const HIRAGANA_TO_KATAKANA_OFFSET = 'ァ'.charCodeAt(0) - FIRST_HIRAGANA_CODE;
+
+const getFoldedCharacters = createLazyGetter(() => {
+  const foldedCharacters = new Map<string, string>();
+  for (const [folded, equivalents] of Object.entries(characterFolding.equivalents)) {
+    for (const equivalent of equivalents) {
+      foldedCharacters.set(equivalent, folded);
+    }
+  }
+  for (let code = FIRST_HIRAGANA_CODE; code <= LAST_HIRAGANA_CODE; code += 1) {
+    const katakana = String.fromCharCode(code + HIRAGANA_TO_KATAKANA_OFFSET);
+    foldedCharacters.set(String.fromCharCode(code), foldedCharacters.get(katakana) ?? katakana);
+  }
+  for (const letter of 'ABCDEFGHIJKLMNOPQRSTUVWXYZ') {
+    foldedCharacters.set(letter, letter.toLowerCase());
+  }
+  return foldedCharacters;
+});
+
+/**
+ * Maps an NFKC character to the one that represents it in a key: equal across case, kana script,
+ * kana size, variant kanji and look-alikes such as 力 and カ.
+ */
+export function foldCharacter(character: string): string {
+  return getFoldedCharacters().get(character) ?? character;
+}
+
+/** Folds the Japanese characters of `pattern`, so that a readable pattern matches a key. */
+export function toKeyPattern(pattern: RegExp): RegExp {
+  return new RegExp(pattern.source.replace(/[^ -~]/g, foldCharacter), pattern.flags);
+}
+
+/** Tests a key character. `[` is any non-round bracket, and `。` is also any bullet. */
+export function isPunctuation(character: string): boolean {
+  return character !== '' && ',・/:。()[]'.includes(character);
+}
+
+export function isOpeningBracket(character: string): boolean {
+  return character === '(' || character === '[';
+}
+
+export function isClosingBracket(character: string): boolean {
+  return character === ')' || character === ']';
+}
+
+export function isListSeparator(character: string): boolean {
+  return character === ',' || character === '・' || character === '/';
+}

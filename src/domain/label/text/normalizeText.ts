@@ -1,0 +1,106 @@
+import characterFolding from '../data/characterFolding.json';
+import { foldCharacter } from './characterFolding';
+import type { Gap, NormalizedText } from './normalizedText';
+
+/** Zero-width characters, variation selectors, and the underscores of `_小麦_`. */
+export const INVISIBLE_PATTERN =
+  /[_\u00ad\u200b-\u200f\u202a-\u202e\u2060\ufeff]|[\ufe00-\ufe0f]|\udb40[\udd00-\uddef]/g;
+export const HTML_TAG_PATTERN = /<\/?[a-z][ -;=?-~]{0,200}>/gi;
+
+const HTML_LINE_BREAK_PATTERN = /^<\/?(?:br|p|div|tr|li)\b/i;
+const HTML_ENTITY_PATTERN = /&(?:[a-z]{2,6}|#\d{1,5});/g;
+const LINE_BREAK_PATTERN = /\r\n|[\r\v\f\u0085\u2028\u2029]/g;
+const VOICING_MARKS = '\u3099\u309a';
+/** Stands for removed markup, so that every index still refers to the source. */
+const FILLER = '\0';
+
+interface CharacterForms {
+  plain: string;
+  key: string;
+}
+
+// On a phone `normalize` is a call into the OS, so each distinct character is converted once.
+const formsByCharacter = new Map<string, CharacterForms>();
+
+/** Both forms are empty for whitespace and for marks that count as whitespace. */
+function getCharacterForms(character: string): CharacterForms {
+  let forms = formsByCharacter.get(character);
+  if (forms === undefined) {
+    const characters = character
+      .normalize('NFKC')
+      .split('')
+      .filter((part) => part.trim() !== '' && !characterFolding.spaces.includes(part));
+    forms = { plain: characters.join(''), key: characters.map(foldCharacter).join('') };
+    formsByCharacter.set(character, forms);
+  }
+  return forms;
+}
+
+function padWithFiller(replacement: string, match: string): string {
+  return replacement.padEnd(match.length, FILLER);
+}
+
+function maskMarkup(source: string): string {
+  return source
+    .replace(HTML_TAG_PATTERN, (tag) =>
+      padWithFiller(HTML_LINE_BREAK_PATTERN.test(tag) ? '\n' : '', tag),
+    )
+    .replace(HTML_ENTITY_PATTERN, (entity) => padWithFiller(' ', entity))
+    .replace(LINE_BREAK_PATTERN, (lineBreak) => padWithFiller('\n', lineBreak))
+    .replace(INVISIBLE_PATTERN, (invisible) => padWithFiller('', invisible));
+}
+
+function extendGap(gap: Gap, whitespace: string): Gap {
+  if (whitespace === '\n') {
+    return gap === 'none' || gap === 'space' ? 'lineBreak' : 'blankLine';
+  }
+  return gap === 'none' ? 'space' : gap;
+}
+
+/** Returns the key of a dictionary name, which has no markup and no detached voicing marks. */
+export function toKey(name: string): string {
+  let key = '';
+  for (let index = 0; index < name.length; index += 1) {
+    key += getCharacterForms(name.charAt(index)).key;
+  }
+  return key;
+}
+
+export function normalizeText(source: string): NormalizedText {
+  const maskedSource = maskMarkup(source);
+  const plain: string[] = [];
+  const key: string[] = [];
+  const gaps: Gap[] = [];
+  const sourceStarts: number[] = [];
+  const sourceEnds: number[] = [];
+  let gap: Gap = 'none';
+
+  for (let index = 0; index < maskedSource.length; index += 1) {
+    const character = maskedSource.charAt(index);
+    if (character === FILLER) {
+      continue;
+    }
+    const forms = getCharacterForms(character);
+    if (forms.plain === '') {
+      gap = extendGap(gap, character);
+    } else if (VOICING_MARKS.includes(forms.plain) && plain.length > 0) {
+      // ﾊﾞ and ハ゛ are two characters for バ, and a line can wrap between them.
+      const lastIndex = plain.length - 1;
+      const voiced = `${plain[lastIndex]}${forms.plain}`.normalize('NFC').charAt(0);
+      plain[lastIndex] = voiced;
+      key[lastIndex] = foldCharacter(voiced);
+      sourceEnds[lastIndex] = index + 1;
+      gap = 'none';
+    } else {
+      for (let offset = 0; offset < forms.plain.length; offset += 1) {
+        plain.push(forms.plain.charAt(offset));
+        key.push(forms.key.charAt(offset));
+        gaps.push(gap);
+        sourceStarts.push(index);
+        sourceEnds.push(index + 1);
+        gap = 'none';
+      }
+    }
+  }
+  return { source, plain: plain.join(''), key: key.join(''), gaps, sourceStarts, sourceEnds };
+}
