@@ -64,6 +64,8 @@ interface EvaluationRecord {
   url: string;
 }
 
+const EVALUATION_RECORDS: EvaluationRecord[] = evaluationRecords;
+
 function buildNote(status: AdiStatus, { mgPerKg, expressedAs }: EvaluationRecord): LocalizedText {
   const template = adiNotes[status];
   if (mgPerKg === undefined) {
@@ -105,9 +107,8 @@ function buildEvaluation(record: EvaluationRecord): AdiEvaluation {
 }
 
 const getEvaluationsByEntryId = createLazyGetter(() => {
-  const records: EvaluationRecord[] = evaluationRecords;
   const recordsByPrecedence = EVALUATING_BODIES.flatMap((body) =>
-    records.filter((record) => record.body === body),
+    EVALUATION_RECORDS.filter((record) => record.body === body),
   );
   const evaluationsByEntryId = new Map<string, AdiEvaluation[]>();
   for (const record of recordsByPrecedence) {
@@ -122,4 +123,11 @@ const getEvaluationsByEntryId = createLazyGetter(() => {
 /** Returns the evaluations of an entry in order of precedence. */
 export function getAdiEvaluations(entryId: string): readonly AdiEvaluation[] {
   return getEvaluationsByEntryId().get(entryId) ?? [];
+}
+
+/** Returns the ids of the entries that share the allowance of `evaluation`. */
+export function findGroupEntryIds({ body, groupId }: AdiEvaluation): string[] {
+  return EVALUATION_RECORDS.filter(
+    (record) => record.groupId === groupId && record.body === body,
+  ).flatMap((record) => record.entryIds);
 }

@@ -10,45 +10,111 @@ export type DictionaryItem =
   | { type: 'entry'; id: string; entry: DictionaryEntry }
   | { type: 'allergen'; id: string; allergen: Allergen };
 
-interface IndexedItem {
+interface IndexRow {
   item: DictionaryItem;
-  /** Every search key of the item, each between two `KEY_SEPARATOR`s. */
+  /** The item's search keys, each between two `KEY_SEPARATOR`s. */
   keys: string;
-  sortKey: string;
 }
 
 const KEY_SEPARATOR = '|';
+const INS_QUERY_PATTERN = /^ins(?:no|番号)?:?(\d.*)$/;
+// A Japanese keyboard types the hyphen of L-グルタミン酸 or β-カロテン as ー.
+const PUNCTUATION_PATTERN = /[-‐‑–—−'’′.,、・()]|(?<=[a-z\dα-ω'’′])ー/g;
+const VOICING_AND_LENGTH_MARK_PATTERN = /\u3099|\u309a|ー/g;
+const SORTED_NUMBER_WIDTH = 3;
 
-function indexItem(item: DictionaryItem): IndexedItem {
+function toDictionaryKey(text: string): string {
+  return toSearchKey(text).replace(PUNCTUATION_PATTERN, '');
+}
+
+/** Returns a key for kana dictionary order, in which が sorts with か and 2 sorts before 102. */
+function getSortKey(item: DictionaryItem): string {
+  const reading = (item.type === 'entry' ? item.entry : item.allergen).kanaAliases[0] ?? '';
+  return reading
+    .normalize('NFD')
+    .replace(VOICING_AND_LENGTH_MARK_PATTERN, '')
+    .replace(/\d+/, (digits) => digits.padStart(SORTED_NUMBER_WIDTH, '0'));
+}
+
+const getItemsInReadingOrder = createLazyGetter(() =>
+  [
+    ...getAllAllergens().map((allergen): DictionaryItem => ({
+      type: 'allergen',
+      id: allergen.id,
+      allergen,
+    })),
+    ...getAllEntries().map((entry): DictionaryItem => ({ type: 'entry', id: entry.id, entry })),
+  ]
+    .map((item) => ({ item, key: getSortKey(item) }))
+    .sort((first, second) => (first.key < second.key ? -1 : Number(first.key > second.key)))
+    .map(({ item }) => item),
+);
+
+function listNames(item: DictionaryItem): readonly string[] {
   const subject = item.type === 'entry' ? item.entry : item.allergen;
-  const terms = subject.names.concat(
+  return subject.names.concat(
     subject.spellingVariants,
     subject.kanaAliases,
     subject.englishName,
-    item.type === 'entry' ? item.entry.englishAliases.concat(item.entry.insNumbers) : [],
+    item.type === 'entry' ? item.entry.englishAliases : [],
   );
-  return {
-    item,
-    keys: KEY_SEPARATOR + toSearchKey(terms.join(KEY_SEPARATOR)) + KEY_SEPARATOR,
-    sortKey: subject.kanaAliases[0] ?? '',
-  };
 }
 
-const getIndex = createLazyGetter(() =>
-  [
-    ...getAllAllergens().map((allergen) =>
-      indexItem({ type: 'allergen', id: allergen.id, allergen }),
-    ),
-    ...getAllEntries().map((entry) => indexItem({ type: 'entry', id: entry.id, entry })),
-  ].sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1)),
+/** Lists 500(ii) and 150a under their base numbers too. */
+function listInsNumbers(item: DictionaryItem): readonly string[] {
+  return item.type === 'entry'
+    ? item.entry.insNumbers.flatMap((insNumber) => [insNumber, String(parseInt(insNumber, 10))])
+    : [];
+}
+
+function buildIndex(listTerms: (item: DictionaryItem) => readonly string[]): IndexRow[] {
+  return getItemsInReadingOrder().map((item) => ({
+    item,
+    keys: KEY_SEPARATOR + toDictionaryKey(listTerms(item).join(KEY_SEPARATOR)) + KEY_SEPARATOR,
+  }));
+}
+
+const getFullIndex = createLazyGetter(() =>
+  buildIndex((item) => listNames(item).concat(listInsNumbers(item))),
+);
+const getInsIndex = createLazyGetter(() =>
+  buildIndex((item) => listInsNumbers(item).map((insNumber) => `ins${insNumber}`)),
 );
 
-/** Returns the best matches first. An empty `query` lists everything in reading order. */
+/** The entries that labels print most are the ones with a description of their own. */
+function isCommonItem(item: DictionaryItem): boolean {
+  return item.type === 'allergen' || item.entry.evidence.description !== null;
+}
+
+/** Ranks whole-key matches, then prefixes, then substrings, with common items first in each. */
+function findRankedItems(index: IndexRow[], key: string): DictionaryItem[] {
+  const rows = index
+    .filter(({ keys }) => keys.includes(key))
+    .sort((first, second) => Number(isCommonItem(second.item)) - Number(isCommonItem(first.item)));
+  const wholeKey = KEY_SEPARATOR + key + KEY_SEPARATOR;
+  const prefix = KEY_SEPARATOR + key;
+  const rankedRows = new Set([
+    ...rows.filter(({ keys }) => keys.includes(wholeKey)),
+    ...rows.filter(({ keys }) => keys.includes(prefix)),
+    ...rows,
+  ]);
+  return [...rankedRows].map(({ item }) => item);
+}
+
+/**
+ * Finds entries and allergens by name, reading, English name or INS number, best match first.
+ * A blank `query` lists everything in reading order.
+ */
 export function searchDictionary(query: string): DictionaryItem[] {
-  const key = toSearchKey(query).replace(/^ins(?=\d)/, '');
-  const matches = getIndex().filter(({ keys }) => keys.includes(key));
-  const rankedMatches = [KEY_SEPARATOR + key + KEY_SEPARATOR, KEY_SEPARATOR + key, key].flatMap(
-    (pattern) => matches.filter(({ keys }) => keys.includes(pattern)),
-  );
-  return [...new Set(rankedMatches)].map(({ item }) => item);
+  if (query.trim() === '') {
+    return [...getItemsInReadingOrder()];
+  }
+  const key = toDictionaryKey(query);
+  if (key === '' || key.includes(KEY_SEPARATOR)) {
+    return [];
+  }
+  const insNumber = INS_QUERY_PATTERN.exec(key)?.[1];
+  return insNumber === undefined
+    ? findRankedItems(getFullIndex(), key)
+    : findRankedItems(getInsIndex(), `ins${insNumber}`);
 }

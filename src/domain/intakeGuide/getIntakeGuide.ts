@@ -1,6 +1,10 @@
-import type { AdiEvaluation, AdiStatus } from '@/domain/dictionary/adiEvaluations';
+import {
+  findGroupEntryIds,
+  type AdiEvaluation,
+  type AdiStatus,
+} from '@/domain/dictionary/adiEvaluations';
 import type { DictionaryEntry } from '@/domain/dictionary/dictionaryEntry';
-import { getAllEntries, getEntry, getEntryName } from '@/domain/dictionary/entries';
+import { getEntry, getEntryName } from '@/domain/dictionary/entries';
 
 import type { IntakeGuide, MemberGuide, NonNumericGuide, SubstanceGuide } from './intakeGuide';
 
@@ -39,36 +43,44 @@ function listSubstances(entry: DictionaryEntry): Substance[] {
   });
 }
 
-function hasSameConclusion(first?: AdiEvaluation, second?: AdiEvaluation): boolean {
-  // The note states the status, the value and what the value is expressed as.
-  return first?.note.en === second?.note.en;
-}
-
-function findGroupEntryIds({ body, groupId }: AdiEvaluation): string[] {
-  if (groupId === null) {
-    return [];
+function getConclusionKey(evaluation: AdiEvaluation | undefined): string | undefined {
+  if (evaluation && GUIDE_TYPE_BY_STATUS[evaluation.status] === 'notSpecified') {
+    return 'notSpecified';
   }
-  return getAllEntries()
-    .filter((entry) =>
-      entry.adiEvaluations.some((other) => other.groupId === groupId && other.body === body),
-    )
-    .map((entry) => entry.id);
+  // The note states the status, the value and what the value is expressed as.
+  return evaluation?.note.en;
 }
 
-function buildSubstanceGuide(
-  { entryId, evaluations }: Omit<Substance, 'name'>,
-  weightKg: number | null,
-): SubstanceGuide {
+/** Returns one evaluation for each body and conclusion that differs from `evaluation`. */
+function findDifferingEvaluations(
+  evaluation: AdiEvaluation,
+  evaluations: readonly AdiEvaluation[],
+): AdiEvaluation[] {
+  const differingEvaluations = evaluations.filter((other) =>
+    evaluation.adiMgPerKg === null
+      ? getConclusionKey(other) !== getConclusionKey(evaluation)
+      : other.adiMgPerKg !== evaluation.adiMgPerKg,
+  );
+  const evaluationsByKey = new Map(
+    differingEvaluations.map((other) => [`${other.body} ${getConclusionKey(other)}`, other]),
+  );
+  return [...evaluationsByKey.values()];
+}
+
+/** Builds one guide for `substances`, which share their first conclusion. */
+function buildSubstanceGuide(substances: Substance[], weightKg: number | null): SubstanceGuide {
+  const evaluations = substances.flatMap((substance) => substance.evaluations);
   const [evaluation] = evaluations;
   if (evaluation === undefined) {
     return { type: 'notInDictionary' };
   }
-  const differingEvaluations = evaluations.filter((other) => !hasSameConclusion(evaluation, other));
+  const differingEvaluations = findDifferingEvaluations(evaluation, evaluations);
   const { adiMgPerKg, status, groupId } = evaluation;
   if (adiMgPerKg === null) {
     const type = GUIDE_TYPE_BY_STATUS[status] ?? 'otherConclusion';
     return { type, evaluation, differingEvaluations };
   }
+  const ownEntryIds = substances.map((substance) => substance.entryId);
   return {
     type: 'numeric',
     evaluation,
@@ -77,27 +89,33 @@ function buildSubstanceGuide(
     mgPerDay:
       weightKg === null ? null : Number((adiMgPerKg * weightKg).toPrecision(SIGNIFICANT_DIGITS)),
     isGroupAdi: groupId !== null,
-    groupEntryIds: findGroupEntryIds(evaluation).filter((id) => id !== entryId),
+    groupEntryIds: findGroupEntryIds(evaluation).filter((id) => !ownEntryIds.includes(id)),
   };
 }
 
-/** Returns what the card says about daily intake. A class has one guide only if its members agree. */
+/**
+ * Returns what a card says about daily intake. A name that can stand for several substances has a
+ * single guide only if they all share one conclusion.
+ */
 export function getIntakeGuide(entry: DictionaryEntry, weightKg: number | null): IntakeGuide {
   if (entry.kind === 'collective' || entry.kind === 'useName') {
     return { type: 'collective' };
   }
-  const entries = entry.kind === 'class' ? entry.covers.map(getEntry) : [entry];
+  const coveredEntries = entry.covers.map(getEntry);
+  const entries = entry.kind === 'class' ? coveredEntries : [entry, ...coveredEntries];
   const substances = entries.flatMap(listSubstances);
-  const evaluations = substances[0]?.evaluations ?? [];
-  if (substances.every((other) => hasSameConclusion(evaluations[0], other.evaluations[0]))) {
-    return buildSubstanceGuide({ entryId: entry.id, evaluations }, weightKg);
+  const conclusionKeys = new Set(
+    substances.map(({ evaluations }) => getConclusionKey(evaluations[0])),
+  );
+  if (conclusionKeys.size === 1) {
+    return buildSubstanceGuide(substances, weightKg);
   }
   return {
     type: 'perMember',
     members: substances.map((substance) => ({
       name: substance.name,
-      entryId: substance.entryId,
-      guide: buildSubstanceGuide(substance, weightKg),
+      entryId: substance.entryId === entry.id ? null : substance.entryId,
+      guide: buildSubstanceGuide([substance], weightKg),
     })),
   };
 }

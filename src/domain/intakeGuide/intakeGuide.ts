@@ -28,7 +28,7 @@ export type SubstanceGuide = NumericGuide | NonNumericGuide | { type: 'notInDict
 
 export interface MemberGuide {
   name: LocalizedText;
-  /** Null for a component, which has no entry of its own. */
+  /** The member's own card. Null for a component and for the entry that the guide is for. */
   entryId: string | null;
   guide: SubstanceGuide;
 }
