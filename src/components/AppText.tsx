@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
+
+import type { ColorToken } from '@/theme/colors';
+import { useTheme } from '@/theme/theme';
+import { LARGE_FONT_SCALE, MAX_FONT_SCALE } from '@/theme/tokens';
+import { type TextVariant, typography } from '@/theme/typography';
+
+const TITLE_VARIANTS: TextVariant[] = ['metric', 'display', 'title'];
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorToken;
+  align?: 'left' | 'center' | 'right';
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'textPrimary',
+  align,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Text
+      maxFontSizeMultiplier={TITLE_VARIANTS.includes(variant) ? LARGE_FONT_SCALE : MAX_FONT_SCALE}
+      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+      {...textProps}
+    />
+  );
+}

@@ -1,0 +1,99 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import type { ColorToken } from '@/theme/colors';
+import { useTheme } from '@/theme/theme';
+import { corners, iconSizes, MIN_TOUCH_TARGET, spacing } from '@/theme/tokens';
+
+import { AppText } from './AppText';
+import type { IconComponent } from './iconComponent';
+import { Touchable } from './Touchable';
+
+interface ButtonColors {
+  background: ColorToken | null;
+  foreground: ColorToken;
+}
+
+const VARIANT_COLORS = {
+  primary: { background: 'primary', foreground: 'onPrimary' },
+  secondary: { background: 'primaryContainer', foreground: 'primary' },
+  text: { background: null, foreground: 'primary' },
+  destructive: { background: 'error', foreground: 'onError' },
+  destructiveText: { background: null, foreground: 'error' },
+  avoided: { background: 'highlight', foreground: 'onHighlight' },
+} satisfies Record<string, ButtonColors>;
+
+type ButtonVariant = keyof typeof VARIANT_COLORS;
+
+export interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: ButtonVariant;
+  size?: 'regular' | 'small';
+  icon?: IconComponent;
+  isDisabled?: boolean;
+  isBusy?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+function getButtonColors(variant: ButtonVariant, isDisabled: boolean): ButtonColors {
+  const { background, foreground } = VARIANT_COLORS[variant];
+  return isDisabled
+    ? { background: background && 'surfaceSecondary', foreground: 'textSecondary' }
+    : { background, foreground };
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  size = 'regular',
+  icon: Icon,
+  isDisabled = false,
+  isBusy = false,
+  style,
+}: ButtonProps): ReactElement {
+  const { colors } = useTheme();
+  const { background, foreground } = getButtonColors(variant, isDisabled);
+
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isBusy}
+      disabled={isDisabled || isBusy}
+      onPress={() => onPress()}
+      style={[
+        styles.button,
+        styles[size],
+        background && { backgroundColor: colors[background] },
+        style,
+      ]}
+    >
+      <View style={[styles.content, isBusy && styles.hidden]}>
+        {Icon && (
+          <View>
+            <Icon color={colors[foreground]} size={iconSizes[size]} />
+          </View>
+        )}
+        <AppText
+          variant={size === 'small' ? 'bodyBold' : 'heading'}
+          color={foreground}
+          align="center"
+          style={styles.label}
+        >
+          {label}
+        </AppText>
+      </View>
+      {isBusy && <ActivityIndicator color={colors[foreground]} style={StyleSheet.absoluteFill} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { ...corners.full, justifyContent: 'center', paddingVertical: spacing.sm },
+  regular: { minHeight: 54, paddingHorizontal: spacing.section },
+  small: { minHeight: MIN_TOUCH_TARGET, minWidth: 68, paddingHorizontal: 14 },
+  content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
+  label: { flexShrink: 1 },
+  hidden: { opacity: 0 },
+});

@@ -1,0 +1,45 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/theme/tokens';
+
+import { AppText } from './AppText';
+import type { IconComponent } from './iconComponent';
+import { StateIllustration } from './illustrations/StateIllustration';
+
+interface EmptyStateProps extends PropsWithChildren {
+  title: string;
+  message?: string;
+  /** The illustration's badge; without one it shows the magnifier. */
+  icon?: IconComponent;
+}
+
+/** Centers itself in a scrolling body. The children are its actions. */
+export function EmptyState({ title, message, icon, children }: EmptyStateProps): ReactElement {
+  return (
+    <View style={styles.container}>
+      <StateIllustration icon={icon} />
+      <View style={styles.group}>
+        <AppText variant="title" role="heading" align="center">
+          {title}
+        </AppText>
+        {message !== undefined && (
+          <AppText color="textSecondary" align="center">
+            {message}
+          </AppText>
+        )}
+      </View>
+      {children && <View style={styles.group}>{children}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: spacing.screen,
+    paddingVertical: spacing.lg,
+  },
+  group: { gap: spacing.sm },
+});

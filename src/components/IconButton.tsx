@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { type ColorPair } from '@/theme/colors';
+import { useTheme } from '@/theme/theme';
+import { corners, iconSizes, MIN_TOUCH_TARGET } from '@/theme/tokens';
+
+import type { IconComponent } from './iconComponent';
+import { Touchable } from './Touchable';
+
+interface IconButtonProps {
+  icon: IconComponent;
+  /** For screen readers. */
+  label: string;
+  onPress: () => void;
+  /** Replaces the outlined surface. */
+  colorPair?: ColorPair;
+  isDisabled?: boolean;
+}
+
+export function IconButton({
+  icon: Icon,
+  label,
+  onPress,
+  colorPair,
+  isDisabled = false,
+}: IconButtonProps): ReactElement {
+  const { colors } = useTheme();
+  const surfaceStyle = colorPair
+    ? { backgroundColor: colorPair.container }
+    : { backgroundColor: colors.surface, borderColor: colors.border, borderWidth: 1 };
+  const iconColor = isDisabled
+    ? colors.borderControl
+    : (colorPair?.foreground ?? colors.textPrimary);
+
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={[styles.button, surfaceStyle]}
+    >
+      <Icon color={iconColor} size={iconSizes.bar} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    ...corners.full,
+    width: MIN_TOUCH_TARGET,
+    height: MIN_TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,74 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import X from 'lucide-react-native/icons/x';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useGoBack } from '@/hooks/useGoBack';
+import { contentColumn, LARGE_FONT_SCALE, MIN_TOUCH_TARGET, spacing } from '@/theme/tokens';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+interface NavigationHeaderProps {
+  title?: string;
+  dismissal?: 'back' | 'close';
+  /** Defaults to going back one screen. */
+  onDismiss?: () => void;
+  action?: ReactNode;
+}
+
+export function NavigationHeader({
+  title,
+  dismissal = 'back',
+  onDismiss,
+  action,
+}: NavigationHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  const [actionWidth, setActionWidth] = useState(MIN_TOUCH_TARGET);
+
+  return (
+    <View style={styles.header}>
+      {/* As wide as the action, which centers the title. It shrinks first when space is short. */}
+      <View style={[styles.leading, { flexBasis: actionWidth }]}>
+        <IconButton
+          icon={dismissal === 'back' ? ChevronLeft : X}
+          label={t(`common.${dismissal}`)}
+          onPress={onDismiss ?? goBack}
+        />
+      </View>
+      {title !== undefined && (
+        <AppText
+          variant="heading"
+          role="heading"
+          align="center"
+          maxFontSizeMultiplier={LARGE_FONT_SCALE}
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+      )}
+      <View
+        style={styles.action}
+        onLayout={(event) => setActionWidth(event.nativeEvent.layout.width)}
+      >
+        {action}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    ...contentColumn,
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  leading: { flexShrink: 100_000, minWidth: MIN_TOUCH_TARGET },
+  title: { flexGrow: 1, flexShrink: 1 },
+  action: { minWidth: MIN_TOUCH_TARGET },
+});

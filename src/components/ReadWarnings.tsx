@@ -1,0 +1,37 @@
+import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
+import ScissorsLineDashed from 'lucide-react-native/icons/scissors-line-dashed';
+import TextSearch from 'lucide-react-native/icons/text-search';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { LabelWarning } from '@/domain/label/labelAnalysis';
+
+import type { IconComponent } from './iconComponent';
+import { InlineNotice } from './InlineNotice';
+
+const WARNING_ICONS: Record<LabelWarning, IconComponent> = {
+  truncated: ScissorsLineDashed,
+  unknownDeclaredName: TextSearch,
+  allergenGrid: Grid3x3,
+};
+
+interface ReadWarningsProps {
+  warnings: LabelWarning[];
+  /** Offered on the cut-off warning. */
+  onAddPhoto?: () => void;
+}
+
+export function ReadWarnings({ warnings, onAddPhoto }: ReadWarningsProps): ReactNode {
+  const { t } = useTranslation();
+  const addPhotoAction = onAddPhoto && { label: t('common.addPhoto'), onPress: onAddPhoto };
+
+  return warnings.map((warning) => (
+    <InlineNotice
+      key={warning}
+      icon={WARNING_ICONS[warning]}
+      title={t(`common.warnings.${warning}.title`)}
+      detail={t(`common.warnings.${warning}.detail`)}
+      action={warning === 'truncated' ? addPhotoAction : undefined}
+    />
+  ));
+}

@@ -1,0 +1,38 @@
+import { type ReactElement, useState } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+
+import { durationsMs } from '@/theme/tokens';
+
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+
+const PRESSED_SCALE = 0.97;
+const PRESSED_OPACITY = 0.8;
+
+interface TouchableProps extends Omit<PressableProps, 'style' | 'onPressIn' | 'onPressOut'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A `Pressable` that shows the press. Its role defaults to `button`. */
+export function Touchable({ style, ...pressableProps }: TouchableProps): ReactElement {
+  const [isPressed, setIsPressed] = useState(false);
+  const isMotionReduced = useReducedMotion();
+
+  return (
+    <AnimatedPressable
+      role="button"
+      {...pressableProps}
+      onPressIn={() => setIsPressed(true)}
+      onPressOut={() => setIsPressed(false)}
+      style={[
+        style,
+        {
+          opacity: isPressed ? PRESSED_OPACITY : 1,
+          transform: [{ scale: isPressed && !isMotionReduced ? PRESSED_SCALE : 1 }],
+          transitionProperty: ['opacity', 'transform'],
+          transitionDuration: durationsMs.press,
+        },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,105 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { createI18n } from '@/i18n/createI18n';
+import { pressButton } from '@dev/testing/userActions';
+
+import { Button } from '../Button';
+import { BottomSheet } from '../sheet/BottomSheet';
+
+function TwoSheets({ onFirstClosed }) {
+  const [openSheet, setOpenSheet] = useState('first');
+  const closeSheet = () => setOpenSheet('none');
+  return (
+    <I18nextProvider i18n={createI18n('en')}>
+      <BottomSheet
+        title="First"
+        isOpen={openSheet === 'first'}
+        onClose={closeSheet}
+        onClosed={onFirstClosed}
+      >
+        <Button label="Next" onPress={() => setOpenSheet('second')} />
+      </BottomSheet>
+      <BottomSheet title="Second" isOpen={openSheet === 'second'} onClose={closeSheet} />
+    </I18nextProvider>
+  );
+}
+
+async function finishAnimation() {
+  await act(() => jest.advanceTimersByTimeAsync(300));
+}
+
+async function dragSheet(translationY) {
+  fireGestureHandler(getByGestureTestId('sheet-drag'), [
+    { translationY: 0 },
+    { translationY, velocityY: 0 },
+  ]);
+  await act(() => jest.advanceTimersByTimeAsync(0));
+}
+
+beforeEach(() => jest.useFakeTimers());
+
+it("closes on Android's back button", async () => {
+  render(<TwoSheets />);
+
+  fireEvent(screen.getByTestId('modal'), 'requestClose');
+  await finishAnimation();
+
+  expect(screen.queryByText('First')).toBeNull();
+});
+
+it('closes on a tap on the scrim', async () => {
+  render(<TwoSheets />);
+
+  fireEvent.press(screen.getByTestId('sheet-scrim'));
+  await finishAnimation();
+
+  expect(screen.queryByText('First')).toBeNull();
+});
+
+it('closes on a long drag', async () => {
+  render(<TwoSheets />);
+
+  await dragSheet(200);
+  await finishAnimation();
+
+  expect(screen.queryByText('First')).toBeNull();
+});
+
+it('stays open after a short drag', async () => {
+  render(<TwoSheets />);
+
+  await dragSheet(30);
+  await finishAnimation();
+
+  expect(screen.getByText('First')).toBeOnTheScreen();
+});
+
+it('holds a second sheet back while the first is closing', async () => {
+  render(<TwoSheets />);
+
+  await pressButton('Next');
+
+  expect(screen.queryByText('Second')).toBeNull();
+});
+
+it('presents the second sheet once the first has closed', async () => {
+  render(<TwoSheets />);
+
+  await pressButton('Next');
+  await finishAnimation();
+
+  expect(screen.getByTestId('modal')).toHaveTextContent('Second');
+});
+
+it('calls onClosed once after the sheet has left the screen', async () => {
+  const onFirstClosed = jest.fn();
+  render(<TwoSheets onFirstClosed={onFirstClosed} />);
+
+  await pressButton('Next');
+  await finishAnimation();
+
+  expect(onFirstClosed).toHaveBeenCalledTimes(1);
+});

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { Modal } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { SheetPanel, type SheetPanelProps } from './SheetPanel';
+import { useSheetPresentation } from './useSheetPresentation';
+import { Snackbar } from '../snackbar/Snackbar';
+
+export interface BottomSheetProps extends SheetPanelProps {
+  /** Called once the sheet is off the screen: the moment to navigate or to open a system picker. */
+  onClosed?: () => void;
+}
+
+/** Keep it mounted and toggle `isOpen`. A sheet opened while another is showing waits for that one to close. */
+export function BottomSheet({ onClosed, ...panelProps }: BottomSheetProps): ReactElement {
+  const { isModalVisible, onModalDismiss } = useSheetPresentation(panelProps.isOpen, onClosed);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      visible={isModalVisible}
+      onRequestClose={() => panelProps.onClose()}
+      onDismiss={onModalDismiss}
+    >
+      {/* On Android a modal is a window of its own, outside the app's gesture root. */}
+      <GestureHandlerRootView>
+        <SheetPanel {...panelProps} />
+        <Snackbar />
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}

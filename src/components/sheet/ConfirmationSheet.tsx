@@ -1,0 +1,70 @@
+import { type ReactElement, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import type { IconComponent } from '../iconComponent';
+import { BottomSheet, type BottomSheetProps } from './BottomSheet';
+
+interface ConfirmationSheetProps extends Pick<
+  BottomSheetProps,
+  'isOpen' | 'onClose' | 'title' | 'leading'
+> {
+  message: string;
+  confirmLabel: string;
+  confirmIcon?: IconComponent;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  /** Called after the sheet has closed, so it may navigate or unmount the sheet. */
+  onConfirm: () => void;
+}
+
+export function ConfirmationSheet({
+  message,
+  confirmLabel,
+  confirmIcon,
+  cancelLabel,
+  isDestructive = false,
+  onConfirm,
+  ...sheetProps
+}: ConfirmationSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const isConfirmedRef = useRef(false);
+
+  function confirmAndClose(): void {
+    isConfirmedRef.current = true;
+    sheetProps.onClose();
+  }
+
+  function runConfirmedAction(): void {
+    if (isConfirmedRef.current) {
+      isConfirmedRef.current = false;
+      onConfirm();
+    }
+  }
+
+  return (
+    <BottomSheet
+      {...sheetProps}
+      onClosed={runConfirmedAction}
+      actions={
+        <>
+          <Button
+            label={confirmLabel}
+            icon={confirmIcon}
+            variant={isDestructive ? 'destructive' : 'primary'}
+            onPress={confirmAndClose}
+          />
+          <Button
+            label={cancelLabel ?? t('common.cancel')}
+            variant="text"
+            size="small"
+            onPress={sheetProps.onClose}
+          />
+        </>
+      }
+    >
+      <AppText color="textSecondary">{message}</AppText>
+    </BottomSheet>
+  );
+}

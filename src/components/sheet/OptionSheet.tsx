@@ -1,0 +1,50 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { playHaptic } from '@/device/haptics';
+
+import { ListCard } from '../ListCard';
+import { ListRow } from '../ListRow';
+import { RadioMark } from '../RadioMark';
+import { BottomSheet, type BottomSheetProps } from './BottomSheet';
+
+interface OptionSheetProps<Value extends string> extends Pick<
+  BottomSheetProps,
+  'isOpen' | 'onClose' | 'title'
+> {
+  options: { value: Value; label: string; leading?: ReactNode }[];
+  selectedValue: Value;
+  onSelect: (value: Value) => void;
+}
+
+/** A single choice. Selecting an option closes the sheet. */
+export function OptionSheet<Value extends string>({
+  options,
+  selectedValue,
+  onSelect,
+  ...sheetProps
+}: OptionSheetProps<Value>): ReactElement {
+  function selectOption(value: Value): void {
+    playHaptic('selection');
+    onSelect(value);
+    sheetProps.onClose();
+  }
+
+  return (
+    <BottomSheet {...sheetProps} hasCloseButton>
+      <ListCard>
+        {options.map(({ value, label, leading }) => (
+          <ListRow
+            key={value}
+            role="radio"
+            aria-checked={value === selectedValue}
+            aria-label={label}
+            title={label}
+            leading={leading}
+            trailing={<RadioMark isSelected={value === selectedValue} />}
+            onPress={() => selectOption(value)}
+          />
+        ))}
+      </ListCard>
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,58 @@
+import { type ReactNode, useContext } from 'react';
+import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createUseStyles } from '@/theme/createUseStyles';
+import { contentColumn, corners, MIN_TOUCH_TARGET, spacing } from '@/theme/tokens';
+
+import { AppText } from '../AppText';
+import { Touchable } from '../Touchable';
+import { VisibleSnackbarContext } from './snackbarContext';
+
+/** Clears the tab bar, and a screen's pinned button. */
+const BOTTOM_OFFSET = 78;
+
+/** Draws the current snackbar over its parent: the app, or the presented sheet. */
+export function Snackbar(): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const snackbar = useContext(VisibleSnackbarContext);
+  if (snackbar === null) {
+    return null;
+  }
+
+  const { message, action } = snackbar.request;
+  return (
+    <KeyboardStickyView style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+      <View style={styles.snackbar}>
+        <AppText color="background" style={styles.message}>
+          {message}
+        </AppText>
+        {action && (
+          <Touchable onPress={snackbar.pressAction} style={styles.action}>
+            <AppText variant="bodyBold" color="background" style={styles.actionLabel}>
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+      </View>
+    </KeyboardStickyView>
+  );
+}
+
+const useStyles = createUseStyles(({ colors }) => ({
+  container: { ...contentColumn, position: 'absolute', pointerEvents: 'box-none' },
+  snackbar: {
+    ...corners.field,
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    backgroundColor: colors.textPrimary,
+  },
+  message: { flex: 1, paddingVertical: spacing.md },
+  action: { minHeight: MIN_TOUCH_TARGET, minWidth: MIN_TOUCH_TARGET, justifyContent: 'center' },
+  actionLabel: { textDecorationLine: 'underline' },
+}));

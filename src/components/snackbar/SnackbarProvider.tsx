@@ -1,0 +1,61 @@
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
+
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
+import {
+  ShowSnackbarContext,
+  type SnackbarRequest,
+  VisibleSnackbarContext,
+} from './snackbarContext';
+
+const SNACKBAR_DURATION_MS = 5000;
+
+export function SnackbarProvider({ children }: PropsWithChildren): ReactElement {
+  const [request, setRequest] = useState<SnackbarRequest | null>(null);
+  // Changes before the next render, so each request gets exactly one of its two callbacks.
+  const unsettledRequestRef = useRef<SnackbarRequest | null>(null);
+
+  const replaceRequest = useCallback(
+    (nextRequest: SnackbarRequest | null): SnackbarRequest | null => {
+      const previousRequest = unsettledRequestRef.current;
+      unsettledRequestRef.current = nextRequest;
+      setRequest(nextRequest);
+      return previousRequest;
+    },
+    [],
+  );
+
+  const showSnackbar = useCallback(
+    (nextRequest: SnackbarRequest) => replaceRequest(nextRequest)?.onExpire?.(),
+    [replaceRequest],
+  );
+
+  function pressAction(): void {
+    replaceRequest(null)?.action?.onPress();
+  }
+
+  useEffect(() => {
+    if (request === null) {
+      return undefined;
+    }
+    const timeout = setTimeout(() => replaceRequest(null)?.onExpire?.(), SNACKBAR_DURATION_MS);
+    return () => clearTimeout(timeout);
+  }, [request, replaceRequest]);
+
+  useAnnouncement(request?.message);
+
+  return (
+    <ShowSnackbarContext value={showSnackbar}>
+      <VisibleSnackbarContext value={request && { request, pressAction }}>
+        {children}
+      </VisibleSnackbarContext>
+    </ShowSnackbarContext>
+  );
+}

@@ -1,0 +1,3 @@
+import type { cards as japanese } from '../ja/cards';
+
+export const cards: typeof japanese = {};

@@ -1,0 +1,3 @@
+import type { comparison as japanese } from '../ja/comparison';
+
+export const comparison: typeof japanese = {};

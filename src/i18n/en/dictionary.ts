@@ -1,0 +1,3 @@
+import type { dictionary as japanese } from '../ja/dictionary';
+
+export const dictionary: typeof japanese = {};

@@ -1,0 +1,3 @@
+import type { history as japanese } from '../ja/history';
+
+export const history: typeof japanese = {};

@@ -1,0 +1,3 @@
+import type { legal as japanese } from '../ja/legal';
+
+export const legal: typeof japanese = {};

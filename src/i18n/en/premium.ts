@@ -1,0 +1,3 @@
+import type { premium as japanese } from '../ja/premium';
+
+export const premium: typeof japanese = {};

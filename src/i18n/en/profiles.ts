@@ -1,0 +1,3 @@
+import type { profiles as japanese } from '../ja/profiles';
+
+export const profiles: typeof japanese = {};

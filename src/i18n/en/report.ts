@@ -1,0 +1,3 @@
+import type { report as japanese } from '../ja/report';
+
+export const report: typeof japanese = {};

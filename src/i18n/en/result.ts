@@ -1,0 +1,3 @@
+import type { result as japanese } from '../ja/result';
+
+export const result: typeof japanese = {};

@@ -1,0 +1,3 @@
+import type { review as japanese } from '../ja/review';
+
+export const review: typeof japanese = {};

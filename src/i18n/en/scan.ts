@@ -1,0 +1,3 @@
+import type { scan as japanese } from '../ja/scan';
+
+export const scan: typeof japanese = {};

@@ -1,0 +1,16 @@
+import { StyleSheet } from 'react-native';
+
+import { type Theme, themes, useTheme } from './theme';
+
+/** Builds a style sheet once for each theme and returns a hook that selects the current one. */
+export function createUseStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  buildStyles: (theme: Theme) => Styles,
+): () => Styles {
+  const styleSheets = {
+    light: StyleSheet.create(buildStyles(themes.light)),
+    dark: StyleSheet.create(buildStyles(themes.dark)),
+  };
+  return function useStyles(): Styles {
+    return styleSheets[useTheme().colorScheme];
+  };
+}
