@@ -1,0 +1,7 @@
+import type { AnalyticsEvent } from '@/domain/analytics/analyticsEvent';
+
+/** Delivers events. Neither method throws. */
+export interface AnalyticsSink {
+  enqueueEvent: (event: AnalyticsEvent) => void;
+  discardQueuedEvents: () => void;
+}
