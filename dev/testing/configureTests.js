@@ -1,0 +1,34 @@
+const { format } = require('node:util');
+
+const { configure } = require('@testing-library/react-native');
+const { useLocales } = require('expo-localization');
+const { Dimensions } = require('react-native');
+
+const { resetDeviceState } = require('./deviceState');
+
+configure({ asyncUtilTimeout: 15_000 });
+
+let consoleMessages = [];
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  resetDeviceState();
+  useLocales.mockReturnValue([{ languageCode: 'ja' }]);
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
+
+  consoleMessages = [];
+  for (const level of ['warn', 'error']) {
+    jest
+      .spyOn(console, level)
+      .mockImplementation((...values) => consoleMessages.push(format(...values)));
+  }
+});
+
+// A test that expects a message replaces the implementation: jest.spyOn(console, 'error').mockImplementation().
+afterEach(() => {
+  if (consoleMessages.length > 0) {
+    throw new Error(
+      `The test printed ${consoleMessages.length} warning(s). The first:\n${consoleMessages[0]}`,
+    );
+  }
+});

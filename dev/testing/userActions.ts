@@ -1,0 +1,23 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+type AccessibleName = string | RegExp;
+
+/** Waits for an enabled control, presses it, and lets the promises that it starts settle. */
+export async function pressControl(role: string, name: AccessibleName): Promise<void> {
+  const control = await screen.findByRole(role, { name, disabled: false });
+  await act(async () => fireEvent.press(control));
+}
+
+export function pressButton(name: AccessibleName): Promise<void> {
+  return pressControl('button', name);
+}
+
+export function openTab(name: AccessibleName): Promise<void> {
+  return pressControl('tab', name);
+}
+
+/** Replaces the text of the field that has this label. */
+export async function enterText(label: AccessibleName, text: string): Promise<void> {
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, text));
+}

@@ -1,0 +1,67 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useStore } from 'zustand';
+
+import { ComparisonScreen } from '@/features/comparison';
+import { DictionaryScreen } from '@/features/dictionary';
+import { PrivacyScreen, SourcesScreen, TermsScreen } from '@/features/legal';
+import { OnboardingScreen } from '@/features/onboarding';
+import { PremiumScreen } from '@/features/premium';
+import { ProfileEditorScreen } from '@/features/profiles';
+import { ResultScreen } from '@/features/result';
+import { ReviewScreen } from '@/features/review';
+import { AddPhotoScreen } from '@/features/scan';
+import { SettingsScreen } from '@/features/settings';
+import { useStores } from '@/stores/storesContext';
+import { useTheme } from '@/theme/theme';
+
+import type { RootStackParamList } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+export function RootNavigator(): ReactElement {
+  const { colors, colorScheme } = useTheme();
+  const isMotionReduced = useReducedMotion();
+  const hasCompletedOnboarding = useStore(
+    useStores().settings,
+    (state) => state.settings.hasCompletedOnboarding,
+  );
+  const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
+
+  return (
+    <NavigationContainer
+      theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
+      >
+        {hasCompletedOnboarding ? (
+          <>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="Review" component={ReviewScreen} />
+            <Stack.Screen name="Result" component={ResultScreen} />
+            <Stack.Screen name="Comparison" component={ComparisonScreen} />
+            <Stack.Screen name="Dictionary" component={DictionaryScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="Sources" component={SourcesScreen} />
+            {/* Not `presentation: 'modal'`, which on iOS would cover the snackbar. */}
+            <Stack.Group
+              screenOptions={{ animation: isMotionReduced ? 'fade' : 'slide_from_bottom' }}
+            >
+              <Stack.Screen name="AddPhoto" component={AddPhotoScreen} />
+              <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
+              <Stack.Screen name="Premium" component={PremiumScreen} />
+            </Stack.Group>
+          </>
+        ) : (
+          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        )}
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
+        <Stack.Screen name="Terms" component={TermsScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
