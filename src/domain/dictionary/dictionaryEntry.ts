@@ -24,7 +24,7 @@ export type EntryKind =
 /**
  * - `primary`: read in a copy of a public body's text.
  * - `secondary`: read in a third party's account of one.
- * - `derived`: follows from a sourced rule and the legal names.
+ * - `derived`: follows from a sourced rule and sourced facts.
  * - `recalled`: model-labelled with no source. It may guide matching and grouping only.
  */
 export const EVIDENCE_GRADES = ['primary', 'secondary', 'derived', 'recalled'] as const;

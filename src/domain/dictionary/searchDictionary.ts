@@ -12,19 +12,41 @@ export type DictionaryItem =
 
 interface IndexRow {
   item: DictionaryItem;
-  /** The item's search keys, each between two `KEY_SEPARATOR`s. */
+  /** The item's search keys, display name first, each between two `KEY_SEPARATOR`s. */
   keys: string;
 }
 
-const KEY_SEPARATOR = '|';
+const KEY_SEPARATOR = '\n';
+/** Longer than any name, and short enough to compile as a pattern. */
+const MAX_KEY_LENGTH = 100;
 const INS_QUERY_PATTERN = /^ins(?:no|番号)?:?(\d.*)$/;
+const PUNCTUATION_PATTERN = /[-‐‑–—−'’′.,、・() ]/g;
 // A Japanese keyboard types the hyphen of L-グルタミン酸 or β-カロテン as ー.
-const PUNCTUATION_PATTERN = /[-‐‑–—−'’′.,、・()]|(?<=[a-z\dα-ω'’′])ー/g;
-const VOICING_AND_LENGTH_MARK_PATTERN = /\u3099|\u309a|ー/g;
+const TYPED_HYPHEN_PATTERN = /(?<=[a-z\dα-ω])ー/g;
+const AMERICAN_SPELLING_PATTERN = /(col|flav)or/g;
+const HIRAGANA_TO_KATAKANA_OFFSET = 'ァ'.charCodeAt(0) - 'ぁ'.charCodeAt(0);
+const VOICING_AND_LENGTH_MARK_PATTERN = /[\u3099-\u309aー]/g;
 const SORTED_NUMBER_WIDTH = 3;
 
-function toDictionaryKey(text: string): string {
-  return toSearchKey(text).replace(PUNCTUATION_PATTERN, '');
+function toQueryKey(query: string): string {
+  return toSearchKey(query)
+    .replace(AMERICAN_SPELLING_PATTERN, '$1our')
+    .replace(PUNCTUATION_PATTERN, '')
+    .replace(TYPED_HYPHEN_PATTERN, '');
+}
+
+/**
+ * Returns a pattern that matches `key` in either kana script. Folding the kana of every name
+ * instead would delay the first search by about 7 ms.
+ */
+function toPatternSource(key: string): string {
+  return key
+    .replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')
+    .replace(
+      /[ぁ-ゖ]/g,
+      (hiragana) =>
+        `[${hiragana}${String.fromCharCode(hiragana.charCodeAt(0) + HIRAGANA_TO_KATAKANA_OFFSET)}]`,
+    );
 }
 
 /** Returns a key for kana dictionary order, in which が sorts with か and 2 sorts before 102. */
@@ -50,55 +72,55 @@ const getItemsInReadingOrder = createLazyGetter(() =>
     .map(({ item }) => item),
 );
 
-function listNames(item: DictionaryItem): readonly string[] {
+function listInsNumbers(item: DictionaryItem): readonly string[] {
+  return item.type === 'entry' ? item.entry.insNumbers : [];
+}
+
+function listAllTerms(item: DictionaryItem): readonly string[] {
   const subject = item.type === 'entry' ? item.entry : item.allergen;
   return subject.names.concat(
     subject.spellingVariants,
     subject.kanaAliases,
-    subject.englishName,
+    [subject.englishName],
     item.type === 'entry' ? item.entry.englishAliases : [],
+    listInsNumbers(item),
   );
 }
 
-/** Lists 500(ii) and 150a under their base numbers too. */
-function listInsNumbers(item: DictionaryItem): readonly string[] {
-  return item.type === 'entry'
-    ? item.entry.insNumbers.flatMap((insNumber) => [insNumber, String(parseInt(insNumber, 10))])
-    : [];
-}
-
 function buildIndex(listTerms: (item: DictionaryItem) => readonly string[]): IndexRow[] {
-  return getItemsInReadingOrder().map((item) => ({
-    item,
-    keys: KEY_SEPARATOR + toDictionaryKey(listTerms(item).join(KEY_SEPARATOR)) + KEY_SEPARATOR,
-  }));
+  return getItemsInReadingOrder().map((item) => {
+    const terms = KEY_SEPARATOR + listTerms(item).join(KEY_SEPARATOR) + KEY_SEPARATOR;
+    return { item, keys: terms.toLowerCase().replace(PUNCTUATION_PATTERN, '') };
+  });
 }
 
-const getFullIndex = createLazyGetter(() =>
-  buildIndex((item) => listNames(item).concat(listInsNumbers(item))),
-);
-const getInsIndex = createLazyGetter(() =>
-  buildIndex((item) => listInsNumbers(item).map((insNumber) => `ins${insNumber}`)),
-);
+const getFullIndex = createLazyGetter(() => buildIndex(listAllTerms));
+const getInsIndex = createLazyGetter(() => buildIndex(listInsNumbers));
 
 /** The entries that labels print most are the ones with a description of their own. */
 function isCommonItem(item: DictionaryItem): boolean {
   return item.type === 'allergen' || item.entry.evidence.description !== null;
 }
 
-/** Ranks whole-key matches, then prefixes, then substrings, with common items first in each. */
+function filterRows(rows: IndexRow[], patternSource: string): IndexRow[] {
+  const pattern = new RegExp(patternSource);
+  return rows.filter(({ keys }) => pattern.test(keys));
+}
+
+/**
+ * Ranks whole keys, then prefixes of the display name, other prefixes and substrings. Common items
+ * come first within each rank.
+ */
 function findRankedItems(index: IndexRow[], key: string): DictionaryItem[] {
-  const rows = index
-    .filter(({ keys }) => keys.includes(key))
-    .sort((first, second) => Number(isCommonItem(second.item)) - Number(isCommonItem(first.item)));
-  const wholeKey = KEY_SEPARATOR + key + KEY_SEPARATOR;
-  const prefix = KEY_SEPARATOR + key;
-  const rankedRows = new Set([
-    ...rows.filter(({ keys }) => keys.includes(wholeKey)),
-    ...rows.filter(({ keys }) => keys.includes(prefix)),
-    ...rows,
-  ]);
-  return [...rankedRows].map(({ item }) => item);
+  const source = toPatternSource(key);
+  const substringRows = filterRows(index, source).sort(
+    (first, second) => Number(isCommonItem(second.item)) - Number(isCommonItem(first.item)),
+  );
+  const prefixRows = filterRows(substringRows, KEY_SEPARATOR + source);
+  const wholeKeyRows = filterRows(prefixRows, KEY_SEPARATOR + source + KEY_SEPARATOR);
+  const displayNameRows = filterRows(prefixRows, `^${KEY_SEPARATOR}${source}`);
+  const rows = new Set([...wholeKeyRows, ...displayNameRows, ...prefixRows, ...substringRows]);
+  return [...rows].map(({ item }) => item);
 }
 
 /**
@@ -109,12 +131,14 @@ export function searchDictionary(query: string): DictionaryItem[] {
   if (query.trim() === '') {
     return [...getItemsInReadingOrder()];
   }
-  const key = toDictionaryKey(query);
-  if (key === '' || key.includes(KEY_SEPARATOR)) {
+  const key = toQueryKey(query);
+  if (key === '' || key.length > MAX_KEY_LENGTH) {
     return [];
   }
   const insNumber = INS_QUERY_PATTERN.exec(key)?.[1];
-  return insNumber === undefined
-    ? findRankedItems(getFullIndex(), key)
-    : findRankedItems(getInsIndex(), `ins${insNumber}`);
+  if (insNumber === undefined) {
+    return findRankedItems(getFullIndex(), key);
+  }
+  const insRows = getInsIndex().filter(({ keys }) => keys.includes(KEY_SEPARATOR + insNumber));
+  return findRankedItems(insRows, insNumber);
 }

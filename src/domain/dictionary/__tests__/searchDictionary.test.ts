@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import { getAllAllergens } from '../allergens';
 import { getAllEntries } from '../entries';
 import { searchDictionary } from '../searchDictionary';
@@ -18,6 +20,7 @@ describe('searchDictionary', () => {
     ['half-width kana', 'ｱｽﾊﾟﾙﾃｰﾑ', 'aspartame'],
     ['an English name in upper case', 'XANTHAN GUM', 'xanthan_gum'],
     ['an English alias', 'msg', 'monosodium_glutamate'],
+    ['an American spelling', 'caramel color', 'caramel_colours'],
     ['a name with spaces', ' ソルビン酸　K ', 'potassium_sorbate'],
     ['a hyphen typed as ー', 'Lーグルタミン酸', 'l_glutamic_acid'],
     ['a typographic apostrophe', '5’−イノシン酸', 'disodium_5_inosinate'],
@@ -49,6 +52,11 @@ describe('searchDictionary', () => {
     expect(searchIds('乳酸').filter((id) => expectedIds.includes(id))).toEqual(expectedIds);
   });
 
+  it('ranks a prefix of the display name above a prefix of an alias', () => {
+    const expectedIds = ['emulsifier', 'calcined_calcium'];
+    expect(searchIds('乳').filter((id) => expectedIds.includes(id))).toEqual(expectedIds);
+  });
+
   it('ranks a common additive above rare ones that match equally well', () => {
     expect(searchIds('カラメ')[0]).toBe('caramel_colours');
   });
@@ -77,9 +85,22 @@ describe('searchDictionary', () => {
     },
   );
 
+  it('finds nothing for a very long query', () => {
+    expect(searchIds('あ'.repeat(100_000))).toEqual([]);
+  });
+
+  it('does not throw for arbitrary text', () => {
+    fc.assert(
+      fc.property(fc.oneof(fc.string(), fc.string({ unit: 'binary' })), (query) => {
+        expect(() => searchDictionary(query)).not.toThrow();
+      }),
+      { seed: 1 },
+    );
+  });
+
   it('finds every entry by each of its names', () => {
     const missedNames = getAllEntries().flatMap((entry) =>
-      entry.names.filter((name) => !searchIds(name).includes(entry.id)),
+      [...entry.names, entry.englishName].filter((name) => !searchIds(name).includes(entry.id)),
     );
     expect(missedNames).toEqual([]);
   });
