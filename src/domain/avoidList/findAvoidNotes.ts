@@ -1,0 +1,61 @@
+import { getEntry } from '@/domain/dictionary/entries';
+import type { LabelAnalysis } from '@/domain/label/labelAnalysis';
+import type { AvoidList } from '@/domain/profile/profile';
+
+import { findOverlappingEntries, isNameOfUse } from './avoidedAdditives';
+import { findAvoidHits } from './findAvoidHits';
+
+/** A printed name such as 乳化剤, which can stand for additives on the avoid list. */
+export interface CollectiveNameNote {
+  type: 'collectiveName';
+  printedText: string;
+  entryIds: string[];
+}
+
+/** A food outside the legal scope of avoided allergens, but related to them: 大麦, 魚介エキス. */
+export interface RelatedFoodNote {
+  type: 'relatedFood';
+  printedText: string;
+  allergenIds: string[];
+}
+
+export type AvoidNote = RelatedFoodNote | CollectiveNameNote;
+
+function findRelatedFoodNotes(analysis: LabelAnalysis, avoidList: AvoidList): RelatedFoodNote[] {
+  const allergenIdsByText = new Map<string, string[]>();
+  for (const { text, allergenId } of analysis.relatedFoods) {
+    if (avoidList.avoidAllergenIds.includes(allergenId)) {
+      allergenIdsByText.set(text, [...(allergenIdsByText.get(text) ?? []), allergenId]);
+    }
+  }
+  return Array.from(allergenIdsByText, ([printedText, allergenIds]) => ({
+    type: 'relatedFood',
+    printedText,
+    allergenIds,
+  }));
+}
+
+function findCollectiveNameNotes(
+  analysis: LabelAnalysis,
+  avoidList: AvoidList,
+): CollectiveNameNote[] {
+  const hitIds = new Set(findAvoidHits(analysis, avoidList).map(({ id }) => id));
+  return analysis.additives
+    .filter(({ entryId }) => isNameOfUse(getEntry(entryId)) && !hitIds.has(entryId))
+    .flatMap(({ entryId, matchedText }) => {
+      const entryIds = findOverlappingEntries(getEntry(entryId), avoidList)
+        .filter((entry) => !isNameOfUse(entry))
+        .map(({ id }) => id);
+      return entryIds.length === 0
+        ? []
+        : { type: 'collectiveName', printedText: matchedText, entryIds };
+    });
+}
+
+/** Returns what bears on `avoidList` without being a hit. Notes are neither highlighted nor counted. */
+export function findAvoidNotes(analysis: LabelAnalysis, avoidList: AvoidList): AvoidNote[] {
+  return [
+    ...findRelatedFoodNotes(analysis, avoidList),
+    ...findCollectiveNameNotes(analysis, avoidList),
+  ];
+}
