@@ -1,16 +1,22 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
+import { manipulatorImageEditor } from '@/services/images/manipulatorImageEditor';
 import type { DeviceServices } from '@/services/services';
+import { createTesseractTextRecognizer } from '@dev/ocr/tesseractTextRecognizer';
 
+import { createBrowserImageStore } from './browserImageStore';
 import { browserTrackingPermission } from './browserTrackingPermission';
-import { createBrowserImageServices } from './createBrowserImageServices';
+import { pickSampleOrFile } from './pickSampleOrFile';
 
 export async function createBrowserServices(): Promise<DeviceServices> {
   return {
-    ...(await createBrowserImageServices()),
     keyValueStorage: AsyncStorage,
     generateId: randomUUID,
+    textRecognizer: createTesseractTextRecognizer(),
+    imageEditor: manipulatorImageEditor,
+    imageStore: await createBrowserImageStore(),
+    pickPhoto: pickSampleOrFile,
     openSystemSettings: async () =>
       window.alert(
         "A phone opens its settings here. In a browser, use the address bar's site settings.",

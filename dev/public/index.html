@@ -25,6 +25,32 @@
       textarea {
         outline: none;
       }
+      .photo-picker {
+        width: 420px;
+        border: 0;
+        border-radius: 16px;
+        font: 14px system-ui;
+      }
+      .photo-picker form {
+        display: grid;
+        grid-template-columns: 1fr 1fr;
+        gap: 8px;
+      }
+      .photo-picker label {
+        grid-column: span 2;
+      }
+      .photo-picker button {
+        padding: 6px;
+        border: 0;
+        border-radius: 10px;
+        font-size: 12px;
+      }
+      .photo-picker img {
+        width: 100%;
+        height: 84px;
+        object-fit: cover;
+        border-radius: 6px;
+      }
     </style>
   </head>
   <body>

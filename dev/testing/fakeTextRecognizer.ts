@@ -1,4 +1,4 @@
-import type { RecognizedLine } from '@/domain/recognition/recognizedLine';
+import { getRectCorners, type RecognizedLine } from '@/domain/recognition/recognizedLine';
 import type { TextRecognizer } from '@/services/textRecognition/textRecognizer';
 
 const CHARACTER_SIZE = 30;
@@ -12,20 +12,15 @@ export interface FakeTextRecognizer extends TextRecognizer {
 /** Lays `text` out as left-aligned horizontal lines. */
 export function toRecognizedLines(text: string): RecognizedLine[] {
   const lineTexts = text.split('\n').filter((lineText) => lineText !== '');
-  return lineTexts.map((lineText, index) => {
-    const right = lineText.length * CHARACTER_SIZE;
-    const top = index * LINE_PITCH;
-    const bottom = top + CHARACTER_SIZE;
-    return {
-      text: lineText,
-      corners: [
-        { x: 0, y: top },
-        { x: right, y: top },
-        { x: right, y: bottom },
-        { x: 0, y: bottom },
-      ],
-    };
-  });
+  return lineTexts.map((lineText, index) => ({
+    text: lineText,
+    corners: getRectCorners({
+      x: 0,
+      y: index * LINE_PITCH,
+      width: lineText.length * CHARACTER_SIZE,
+      height: CHARACTER_SIZE,
+    }),
+  }));
 }
 
 export function createFakeTextRecognizer(): FakeTextRecognizer {
