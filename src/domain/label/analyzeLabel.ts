@@ -9,7 +9,8 @@ import { parseItems } from './items/parseItems';
 import type { LabelAnalysis, LabelWarning } from './labelAnalysis';
 import { scanWords } from './lexicon/scanWords';
 import { findSections } from './sections/findSections';
-import { suggestSpellings } from './suggestSpellings';
+import { collectSuggestions } from './suggestions/collectSuggestions';
+import { findNearMisses, toUncertainHits } from './suggestions/findNearMisses';
 import { joinSpans } from './text/joinSpans';
 import { getPrintedText, toLabelToken } from './text/labelToken';
 import { createMask, getKey, type NormalizedText } from './text/normalizedText';
@@ -47,13 +48,15 @@ export function analyzeLabel(text: string): LabelAnalysis {
   const tree = parseItems(list, declarations);
 
   const ingredients = classifyItems(list, tree);
-  const { hits, hasUnknownDeclaredName } = matchListAllergens(list, tree.items);
-  const unmatched = findUnmatched(list, ingredients, hits);
+  const listAllergens = matchListAllergens(list, tree.items);
+  const unmatched = findUnmatched(list, ingredients, listAllergens.hits);
+  const nearMisses = unmatched.flatMap((ingredient) => findNearMisses(list, ingredient));
+  const hits = [...listAllergens.hits, ...nearMisses.flatMap(toUncertainHits)];
 
   const warnings: (LabelWarning | false)[] = [
     isTruncated(list, declarations, tree.unpairedBrackets) && 'truncated',
     sections.hasAllergenGrid && 'allergenGrid',
-    hasUnknownDeclaredName && 'unknownDeclaredName',
+    listAllergens.hasUnknownDeclaredName && 'unknownDeclaredName',
   ];
   const [productName] = sections.productNames;
 
@@ -65,7 +68,7 @@ export function analyzeLabel(text: string): LabelAnalysis {
     relatedFoods: collectRelatedFoods(list, hits),
     ingredients: ingredients.map((ingredient) => toLabelToken(list, ingredient)),
     unmatchedTokens: unmatched.map((ingredient) => toLabelToken(list, ingredient)),
-    suggestions: suggestSpellings(list, unmatched),
+    suggestions: collectSuggestions(list, nearMisses, listAllergens.hits),
     warnings: warnings.filter((warning) => warning !== false),
   };
 }

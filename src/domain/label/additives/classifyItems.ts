@@ -4,10 +4,10 @@ import { isNote } from '../items/isNote';
 import type { Item, ItemTree } from '../items/parseItems';
 import { isUseName, type Word } from '../lexicon/lexicon';
 import type { ScannedText } from '../lexicon/scanWords';
-import { toKeyPattern } from '../text/characterFolding';
 import { getKey, type Span } from '../text/normalizedText';
 import { findAdditiveWord } from './findAdditiveWord';
 import { findPositions, type Position } from './findPositions';
+import { isQualifier } from './isQualifier';
 import { splitRunOnItem } from './splitRunOnItem';
 
 /** One name in the list: an item, or a piece of an item that lost its separators. */
@@ -24,10 +24,8 @@ interface Candidate extends Ingredient {
   word: Word | undefined;
 }
 
-/** The salts of リン酸塩(Na、K) and the subgroups of 調味料(アミノ酸等). */
-const QUALIFIER_PATTERN = toKeyPattern(
-  /^(?:(?:na|k|ca|mg|fe|ナトリウム|カリウム|カルシウム|マグネシウム){1,4}|(?:アミノ酸|核酸|有機酸|無機塩)(?:等|など)?|(?:ins|e)\d+[a-z]?)$/,
-);
+type Neighbors = Record<'secondPrevious' | 'previous' | 'next', Candidate | undefined>;
+
 const COLOR_NUMBER_PATTERN = /^\d+号?$/;
 
 function createCandidates(
@@ -43,7 +41,7 @@ function createCandidates(
   if (word !== undefined || position === 'beforeSlash') {
     return [createCandidate(item, word)];
   }
-  return splitRunOnItem(list, item).map((span) =>
+  return splitRunOnItem(list, item, position).map((span) =>
     createCandidate(span, span === item ? undefined : findAdditiveWord(getKey(list, span))),
   );
 }
@@ -52,12 +50,14 @@ function isCertainAdditive(candidate: Candidate | undefined): boolean {
   return candidate?.word !== undefined && candidate.word.ambiguity !== 'usuallyFood';
 }
 
+function isAmongAdditives({ secondPrevious, previous, next }: Neighbors): boolean {
+  return (
+    isCertainAdditive(previous) && (isCertainAdditive(secondPrevious) || isCertainAdditive(next))
+  );
+}
+
 /** Decides whether a name that can also be a food, such as 香辛料, is an additive here. */
-function isAdditive(
-  list: ScannedText,
-  candidate: Candidate,
-  neighbors: (Candidate | undefined)[],
-): boolean {
+function isAdditive(list: ScannedText, candidate: Candidate, neighbors: Neighbors): boolean {
   const { word, item, position } = candidate;
   if (word === undefined || item.isPartHeading) {
     return false;
@@ -68,18 +68,14 @@ function isAdditive(
   if (item.declaration !== null) {
     return false;
   }
-  if (
-    isUseName(word) &&
-    item.children[0] &&
-    QUALIFIER_PATTERN.test(getKey(list, item.children[0]))
-  ) {
+  const following = item.children[0] ?? neighbors.next;
+  if (isUseName(word) && following && isQualifier(getKey(list, following))) {
     return true;
   }
   if (position !== 'unmarked') {
     return position === 'afterSlash';
   }
-  const [secondPrevious, previous, next] = neighbors.map(isCertainAdditive);
-  return word.ambiguity === 'usuallyAdditive' || Boolean(previous && (secondPrevious || next));
+  return word.ambiguity === 'usuallyAdditive' || isAmongAdditives(neighbors);
 }
 
 function classifySiblings(
@@ -104,7 +100,13 @@ function classifySiblings(
         previous.word.key.replace(/\d+号?$/, getKey(list, candidate)),
       );
     }
-    if (isAdditive(list, candidate, [candidates[index - 2], previous, candidates[index + 1]])) {
+    if (
+      isAdditive(list, candidate, {
+        secondPrevious: candidates[index - 2],
+        previous,
+        next: candidates[index + 1],
+      })
+    ) {
       candidate.entry = candidate.word?.entry ?? null;
     }
   });
@@ -113,8 +115,10 @@ function classifySiblings(
 
 function isIngredient(list: ScannedText, candidate: Candidate): boolean {
   const key = getKey(list, candidate);
-  const isQualifier = candidate.position === 'afterSlash' && QUALIFIER_PATTERN.test(key);
-  return candidate.entry !== null || !(candidate.item.isPartHeading || isQualifier || isNote(key));
+  const qualifiesAdditive = candidate.position !== 'beforeSlash' && isQualifier(key);
+  return (
+    candidate.entry !== null || !(candidate.item.isPartHeading || qualifiesAdditive || isNote(key))
+  );
 }
 
 /** Returns the names in the list in the order of the text, each with the additive that it denotes. */

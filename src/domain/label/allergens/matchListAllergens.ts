@@ -17,7 +17,6 @@ export interface ListAllergens {
 }
 
 const MEAT_PATTERN = toKeyPattern(/(?:(?<!果)肉|鶏|豚|牛|どり|チキン|ポーク|ビーフ)$/);
-const NON_ALLERGEN_STATEMENT_PATTERN = toKeyPattern(/化合物$/);
 
 /** Tests for the もも of 鶏肉(もも), which is a cut of meat. */
 function isMeatCut(list: ScannedText, { term, item }: ItemHit): boolean {
@@ -69,7 +68,8 @@ export function matchListAllergens(list: ScannedText, items: Item[]): ListAllerg
   let hasUnknownDeclaredName = false;
 
   for (const item of items) {
-    if (item.declaration === null || NON_ALLERGEN_STATEMENT_PATTERN.test(getKey(list, item))) {
+    // A declared name with a bracket of its own is a food from an unsorted catch: 魚醤(魚介類).
+    if (item.declaration === null || item.children.length > 0) {
       continue;
     }
     const names = readDeclaredNames(list, item);

@@ -54,6 +54,10 @@ export function matchTerms(
       ) {
         continue;
       }
+      // Prose is always printed as listed, so いから (柔らかいから) does not hide いかラー油.
+      if (term.kind === 'prose' && !text.plain.startsWith(term.spelling, start)) {
+        continue;
+      }
       const matchType = getMatchType(term);
       if (spansItems && matchType !== 'declared') {
         // ココア バター is either one item without milk or two items with it.

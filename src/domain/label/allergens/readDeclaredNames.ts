@@ -46,7 +46,7 @@ export function readDeclaredNames(text: ScannedText, span: Span): DeclaredNames 
   const names: DeclaredNames = { hits: [], unknownSpans: [] };
   let start = span.start;
   while (start < span.end) {
-    const longestWord = text.wordByStart.get(start);
+    const longestWord = text.wordByStart[start];
     const name = longestWord && findLegalNameAt(text.key, start);
     const nameEnd = start + (name?.key.length ?? 0);
     if (

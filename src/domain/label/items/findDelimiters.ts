@@ -15,7 +15,7 @@ function isMisreadSlash(list: ScannedText, index: number, wordMask: Uint8Array):
   if (wordMask[index] === 1 || !SLASH_MISREADS.includes(list.plain.charAt(index))) {
     return false;
   }
-  const nextWord = list.wordByStart.get(index + 1)?.word;
+  const nextWord = list.wordByStart[index + 1]?.word;
   return Boolean(nextWord?.entry) && nextWord?.ambiguity !== 'usuallyFood';
 }
 

@@ -71,7 +71,8 @@ function isPartHeading(delimiters: string[], start: number): boolean {
 export function parseItems(list: ScannedText, declarations: Declaration[]): ItemTree {
   const delimiters = findDelimiters(list, declarations);
   const { endByStart, unpairedBrackets } = pairBrackets(delimiters);
-  const hasCommas = list.key.replace(/\([^()]*\)/g, '').includes(',');
+  const hasNestedCommas = list.key.includes(',');
+  const hasRootCommas = list.key.replace(/\([^()]*\)/g, '').includes(',');
   const tree: ItemTree = { roots: [], items: [], unpairedBrackets };
   const brackets: Bracket[] = [];
   let previousItem: Item | null = null;
@@ -138,6 +139,7 @@ export function parseItems(list: ScannedText, declarations: Declaration[]): Item
       continue;
     }
     if (textStart < index) {
+      const hasCommas = brackets.length === 0 ? hasRootCommas : hasNestedCommas;
       splitAtGaps(list, { start: textStart, end: index }, hasCommas).forEach(addItem);
     }
     textStart = index + 1;

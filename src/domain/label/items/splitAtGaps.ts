@@ -1,14 +1,6 @@
+import { canStandAlone } from '../lexicon/lexicon';
 import type { ScannedText, WordMatch } from '../lexicon/scanWords';
 import { hasGapBefore, isClauseBoundary, type Span } from '../text/normalizedText';
-
-/** A single character such as 牛 or 金 is more often half of a wrapped word than an item. */
-function canBeItem(match: WordMatch | undefined): match is WordMatch {
-  return (
-    match !== undefined &&
-    match.word.isIngredient &&
-    (match.word.key.length > 1 || match.word.allergenTerms.some(({ kind }) => kind === 'name'))
-  );
-}
 
 interface GapContext {
   index: number;
@@ -23,15 +15,21 @@ function isItemBoundary(
   { index, itemStart, spanningWord, hasCommas }: GapContext,
 ): boolean {
   const gap = list.gaps[index];
-  const left = list.wordByEnd.get(index);
-  const right = list.wordByStart.get(index);
-  const isBetweenWords = canBeItem(left) && canBeItem(right) && isClauseBoundary(list, right.end);
+  const left = list.wordByEnd[index];
+  const right = list.wordByStart[index];
+  const isBetweenWords =
+    left !== undefined &&
+    right !== undefined &&
+    canStandAlone(left.word) &&
+    canStandAlone(right.word) &&
+    isClauseBoundary(list, right.end);
 
   if (spanningWord === undefined) {
     const isSeparator = !hasCommas || gap === 'blankLine' || gap === 'omission';
     return isSeparator || (isBetweenWords && left.start === itemStart);
   }
-  if (!isBetweenWords) {
+  // マス in カカオ⏎マス is a word only as a whole item.
+  if (!isBetweenWords || right.word.allergenTerms.some(({ isWholeItem }) => isWholeItem)) {
     return false;
   }
   // In 大豆⏎乳, the word 豆乳 would leave half of 大豆 behind.
@@ -59,7 +57,7 @@ export function splitAtGaps(list: ScannedText, span: Span, hasCommas: boolean): 
         furthestWord = undefined;
       }
     }
-    const match = list.wordByStart.get(index);
+    const match = list.wordByStart[index];
     if (match !== undefined && match.end > (furthestWord?.end ?? 0)) {
       furthestWord = match;
     }

@@ -1,6 +1,6 @@
 import { getConfusableCharacters } from './confusableCharacters';
 
-const CONFUSABLE_COST = 0.5;
+export const CONFUSABLE_COST = 0.5;
 /** AI read prints this for a character that it cannot read. */
 const ILLEGIBLE_CHARACTER = '〓';
 

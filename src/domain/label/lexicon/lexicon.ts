@@ -1,7 +1,8 @@
 import { createLazyGetter } from '@/domain/dictionary/createLazyGetter';
 import type { DictionaryEntry } from '@/domain/dictionary/dictionaryEntry';
-import { getAllEntries } from '@/domain/dictionary/entries';
+import { getAllEntries, getEntry } from '@/domain/dictionary/entries';
 
+import additiveSpellings from '../data/additiveSpellings.json';
 import ambiguousAdditiveNames from '../data/ambiguousAdditiveNames.json';
 import commonFoods from '../data/commonFoods.json';
 import { toKey } from '../text/normalizeText';
@@ -22,13 +23,17 @@ export interface Word {
   isIngredient: boolean;
 }
 
-export interface Lexicon {
-  wordsByKey: Map<string, Word>;
-  /** Words of `PREFIX_LENGTH` characters or more, longest first. */
-  wordsByPrefix: Map<string, Word[]>;
+/** The words that start with one character. Each array is sorted longest first. */
+interface Branch {
+  singleCharacterWord: Word | null;
+  wordsBySecondCode: Map<number, Word[]>;
 }
 
-export const PREFIX_LENGTH = 2;
+export interface Lexicon {
+  wordsByKey: Map<string, Word>;
+  /** A trie of two levels, by UTF-16 code unit. */
+  branchByFirstCode: Map<number, Branch>;
+}
 
 function addWord(wordsByKey: Map<string, Word>, key: string, spelling: string): Word {
   let word = wordsByKey.get(key);
@@ -58,6 +63,11 @@ function addAdditiveNames(wordsByKey: Map<string, Word>): void {
       addIngredient(wordsByKey, name).entry ??= entry;
     }
   }
+  for (const [entryId, spellings] of Object.entries(additiveSpellings.spellingsByEntryId)) {
+    spellings.forEach(
+      (spelling) => (addIngredient(wordsByKey, spelling).entry ??= getEntry(entryId)),
+    );
+  }
   for (const ambiguity of ['usuallyAdditive', 'usuallyFood'] as const) {
     for (const name of ambiguousAdditiveNames[ambiguity]) {
       addIngredient(wordsByKey, name).ambiguity = ambiguity;
@@ -83,18 +93,28 @@ function addAllergenTerms(wordsByKey: Map<string, Word>): void {
   }
 }
 
-function groupWordsByPrefix(words: Word[]): Map<string, Word[]> {
-  const wordsByPrefix = new Map<string, Word[]>();
-  for (const word of words.filter(({ key }) => key.length >= PREFIX_LENGTH)) {
-    const prefix = word.key.slice(0, PREFIX_LENGTH);
-    const group = wordsByPrefix.get(prefix) ?? [];
-    group.push(word);
-    wordsByPrefix.set(prefix, group);
-  }
-  wordsByPrefix.forEach((group) =>
-    group.sort((first, second) => second.key.length - first.key.length),
+function buildBranches(wordsByKey: Map<string, Word>): Map<number, Branch> {
+  const branchByFirstCode = new Map<number, Branch>();
+  wordsByKey.forEach((word, key) => {
+    const branch: Branch = branchByFirstCode.get(key.charCodeAt(0)) ?? {
+      singleCharacterWord: null,
+      wordsBySecondCode: new Map(),
+    };
+    branchByFirstCode.set(key.charCodeAt(0), branch);
+    if (key.length === 1) {
+      branch.singleCharacterWord = word;
+    } else {
+      const words = branch.wordsBySecondCode.get(key.charCodeAt(1)) ?? [];
+      words.push(word);
+      branch.wordsBySecondCode.set(key.charCodeAt(1), words);
+    }
+  });
+  branchByFirstCode.forEach(({ wordsBySecondCode }) =>
+    wordsBySecondCode.forEach((words) =>
+      words.sort((first, second) => second.key.length - first.key.length),
+    ),
   );
-  return wordsByPrefix;
+  return branchByFirstCode;
 }
 
 export const getLexicon = createLazyGetter((): Lexicon => {
@@ -102,7 +122,7 @@ export const getLexicon = createLazyGetter((): Lexicon => {
   addAdditiveNames(wordsByKey);
   commonFoods.names.forEach((name) => addIngredient(wordsByKey, name));
   addAllergenTerms(wordsByKey);
-  return { wordsByKey, wordsByPrefix: groupWordsByPrefix([...wordsByKey.values()]) };
+  return { wordsByKey, branchByFirstCode: buildBranches(wordsByKey) };
 });
 
 export function findWord(key: string): Word | undefined {
@@ -112,4 +132,9 @@ export function findWord(key: string): Word | undefined {
 /** Tests for the name of a use, which a bracket of substances can follow: 着色料, 酸味料. */
 export function isUseName({ entry }: Word): boolean {
   return entry?.kind === 'useName' || entry?.kind === 'collective';
+}
+
+/** Apart from 卵 and 乳, a single character is more often a part of a word than an item: 牛, 金. */
+export function canStandAlone({ key, isIngredient, allergenTerms }: Word): boolean {
+  return isIngredient && (key.length > 1 || allergenTerms.some(({ kind }) => kind === 'name'));
 }

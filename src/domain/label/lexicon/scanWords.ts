@@ -1,5 +1,5 @@
 import type { NormalizedText, Span } from '../text/normalizedText';
-import { getLexicon, PREFIX_LENGTH, type Word } from './lexicon';
+import { getLexicon, type Word } from './lexicon';
 
 export interface WordMatch extends Span {
   word: Word;
@@ -10,47 +10,46 @@ export interface ScannedText extends NormalizedText {
   /** Ordered by start, then longest first. */
   words: WordMatch[];
   /** The longest word that starts at each index. */
-  wordByStart: Map<number, WordMatch>;
+  wordByStart: (WordMatch | undefined)[];
   /** The longest word that ends at each index. */
-  wordByEnd: Map<number, WordMatch>;
+  wordByEnd: (WordMatch | undefined)[];
 }
 
 export function scanWords(text: NormalizedText): ScannedText {
-  const { wordsByKey, wordsByPrefix } = getLexicon();
+  const { branchByFirstCode } = getLexicon();
   const { key } = text;
-  const scanned: ScannedText = { ...text, words: [], wordByStart: new Map(), wordByEnd: new Map() };
+  const words: WordMatch[] = [];
+  const wordByStart = new Array<WordMatch | undefined>(key.length + 1);
+  const wordByEnd = new Array<WordMatch | undefined>(key.length + 1);
+  let start = 0;
 
-  function addMatch(word: Word, start: number): void {
-    const match = { start, end: start + word.key.length, word };
-    scanned.words.push(match);
-    if (!scanned.wordByStart.has(start)) {
-      scanned.wordByStart.set(start, match);
-    }
-    if (!scanned.wordByEnd.has(match.end)) {
-      scanned.wordByEnd.set(match.end, match);
+  function addIfPresent(word: Word): void {
+    if (key.startsWith(word.key, start)) {
+      const match = { start, end: start + word.key.length, word };
+      words.push(match);
+      wordByStart[start] ??= match;
+      wordByEnd[match.end] ??= match;
     }
   }
 
-  for (let index = 0; index < key.length; index += 1) {
-    wordsByPrefix.get(key.slice(index, index + PREFIX_LENGTH))?.forEach((word) => {
-      if (key.startsWith(word.key, index)) {
-        addMatch(word, index);
+  for (; start < key.length; start += 1) {
+    const branch = branchByFirstCode.get(key.charCodeAt(start));
+    if (branch !== undefined) {
+      branch.wordsBySecondCode.get(key.charCodeAt(start + 1))?.forEach(addIfPresent);
+      if (branch.singleCharacterWord !== null) {
+        addIfPresent(branch.singleCharacterWord);
       }
-    });
-    const singleCharacterWord = wordsByKey.get(key.charAt(index));
-    if (singleCharacterWord !== undefined) {
-      addMatch(singleCharacterWord, index);
     }
   }
-  return scanned;
+  return { ...text, words, wordByStart, wordByEnd };
 }
 
 /** Returns the words of `span` from left to right, longest first and without overlap. */
-export function getLongestWords(text: ScannedText, span: Span): WordMatch[] {
+export function getLongestWords({ wordByStart }: ScannedText, { start, end }: Span): WordMatch[] {
   const matches: WordMatch[] = [];
-  for (let index = span.start; index < span.end; index += 1) {
-    const match = text.wordByStart.get(index);
-    if (match !== undefined && match.end <= span.end) {
+  for (let index = start; index < end; index += 1) {
+    const match = wordByStart[index];
+    if (match !== undefined && match.end <= end) {
       matches.push(match);
       index = match.end - 1;
     }

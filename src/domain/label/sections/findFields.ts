@@ -37,7 +37,11 @@ const HEADING_RULES: HeadingRule[] = [
     ),
   },
   { kind: 'other', pattern: toKeyPattern(new RegExp(fieldHeadings.otherHeadings.join('|'), 'g')) },
-  { kind: 'other', pattern: toKeyPattern(/(?:エネルギー|熱量)(?=:?\d)/g) },
+  {
+    kind: 'other',
+    pattern: toKeyPattern(/(?:エネルギー|熱量|(?:たんぱく|たん白|蛋白|脂)質)(?=:?\d)/g),
+    needsBoundary: true,
+  },
 ];
 
 interface Heading extends Span {
@@ -79,4 +83,8 @@ export function findFields(text: NormalizedText): Field[] {
     }
   }
   return fields;
+}
+
+export function isListField({ kind }: Field): boolean {
+  return kind === 'ingredients' || kind === 'additives';
 }

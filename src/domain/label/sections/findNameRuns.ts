@@ -1,10 +1,9 @@
 import { isLegalName } from '../lexicon/allergenTerms';
 import { getLongestWords, type ScannedText, type WordMatch } from '../lexicon/scanWords';
 import { toKeyPattern } from '../text/characterFolding';
-import { hasGapBefore } from '../text/normalizedText';
 
 /** What joins a name to the one before it. Only a `conjunction` cannot also separate list items. */
-export type Connector = 'conjunction' | 'comma' | 'gap' | 'none';
+export type Connector = 'conjunction' | 'comma' | 'none';
 
 export interface RunName extends WordMatch {
   connector: Connector;
@@ -17,8 +16,11 @@ const CONJUNCTION_PATTERN = toKeyPattern(
 const COMMA_PATTERN = /^,(?:[^,・/:。()[\]]{1,8},)?$/;
 
 function getConnector(text: ScannedText, start: number, end: number): Connector | null {
+  if (text.gaps[end] === 'blankLine' || text.gaps[start] === 'blankLine') {
+    return null;
+  }
   if (start === end) {
-    return hasGapBefore(text, end) ? 'gap' : 'none';
+    return 'none';
   }
   const between = text.key.slice(start, end);
   if (COMMA_PATTERN.test(between)) {
@@ -36,7 +38,7 @@ export function findNameRuns(text: ScannedText): RunName[][] {
   const runs: RunName[][] = [];
   let run: RunName[] = [];
   for (const { start, end, word } of getLongestWords(text, { start: 0, end: text.key.length })) {
-    if (word.isIngredient) {
+    if (word.isIngredient && !(word.key.length === 1 && word.allergenTerms[0]?.isWholeItem)) {
       const previousName = run.at(-1);
       const connector = previousName ? getConnector(text, previousName.end, start) : null;
       if (connector === null) {

@@ -1,19 +1,26 @@
-import { getLongestWords, type ScannedText } from '../lexicon/scanWords';
+import { getLongestWords, type ScannedText, type WordMatch } from '../lexicon/scanWords';
 import { isListSeparator, isOpeningBracket } from '../text/characterFolding';
 import { getMatchSpan, isClauseBoundary, type Span } from '../text/normalizedText';
 import { isListedIngredient } from './wordContext';
 
 // These patterns match `plain`: in a key, the ending ます would also match カカオマス.
 const SENTENCE_OPENER =
-  /本品|本製品|本商品|この製品|この商品|当工場|開封後|開栓後|直射日光|高温多湿|要冷蔵|要冷凍|お好みで|万一|写真は/;
+  /本[製商]?品|この[製商]品|当工場|開[封栓]後|直射日光|高温多湿|要冷[蔵凍]|お好みで|万一|写真は/;
 const SENTENCE_ENDING =
-  /(?<!含まれて|含んで|含ま)[いしりきれえげ]ま(?:す|した)|ません|ください|下さい|です(?!り)/;
+  /[いしりきれえげみ]ま(?:す|した)|ません|ください|下さい|です(?!り)|(?<=(?:設備|ライン|施設|工場)で)(?:製造|生産)/;
 const OTHER_CUE =
-  /株式会社|有限会社|\(株\)|\(有\)|工場|〒|TEL|電話|お客様|https?:|www|[市区郡町村][^\d,、()]{0,8}\d+[-−ー丁番]|[をはと]避け|をさけ|[でて]保存(?!料)|召し?上が|乳児用|ヵ月|ヶ月|か月|に記載/;
+  /株式会社|有限会社|\([株有]\)|工場|〒|TEL|電話|お客様|https?:|www|[市区郡町村][^\d,、()]{0,8}\d+[-−ー丁番]|[をは]避け|をさけ|[でて]保存(?!料)|召し?上が|乳児用|月(?:頃|ごろ|から)|に記載/;
 const CUE_PATTERN = new RegExp(
   `(${SENTENCE_OPENER.source})|(${SENTENCE_ENDING.source})|${OTHER_CUE.source}`,
   'g',
 );
+
+/** No real clause is longer, and the limit keeps text without any punctuation linear. */
+const MAX_CLAUSE_LENGTH = 60;
+
+function findIngredients(text: ScannedText, span: Span): WordMatch[] {
+  return getLongestWords(text, span).filter((match) => isListedIngredient(text, match));
+}
 
 /** Stops after an ingredient that the sentence is glued to: 全粉乳よく振ってください. */
 function findProseStart(text: ScannedText, cueStart: number, minStart: number): number {
@@ -21,10 +28,7 @@ function findProseStart(text: ScannedText, cueStart: number, minStart: number): 
   while (start > minStart && !isClauseBoundary(text, start)) {
     start -= 1;
   }
-  const ingredients = getLongestWords(text, { start, end: cueStart }).filter((match) =>
-    isListedIngredient(text, match),
-  );
-  return ingredients.at(-1)?.end ?? start;
+  return findIngredients(text, { start, end: cueStart }).at(-1)?.end ?? start;
 }
 
 /** Stops before an ingredient that is glued to the sentence: 要冷蔵小麦粉、砂糖. */
@@ -33,12 +37,21 @@ function findProseEnd(text: ScannedText, cueEnd: number, maxEnd: number): number
   while (end < maxEnd && !isClauseBoundary(text, end)) {
     end += 1;
   }
-  const lastWord = text.wordByEnd.get(end);
   const nextCharacter = text.key.charAt(end);
   const continuesAsList = isListSeparator(nextCharacter) || isOpeningBracket(nextCharacter);
-  return continuesAsList && lastWord !== undefined && isListedIngredient(text, lastWord)
-    ? Math.max(lastWord.start, cueEnd)
-    : end;
+  return continuesAsList ? (findIngredients(text, { start: cueEnd, end })[0]?.start ?? end) : end;
+}
+
+/** Extends a statement over the rest of its sentence, and over the comma that joins it to a list. */
+export function extendToSentence(text: ScannedText, statement: Span): Span {
+  const followsComma = text.key.charAt(statement.start - 1) === ',';
+  const start = followsComma ? statement.start - 1 : statement.start;
+  const followsListItem = followsComma && !'はで'.includes(text.plain.charAt(start - 1));
+  const followsParticle = !followsListItem && /[ぁ-ん]/.test(text.plain.charAt(start - 1));
+  return {
+    start: followsParticle ? findProseStart(text, start, start - MAX_CLAUSE_LENGTH) : start,
+    end: statement.end,
+  };
 }
 
 /** Finds the clauses that are instructions, company names or addresses, under any heading. */

@@ -1,73 +1,113 @@
+import { canStandAlone } from '../lexicon/lexicon';
 import { getLongestWords, type ScannedText, type WordMatch } from '../lexicon/scanWords';
-import { isListSeparator, toKeyPattern } from '../text/characterFolding';
-import { getKey, hasGapBefore, type Span } from '../text/normalizedText';
-import { isListedIngredient } from './wordContext';
+import { isClosingBracket, isListSeparator } from '../text/characterFolding';
+import { hasGapBefore, isLineStart, type Span } from '../text/normalizedText';
+import { isFollowedByParticle, isListedIngredient } from './wordContext';
 
-const CONTEXT_LENGTH = 16;
-/** What follows a name in a nutrition table or a recipe: 大豆イソフラボン 25mg, 卵 1個. */
-const QUANTITY_PATTERN = toKeyPattern(/^(?:[^,/()\d]{0,7}\d+[mμ]g|:?約?\d+(?:k?g|ml|cc|個|本|枚))/);
-const LIST_SYNTAX_PATTERN = toKeyPattern(/[^\d][,・/]|含む|由来/);
+const CONTEXT_LENGTH = 14;
+const NUTRIENT_AMOUNT_PATTERN = /^[^,/()\d]{0,7}\d+[mμ]g/;
+const RECIPE_AMOUNT_PATTERN = /^:?約?\d+(?:k?g|ml|cc|個|本|枚)/;
+const DIGIT_PATTERN = /\d/;
 
 export interface StrayListContext {
-  /** Where the field's own value starts. That value alone is never an ingredient. */
-  valueStart: number;
+  /** Where the field's own value ends. */
+  valueEnd: number;
   /** True where more of the list is expected, so that any ingredient is evidence enough. */
   isListExpected: boolean;
 }
 
-/** Tests for a word that is a whole line of a list, as opposed to a part of a name like 桃屋. */
-function isStandalone(text: ScannedText, match: WordMatch, valueStart: number): boolean {
-  const startsSegment = match.start === 0 || hasGapBefore(text, match.start);
-  const endsSegment = hasGapBefore(text, match.end) || text.key.charAt(match.end) === '(';
-  const isDistinctive =
-    match.word.key.length > 1 || match.word.allergenTerms.some(({ kind }) => kind === 'name');
-  return match.start !== valueStart && startsSegment && endsSegment && isDistinctive;
+/** Tests for a row of a nutrition table or a recipe: 大豆イソフラボン 25mg, 卵 1個. */
+function hasAmount(text: ScannedText, { end }: WordMatch): boolean {
+  const following = text.key.slice(end, end + CONTEXT_LENGTH);
+  return (
+    NUTRIENT_AMOUNT_PATTERN.test(following) ||
+    (!isLineStart(text, end) && RECIPE_AMOUNT_PATTERN.test(following))
+  );
 }
 
-/** Drops the lines at both ends of `run` that have no ingredient and no list punctuation. */
-function trimToList(text: ScannedText, run: Span, ingredients: WordMatch[]): Span {
-  let start = ingredients[0]?.start ?? run.start;
-  let end = ingredients.at(-1)?.end ?? run.end;
-  for (let index = run.start; index < run.end; index += 1) {
-    const character = text.key.charAt(index);
-    if (isListSeparator(character) && !/\d/.test(text.key.charAt(index + 1))) {
-      start = Math.min(start, Math.max(index - 1, run.start));
-      end = Math.max(end, Math.min(index + 2, run.end));
-    } else if (character === ')' && index >= start) {
-      end = Math.max(end, index + 1);
+/** Tests for a word that is a whole line of a list, as opposed to a part of a name like 桃屋. */
+function isWholeLine(text: ScannedText, { start, end }: WordMatch): boolean {
+  return (
+    (start === 0 || hasGapBefore(text, start)) &&
+    (hasGapBefore(text, end) || text.key.charAt(end) === '(')
+  );
+}
+
+/** Tests for the start of a recipe's sentence: キャベツ、豚肉、 before 卵を加えてください. */
+function continuesAsSentence(text: ScannedText, { end }: Span): boolean {
+  const nextWord = text.wordByStart[end];
+  return (
+    text.key.charAt(end - 1) === ',' &&
+    !isLineStart(text, end) &&
+    nextWord !== undefined &&
+    isFollowedByParticle(text, nextWord)
+  );
+}
+
+/** Returns each list separator with the characters on both sides. A date has none. */
+function findSeparatorSpans(text: ScannedText, passage: Span): Span[] {
+  const spans: Span[] = [];
+  for (let index = passage.start; index < passage.end; index += 1) {
+    if (
+      isListSeparator(text.key.charAt(index)) &&
+      !DIGIT_PATTERN.test(text.key.charAt(index + 1))
+    ) {
+      spans.push({
+        start: Math.max(index - 1, passage.start),
+        end: Math.min(index + 2, passage.end),
+      });
     }
   }
-  while (start > run.start && !hasGapBefore(text, start)) {
+  return spans;
+}
+
+/** Drops the lines at both ends of `passage` that hold no evidence and close no bracket. */
+function trimToEvidence(text: ScannedText, passage: Span, evidence: Span[]): Span {
+  let start = evidence.reduce((min, span) => Math.min(min, span.start), passage.end);
+  let end = evidence.reduce((max, span) => Math.max(max, span.end), passage.start);
+  for (let index = end; index < passage.end; index += 1) {
+    if (isClosingBracket(text.key.charAt(index))) {
+      end = index + 1;
+    }
+  }
+  while (start > passage.start && !hasGapBefore(text, start)) {
     start -= 1;
   }
-  while (end < run.end && !hasGapBefore(text, end)) {
+  while (end < passage.end && !hasGapBefore(text, end)) {
     end += 1;
   }
   return { start, end };
 }
 
 /**
- * Returns the part of `run` that is ingredient list although it is under another heading, as
+ * Returns the part of `passage` that is ingredient list although no list heading leads to it, as
  * happens when OCR returns rows out of order or a second photo starts in the middle of the list.
  */
 export function findStrayList(
   text: ScannedText,
-  run: Span,
-  { valueStart, isListExpected }: StrayListContext,
+  passage: Span,
+  { valueEnd, isListExpected }: StrayListContext,
 ): Span | null {
-  const ingredients = getLongestWords(text, run).filter(
-    (match) =>
-      isListedIngredient(text, match) &&
-      !QUANTITY_PATTERN.test(text.key.slice(match.end, match.end + CONTEXT_LENGTH)),
+  const ingredients = getLongestWords(text, passage).filter(
+    (match) => isListedIngredient(text, match) && !hasAmount(text, match),
   );
-  if (ingredients.length === 0) {
-    return null;
-  }
+  const separators = findSeparatorSpans(text, passage);
+  const isExpectedAt = ({ start }: Span): boolean => isListExpected && start >= valueEnd;
+  const firstCharacter = { start: passage.start, end: passage.start + 1 };
+  const closesBracket = isExpectedAt(passage) && isClosingBracket(text.key.charAt(passage.start));
+
   const isList =
-    LIST_SYNTAX_PATTERN.test(getKey(text, run)) ||
+    closesBracket ||
+    separators.some(isExpectedAt) ||
     ingredients.some(
-      (match) =>
-        isStandalone(text, match, valueStart) || (isListExpected && match.start !== valueStart),
-    );
-  return isList ? trimToList(text, run, ingredients) : null;
+      (match) => isExpectedAt(match) || (canStandAlone(match.word) && isWholeLine(text, match)),
+    ) ||
+    (ingredients.length > 0 && separators.length > 0 && !continuesAsSentence(text, passage));
+  return isList
+    ? trimToEvidence(text, passage, [
+        ...ingredients,
+        ...separators,
+        ...(closesBracket ? [firstCharacter] : []),
+      ])
+    : null;
 }

@@ -31,9 +31,13 @@ export function foldCharacter(character: string): string {
   return getFoldedCharacters().get(character) ?? character;
 }
 
-/** Folds the Japanese characters of `pattern`, so that a readable pattern matches a key. */
-export function toKeyPattern(pattern: RegExp): RegExp {
-  return new RegExp(pattern.source.replace(/[^ -~]/g, foldCharacter), pattern.flags);
+/**
+ * Folds the Japanese characters of a readable pattern so that it matches a key. Further patterns
+ * must match in sequence after the first, which supplies the flags.
+ */
+export function toKeyPattern(pattern: RegExp, ...nextPatterns: RegExp[]): RegExp {
+  const source = [pattern, ...nextPatterns].map((part) => `(?:${part.source})`).join('');
+  return new RegExp(source.replace(/[^ -~]/g, foldCharacter), pattern.flags);
 }
 
 /** Tests a key character. `[` is any non-round bracket, and `。` is also any bullet. */

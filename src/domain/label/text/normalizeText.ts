@@ -4,8 +4,8 @@ import type { Gap, NormalizedText } from './normalizedText';
 
 /** Zero-width characters, variation selectors, and the underscores of `_小麦_`. */
 export const INVISIBLE_PATTERN =
-  /[_\u00ad\u200b-\u200f\u202a-\u202e\u2060\ufeff]|[\ufe00-\ufe0f]|\udb40[\udd00-\uddef]/g;
-export const HTML_TAG_PATTERN = /<\/?[a-z][ -;=?-~]{0,200}>/gi;
+  /[_＿\u00ad\u200b-\u200f\u202a-\u202e\u2060\ufeff]|[\ufe00-\ufe0f]|\udb40[\udd00-\uddef]/g;
+export const HTML_TAG_PATTERN = /<\/?[a-z][^<>\u3040-\u9fff]{0,200}>/gi;
 
 const HTML_LINE_BREAK_PATTERN = /^<\/?(?:br|p|div|tr|li)\b/i;
 const HTML_ENTITY_PATTERN = /&(?:[a-z]{2,6}|#\d{1,5});/g;

@@ -50,17 +50,16 @@ export function getMatchSpan(match: RegExpExecArray): Span {
   return { start: match.index, end: match.index + match[0].length };
 }
 
-/** Returns the maximal spans within `bounds` whose every index satisfies `isIncluded`. */
-export function findSpans(bounds: Span, isIncluded: (index: number) => boolean): Span[] {
+/** Returns the maximal spans within `bounds` where `mask` is 0. */
+export function findUnmaskedSpans(bounds: Span, mask: Uint8Array): Span[] {
+  const flags = mask.subarray(0, bounds.end);
   const spans: Span[] = [];
-  let start = bounds.start;
-  for (let index = start; index <= bounds.end; index += 1) {
-    if (index === bounds.end || !isIncluded(index)) {
-      if (index > start) {
-        spans.push({ start, end: index });
-      }
-      start = index + 1;
-    }
+  let start = flags.indexOf(0, bounds.start);
+  while (start !== -1) {
+    const maskedIndex = flags.indexOf(1, start);
+    const end = maskedIndex === -1 ? bounds.end : maskedIndex;
+    spans.push({ start, end });
+    start = flags.indexOf(0, end);
   }
   return spans;
 }
@@ -72,4 +71,17 @@ export function createMask(text: NormalizedText, spans: Span[]): Uint8Array {
     mask.fill(1, start, end);
   }
   return mask;
+}
+
+/** Splits `span` before each index inside it that satisfies `isBoundary`. */
+export function splitSpan(span: Span, isBoundary: (index: number) => boolean): Span[] {
+  const pieces: Span[] = [];
+  let { start } = span;
+  for (let end = start + 1; end <= span.end; end += 1) {
+    if (end === span.end || isBoundary(end)) {
+      pieces.push({ start, end });
+      start = end;
+    }
+  }
+  return pieces;
 }

@@ -1,0 +1,36 @@
+import { getAllergen } from '@/domain/dictionary/allergens';
+import { getEntry, getEntryName } from '@/domain/dictionary/entries';
+import { analyzeLabel } from '@/domain/label/analyzeLabel';
+
+import type { LabelRow } from './labelRow';
+
+/** Analyzes one row and returns the result as one line of JSON. */
+export function formatAnalysis({ id, text }: LabelRow): string {
+  const analysis = analyzeLabel(text);
+  return JSON.stringify({
+    id,
+    additives: analysis.additives.map(({ entryId, matchedText, purpose }) => {
+      const entry = getEntry(entryId);
+      return {
+        id: entryId,
+        name: getEntryName(entry, 'ja'),
+        matchedText,
+        purpose,
+        isCollective: entry.isCollective,
+      };
+    }),
+    allergens: analysis.allergens.map(({ allergenId, matchType, matchedText }) => ({
+      id: allergenId,
+      tier: getAllergen(allergenId).tier,
+      matchType,
+      matchedText,
+    })),
+    unmatchedTokens: analysis.unmatchedTokens.map((token) => token.text),
+    warnings: analysis.warnings,
+    productName: analysis.productName,
+    suggestions: analysis.suggestions.map((suggestion) => ({
+      text: suggestion.text,
+      replacement: suggestion.replacement,
+    })),
+  });
+}

@@ -1,0 +1,84 @@
+import type { ScannedText } from '../lexicon/scanWords';
+import { isListSeparator, isOpeningBracket } from '../text/characterFolding';
+import type { PrefixedSpan } from '../text/joinSpans';
+import { findUnmaskedSpans, isLineStart, splitSpan, type Span } from '../text/normalizedText';
+import { isListField, type Field } from './findFields';
+import { findStrayList } from './findStrayList';
+
+function endsUnfinished(text: ScannedText, span: Span | undefined): boolean {
+  const lastCharacter = span ? text.key.charAt(span.end - 1) : '';
+  return isListSeparator(lastCharacter) || isOpeningBracket(lastCharacter);
+}
+
+/** A blank line can start another photo, and the g of a weight ends a row of a nutrition table. */
+function splitIntoPassages(text: ScannedText, span: Span): Span[] {
+  return splitSpan(
+    span,
+    (index) =>
+      text.gaps[index] === 'blankLine' ||
+      (text.key.charAt(index - 1) === 'g' &&
+        /\d[mμk]?g$/.test(text.key.slice(Math.max(0, index - 3), index))),
+  );
+}
+
+/** Returns where the line of the heading ends. What stands on it is the field's own value. */
+function findValueEnd(text: ScannedText, field: Field): number {
+  let end = field.start;
+  while (field.kind === 'other' && end < field.end && !isLineStart(text, end)) {
+    end += 1;
+  }
+  return end;
+}
+
+/** A 添加物 heading means what a slash means, and a repeated 原材料名 starts another part. */
+function getHeadingPrefix(field: Field, isFirstListField: boolean): string {
+  if (field.kind === 'additives') {
+    return '/';
+  }
+  return isFirstListField ? '' : ':';
+}
+
+/** Collects the pieces of the list from the text that `mask` leaves, whichever field they are in. */
+export function findListSpans(
+  text: ScannedText,
+  fields: Field[],
+  mask: Uint8Array,
+): PrefixedSpan[] {
+  const firstListField = fields.find(isListField);
+  const hasIngredientsHeading = fields.some(({ kind }) => kind === 'ingredients');
+  const listSpans: PrefixedSpan[] = [];
+  // OCR can return the column of headings before the column of values.
+  let isListFieldEmpty = false;
+
+  for (const field of fields) {
+    const spans = findUnmaskedSpans(field, mask);
+    const isList = isListField(field) || (field.kind === 'preamble' && !hasIngredientsHeading);
+    if (isList) {
+      const firstSpan = spans.shift();
+      isListFieldEmpty = firstSpan === undefined && isListField(field);
+      if (firstSpan) {
+        listSpans.push({
+          ...firstSpan,
+          prefix: getHeadingPrefix(field, field === firstListField || field.kind === 'preamble'),
+        });
+      }
+    }
+    const valueEnd = findValueEnd(text, field);
+    for (const passage of spans.flatMap((span) =>
+      isList ? span : splitIntoPassages(text, span),
+    )) {
+      const isListExpected =
+        isList ||
+        isListFieldEmpty ||
+        field.kind === 'allergens' ||
+        text.gaps[passage.start] === 'blankLine' ||
+        endsUnfinished(text, listSpans.at(-1));
+      const strayList = findStrayList(text, passage, { valueEnd, isListExpected });
+      if (strayList) {
+        listSpans.push(strayList);
+        isListFieldEmpty = false;
+      }
+    }
+  }
+  return listSpans;
+}

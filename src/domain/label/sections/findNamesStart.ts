@@ -1,0 +1,60 @@
+import { isUseName } from '../lexicon/lexicon';
+import type { ScannedText } from '../lexicon/scanWords';
+import { isListSeparator } from '../text/characterFolding';
+import { isClauseBoundary } from '../text/normalizedText';
+import { isAllergenName, type RunName } from './findNameRuns';
+
+const TOPIC_LENGTH = 5;
+const TOPIC_PATTERN = /(?:[品でに]は|(?:ライン|工場|設備|施設)で|は(?=[、,]))[、,]?$/;
+
+/** Walks left from the last name for as long as `isJoined` accepts the name before. */
+function findChainStart(
+  run: RunName[],
+  isJoined: (previous: RunName, name: RunName) => boolean,
+): number {
+  let start = 0;
+  for (let index = run.length - 1; index >= 0; index -= 1) {
+    const name = run[index];
+    const previous = run[index - 1];
+    start = name?.start ?? start;
+    if (name === undefined || previous === undefined || !isJoined(previous, name)) {
+      break;
+    }
+  }
+  return start;
+}
+
+/** In 小麦粉・保存料不使用 the claim is about the additive alone. */
+function isConjoined(previous: RunName, name: RunName): boolean {
+  const isFoodBeforeUse =
+    isUseName(name.word) && !isUseName(previous.word) && !isAllergenName(previous);
+  return name.connector === 'conjunction' && !isFoodBeforeUse;
+}
+
+/** A statement enumerates allergens or uses, so 小麦粉 before a comma is an item of the list. */
+function isEnumerated(previous: RunName, name: RunName): boolean {
+  const isSameClass = isUseName(name.word)
+    ? isUseName(previous.word)
+    : isAllergenName(previous) && name.word.allergenTerms.length > 0;
+  return isConjoined(previous, name) || (name.connector === 'comma' && isSameClass);
+}
+
+function followsTopic(text: ScannedText, index: number): boolean {
+  return TOPIC_PATTERN.test(text.plain.slice(Math.max(0, index - TOPIC_LENGTH), index));
+}
+
+/**
+ * Returns where the names of a statement start within `run`. In 砂糖、卵、乳不使用 the list runs
+ * into the statement, so names before a comma belong to it only if they start a sentence and it
+ * has no ・ of its own.
+ */
+export function findNamesStart(text: ScannedText, run: RunName[], listStarts: Set<number>): number {
+  const conjoinedStart = findChainStart(run, isConjoined);
+  const start = findChainStart(run, isEnumerated);
+  const startsSentence =
+    conjoinedStart === run.at(-1)?.start &&
+    isClauseBoundary(text, start) &&
+    !isListSeparator(text.key.charAt(start - 1)) &&
+    !listStarts.has(start);
+  return startsSentence || followsTopic(text, start) ? start : conjoinedStart;
+}
