@@ -1,1 +1,107 @@
-export const premium = {};
+export const premium = {
+  title: 'プレミアム',
+  viewPremium: 'プレミアムを見る',
+  restore: '購入を復元',
+  quota: {
+    remainingToday_one: '今日はあと{{count}}回',
+    remainingToday_other: '今日はあと{{count}}回',
+    remaining_one: 'あと{{count}}回',
+    remaining_other: 'あと{{count}}回',
+    explanationTitle: '無料スキャンについて',
+    lifetimeTitle: 'はじめの{{scanCount}}回',
+    lifetimeDetail: '期限はなく、先に使われます',
+    dailyTitle: '毎日{{scanCount}}回',
+    dailyDetail: '日付が変わると、また使えます',
+    countingTitle: '新しいラベルを調べたときだけ数えます',
+    countingDetail: '撮り直し、再読み取り、文字の修正は数えません。履歴と辞書はいつでも使えます。',
+    exhaustedTitle: '今日の無料スキャンは使いきりました',
+    exhaustedDetail: '明日また1回使えます。履歴の修正はいつでも。',
+  },
+  headline: { lead: '気になるラベルを、', emphasis: '何回でも', ending: '。' },
+  benefit: 'スキャンの回数が無制限になります',
+  example: {
+    caption: '結果の例',
+    sampleProductName: 'いちごクリームビスケット',
+    omitted_one: 'ほか{{count}}件',
+    omitted_other: 'ほか{{count}}件',
+  },
+  planGroup: 'プラン',
+  plans: {
+    yearly: { name: '年額', fullName: '年額プラン', unit: '/年', price: '年額{{price}}' },
+    monthly: { name: '月額', fullName: '月額プラン', unit: '/月', price: '月額{{price}}' },
+  },
+  monthlyEquivalent: '月あたり約{{price}}',
+  renewsMonthly: '1か月ごとに更新',
+  timeline: {
+    today: '今日',
+    trialStarts: '無料体験を開始',
+    deadline: '{{time}}までに解約すれば無料',
+    firstPayment: '初回のお支払い',
+  },
+  freeTierNote: '無料のままでも、毎日1回スキャンできます。',
+  billedFrom: '{{date}}から {{price}}',
+  billedFromToday: '今日から {{price}}',
+  startTrial: {
+    day_one: '{{count}}日間無料ではじめる',
+    day_other: '{{count}}日間無料ではじめる',
+    month_one: '{{count}}か月無料ではじめる',
+    month_other: '{{count}}か月無料ではじめる',
+  },
+  subscribe: 'プレミアムをはじめる',
+  renewalTerms: '更新の{{hourCount}}時間前までにストアで解約しないと自動更新されます。',
+  terms: '利用規約',
+  privacy: 'プライバシー',
+  reloadPlans: 'もう一度読み込む',
+  plansErrors: {
+    offline: {
+      title: '$t(common.needsConnection)',
+      detail: '接続すると、プランと料金を表示します。',
+    },
+    failed: {
+      title: 'プランを読み込めませんでした',
+      detail: '少し待ってから、もう一度お試しください。',
+    },
+    storeUnavailable: {
+      title: 'この端末ではストアを利用できません',
+      detail: 'ストアへのサインインと、購入の制限をご確認ください。',
+    },
+  },
+  notices: {
+    offline: {
+      title: '$t(common.needsConnection)',
+      detail: '接続してから、もう一度お試しください。',
+    },
+    pending: {
+      title: '購入の承認を待っています',
+      detail: '承認やお支払いが済むと、自動で切りかわります。',
+    },
+    purchaseFailed: {
+      title: '購入を完了できませんでした',
+      detail: 'もう一度お試しください。お支払い済みの場合は「購入を復元」をお使いください。',
+    },
+    restored: { title: '購入を復元しました', detail: 'この端末でも、何回でもスキャンできます。' },
+    nothingToRestore: {
+      title: '復元できる購入が見つかりませんでした',
+      detail: '購入時と同じストアのアカウントかご確認ください。',
+    },
+    restoreFailed: {
+      title: '購入を復元できませんでした',
+      detail: 'ストアにサインインして、もう一度お試しください。',
+    },
+  },
+  status: {
+    phases: { free: '無料プラン', trial: '無料体験中', paid: 'プレミアム' },
+    until: '{{date}}まで',
+    lastChecked: '最終確認 {{date}}',
+    viewDetails: '詳細',
+  },
+  active: {
+    title: 'プレミアムをご利用中です',
+    message: '気になるラベルを、何回でもスキャンできます。',
+    periodEnds: { trial: '無料体験の終了日', paid: '次の更新日' },
+    periodNote: '解約済みの場合は、この日まで使えます。',
+    manage: 'プランの確認・解約',
+    manageDetail: '{{storeName}}が開きます',
+    scan: 'スキャンする',
+  },
+};

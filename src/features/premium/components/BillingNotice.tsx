@@ -1,0 +1,30 @@
+import Clock from 'lucide-react-native/icons/clock';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { IconComponent } from '@/components/iconComponent';
+import { InlineNotice } from '@/components/InlineNotice';
+
+import type { BillingNoticeType } from '../hooks/useBillingActions';
+
+const APPEARANCES: Record<BillingNoticeType, { icon?: IconComponent; tone?: 'error' }> = {
+  offline: { icon: WifiOff },
+  pending: { icon: Clock },
+  purchaseFailed: { tone: 'error' },
+  restored: { icon: RotateCcw },
+  nothingToRestore: {},
+  restoreFailed: { tone: 'error' },
+};
+
+export function BillingNotice({ type }: { type: BillingNoticeType }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <InlineNotice
+      {...APPEARANCES[type]}
+      title={t(`premium.notices.${type}.title`)}
+      detail={t(`premium.notices.${type}.detail`)}
+    />
+  );
+}

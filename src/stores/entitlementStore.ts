@@ -1,0 +1,118 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import {
+  type CachedEntitlement,
+  type Entitlement,
+  FREE_ENTITLEMENT,
+  mergeEntitlement,
+  type PlanId,
+} from '@/domain/billing/entitlement';
+import type { PurchaseResult } from '@/services/billing/billing';
+import type { Services } from '@/services/services';
+import { createEntitlementRepository } from '@/storage/entitlementRepository';
+
+import { createTaskQueue } from './taskQueue';
+
+const UNCHECKED_ENTITLEMENT: CachedEntitlement = { ...FREE_ENTITLEMENT, checkedAt: null };
+
+export type PurchaseOutcome = PurchaseResult['status'] | 'failed';
+
+export type RestoreOutcome = 'restored' | 'nothingToRestore' | 'failed';
+
+export interface EntitlementState {
+  entitlement: CachedEntitlement;
+  /** True when the latest refresh failed or was skipped offline. */
+  isStale: boolean;
+  hasPendingPurchase: boolean;
+  /** Held here, not in a screen, because it continues after the user leaves that screen. */
+  activeOperation: 'purchase' | 'restore' | null;
+  loadEntitlement: () => Promise<void>;
+  /** Never rejects: after a failure the cached entitlement stands. */
+  refreshEntitlement: () => Promise<void>;
+  markEntitlementStale: () => void;
+  purchasePlan: (planId: PlanId) => Promise<PurchaseOutcome>;
+  restorePurchases: () => Promise<RestoreOutcome>;
+}
+
+export function createEntitlementStore({
+  keyValueStorage,
+  billing,
+}: Pick<Services, 'keyValueStorage' | 'billing'>): StoreApi<EntitlementState> {
+  const repository = createEntitlementRepository(keyValueStorage);
+  const enqueueWrite = createTaskQueue();
+  /** Incremented to invalidate every refresh in flight, whose answer may be out of date. */
+  let generation = 0;
+
+  return createStore<EntitlementState>((set, get) => {
+    function cacheEntitlement(reported: Entitlement): void {
+      generation += 1;
+      const entitlement = {
+        ...mergeEntitlement(get().entitlement, reported),
+        checkedAt: new Date().toISOString(),
+      };
+      const hasPendingPurchase = get().hasPendingPurchase && !entitlement.isPremium;
+      set({ entitlement, hasPendingPurchase, isStale: false });
+      // A failed write loses nothing: the app store reports the entitlement again at the next launch.
+      enqueueWrite(() => repository.writeRecord(entitlement)).catch(() => undefined);
+    }
+
+    return {
+      entitlement: UNCHECKED_ENTITLEMENT,
+      isStale: false,
+      hasPendingPurchase: false,
+      activeOperation: null,
+
+      async loadEntitlement() {
+        set({ entitlement: (await repository.readRecord()) ?? UNCHECKED_ENTITLEMENT });
+      },
+
+      async refreshEntitlement() {
+        generation += 1;
+        const requestGeneration = generation;
+        const reported = await billing.getEntitlement().catch(() => null);
+        if (requestGeneration !== generation) {
+          return;
+        }
+        if (reported === null) {
+          get().markEntitlementStale();
+        } else {
+          cacheEntitlement(reported);
+        }
+      },
+
+      markEntitlementStale() {
+        set({ isStale: true });
+      },
+
+      async purchasePlan(planId) {
+        set({ activeOperation: 'purchase' });
+        try {
+          const result = await billing.purchase(planId);
+          if (result.status === 'purchased') {
+            cacheEntitlement(result.entitlement);
+          } else if (result.status === 'pending') {
+            set({ hasPendingPurchase: true });
+          }
+          return result.status;
+        } catch {
+          return 'failed';
+        } finally {
+          set({ activeOperation: null });
+        }
+      },
+
+      async restorePurchases() {
+        set({ activeOperation: 'restore' });
+        try {
+          const reported = await billing.restore();
+          cacheEntitlement(reported);
+          return reported.isPremium ? 'restored' : 'nothingToRestore';
+        } catch {
+          return 'failed';
+        } finally {
+          set({ activeOperation: null });
+        }
+      },
+    };
+  });
+}
