@@ -1,8 +1,20 @@
+import type { Purpose } from '@/domain/dictionary/purpose';
+
 export const SCAN_SOURCES = ['camera', 'photo', 'manual'] as const;
 
 export type ScanSource = (typeof SCAN_SOURCES)[number];
 
-export interface Scan {
+/** Derived from the scan's text and stored, so that a search does not analyze every scan. */
+export interface ScanSummary {
+  /** The dictionary and matcher versions that produced the other fields. */
+  analysisVersion: string;
+  matchedAdditiveIds: string[];
+  additivePurposes: Purpose[];
+  allergenIds: string[];
+  unmatchedTokens: string[];
+}
+
+export interface Scan extends ScanSummary {
   id: string;
   /** ISO 8601 in UTC. */
   createdAt: string;
@@ -10,10 +22,8 @@ export interface Scan {
   imageFileNames: string[];
   rawText: string;
   editedText: string | null;
+  /** The user's name for the product, otherwise the name on the label. */
   productName: string | null;
-  matchedAdditiveIds: string[];
-  allergenIds: string[];
-  unmatchedTokens: string[];
   source: ScanSource;
   usedAi: boolean;
   countedAsQuota: boolean;

@@ -1,0 +1,33 @@
+import type { Scan } from './scan';
+
+function isNewer(first: Scan, second: Scan): boolean {
+  return first.createdAt === second.createdAt
+    ? first.id > second.id
+    : first.createdAt > second.createdAt;
+}
+
+/** Binary search for the index that `scan` has, or would have, in `scans`. */
+function findSortedIndex(scans: readonly Scan[], scan: Scan): number {
+  let low = 0;
+  let high = scans.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    const middleScan = scans[middle];
+    if (middleScan !== undefined && isNewer(middleScan, scan)) {
+      low = middle + 1;
+    } else {
+      high = middle;
+    }
+  }
+  return low;
+}
+
+/** Returns `scans`, which is sorted newest first, with each of `newScans` inserted or replaced. */
+export function upsertScans(scans: readonly Scan[], newScans: readonly Scan[]): Scan[] {
+  const result = scans.slice();
+  for (const scan of newScans) {
+    const index = findSortedIndex(result, scan);
+    result.splice(index, result[index]?.id === scan.id ? 1 : 0, scan);
+  }
+  return result;
+}
