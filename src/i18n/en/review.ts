@@ -1,3 +1,84 @@
 import type { review as japanese } from '../ja/review';
 
-export const review: typeof japanese = {};
+export const review: typeof japanese = {
+  title: 'Check the text',
+  rotate: 'Rotate the photo',
+  reread: 'Re-read area',
+  analyze: 'Analyse',
+  readText: 'Text we read',
+  tapToEdit: 'Tap to correct',
+  reading: 'Reading on device…',
+  freeNote: 'Re-reading and correcting are free',
+  textTooLong: 'The limit is {{limit, number}} characters. This text has {{length, number}}.',
+  textKept: 'Your text is unchanged.',
+  uploadPreview: 'The image to be sent',
+  crop: {
+    label: 'Area to read',
+    hint: 'Use the actions to move or resize the area',
+    position: '{{left}} to {{right}}% from the left, {{top}} to {{bottom}}% from the top',
+    actions: {
+      moveUp: 'Move up',
+      moveDown: 'Move down',
+      moveLeft: 'Move left',
+      moveRight: 'Move right',
+      enlarge: 'Enlarge',
+      shrink: 'Shrink',
+      selectAll: 'Select the whole photo',
+    },
+  },
+  unreadable: {
+    title: "Couldn't read the label",
+    message: 'Fit the area to the text and try again.',
+    aiReadDetail: 'For faded print. You confirm first.',
+    typeDetail: 'Copy the list from the label',
+    reportDetail: 'Anonymous, to improve reading',
+  },
+  missingPhoto: {
+    title: "Couldn't open the saved photo",
+    detail: 'The text is still here, and you can correct it by hand.',
+  },
+  scanUnavailable: {
+    title: "Couldn't open this scan",
+    message: 'Go back and try again.',
+    action: 'Go back',
+  },
+  lostAllergens: {
+    title: 'In the earlier text but not in this one: {{names}}',
+    detail: 'This read may have missed something. Compare it with the label.',
+    restore: 'Restore the earlier text',
+  },
+  photos: {
+    name: 'Photo {{number}}',
+    text: 'Text of photo {{number}}',
+    typedText: 'Typed text',
+    remove: 'Delete this photo',
+    removeTitle: 'Delete this photo?',
+    removeMessage: 'Its text goes with it. Other photos and their text stay.',
+  },
+  replaceEdits: {
+    title: 'Replace your corrections?',
+    message: 'The newly read text will replace the text you corrected by hand.',
+    confirm: 'Replace',
+  },
+  discard: {
+    title: 'Discard your changes?',
+    message: "What you typed or corrected hasn't been saved yet.",
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+  typed: {
+    editTitle: 'Correct the text',
+    productName: 'Product name (optional)',
+    ingredients: 'Ingredients',
+    placeholder: 'e.g. 小麦粉、砂糖／乳化剤、香料',
+    separators: 'Separators',
+    keys: {
+      comma: 'Insert a comma',
+      slash: 'Insert a slash',
+      openBracket: 'Insert an opening bracket',
+      closeBracket: 'Insert a closing bracket',
+    },
+    hintTitle: 'Type the Japanese as it is printed',
+    hintDetail: 'Include the allergen statement, 一部に〜を含む.',
+  },
+};

@@ -1,1 +1,41 @@
-export const scan = {};
+export const scan = {
+  shutter: 'ラベルを撮影',
+  lockedHint: 'プレミアムの案内を開きます',
+  fromPhoto: '写真から',
+  typeText: '文字を入力',
+  frameHint: '「原材料名」を枠に合わせてください',
+  addPhotoHint: 'つづきを枠に合わせてください',
+  turnTorchOn: 'ライトをつける',
+  turnTorchOff: 'ライトを消す',
+  captureFailed: '撮影できませんでした。もう一度お試しください',
+  photoUnreadable: '写真を開けませんでした',
+  settingsUnavailable: '設定を開けませんでした',
+  camera: {
+    notAsked: {
+      title: 'ラベルをカメラで読み取ります',
+      message: 'つぎに、カメラの許可をおたずねします。\n文字は端末の中で読み取ります。',
+      action: 'つづける',
+    },
+    denied: {
+      title: 'カメラがオフになっています',
+      message: '設定でカメラを許可してください。\n写真からも読み取れます。',
+      action: '設定を開く',
+    },
+    failed: {
+      title: 'カメラを起動できませんでした',
+      message: 'ほかのアプリが使用中かもしれません。\n写真からも読み取れます。',
+      action: 'もう一度試す',
+    },
+  },
+  tips: {
+    title: 'きれいに読み取るコツ',
+    goodExample: '正面から、大きく',
+    badExample: 'ななめ・ピンぼけ',
+    goodExampleLabel: 'よい例：正面から、大きく',
+    badExampleLabel: '読みにくい例：ななめ・ピンぼけ',
+    flatten: '袋のしわをのばす',
+    avoidGlare: '光の反射を避ける',
+    includeNotes: '欄外の注意書きもいっしょに',
+    dismiss: 'わかりました',
+  },
+};

@@ -1,0 +1,39 @@
+import { expect } from '@playwright/test';
+
+import type { AppDriver } from './appFixture';
+
+/** In a browser, expo-camera reports that it is ready before the video has its first frame. */
+export async function pressShutter(app: AppDriver): Promise<void> {
+  await app.page.waitForFunction(
+    () => document.querySelector('video')?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA,
+  );
+  await app.pressButton(app.t('scan.shutter'));
+}
+
+/** From a camera screen to Review. */
+export async function pickSample(app: AppDriver, fileName: string): Promise<void> {
+  await app.pressButton(app.t('scan.fromPhoto'));
+  await app.pressButton(fileName);
+}
+
+/** From Review to Result. */
+export async function analyzeDraft(app: AppDriver): Promise<void> {
+  await app.pressButton(app.t('review.analyze'));
+  await expect(app.getText(app.t('common.checkActualLabel'))).toBeVisible();
+}
+
+export async function analyzeTypedText(app: AppDriver, text: string): Promise<void> {
+  await app.pressButton(app.t('scan.typeText'));
+  await app.page.getByRole('textbox', { name: app.t('review.typed.ingredients') }).fill(text);
+  await analyzeDraft(app);
+}
+
+export async function scanWithCamera(app: AppDriver): Promise<void> {
+  await pressShutter(app);
+  await analyzeDraft(app);
+}
+
+export async function scanSample(app: AppDriver, fileName: string): Promise<void> {
+  await pickSample(app, fileName);
+  await analyzeDraft(app);
+}
