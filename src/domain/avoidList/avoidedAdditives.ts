@@ -1,5 +1,6 @@
 import type { DictionaryEntry } from '@/domain/dictionary/dictionaryEntry';
 import { findEntry, getEntry } from '@/domain/dictionary/entries';
+import type { Purpose } from '@/domain/dictionary/purpose';
 import type { AdditiveMatch } from '@/domain/label/labelAnalysis';
 import type { AvoidList } from '@/domain/profile/profile';
 
@@ -29,6 +30,10 @@ const getAdditiveIndex = memoizeByIdentity((avoidList: AvoidList) => {
     purposes: new Set([...avoidList.avoidPurposes, ...namedPurposes]),
   };
 });
+
+export function isPurposeAvoided(purpose: Purpose, avoidList: AvoidList): boolean {
+  return getAdditiveIndex(avoidList).purposes.has(purpose);
+}
 
 export function getAdditiveAvoidance(
   { entryId, purpose }: Pick<AdditiveMatch, 'entryId' | 'purpose'>,

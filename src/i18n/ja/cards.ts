@@ -1,1 +1,82 @@
-export const cards = {};
+export const cards = {
+  backToCard: '{{name}}に戻る',
+  allergen: 'アレルゲン',
+  collectiveName: '一括名',
+  printedAs: 'このラベルの表示',
+  otherNames: '別名',
+  insNumber: 'INS番号',
+  delisted: '{{date}}に、既存添加物の名簿から削除されました',
+  collective: {
+    title: 'いくつかの物質をまとめて表示できる名前です',
+    detail: 'どれが使われているかは、この名前からはわかりません。そのため1日の目安は表示しません。',
+  },
+  members: {
+    complete: 'この名前で表示できるもの',
+    examples: 'この名前で表示できるものの例',
+    differ: 'ADI（許容一日摂取量）の評価は、物質ごとに異なります',
+  },
+  showAll: 'すべて見る（{{total}}件）',
+  showMore: 'さらに見る（残り{{remaining}}件）',
+  guide: {
+    title: '{{name}}の体重での目安',
+    title_me: 'わたしの体重での目安',
+    subtitle: 'ADIから計算した参考値',
+    perMemberSubtitle: '物質ごとにADIから計算した参考値',
+    needsWeight: '体重を入れると目安を表示します',
+    addWeight: '体重を入力',
+    infantTitle: '生後16週までは目安を表示しません',
+    infantDetail:
+      '{{name}}は生後16週未満の可能性があります。この時期の赤ちゃんには、ADIをそのまま当てはめられないとされています。',
+    adi: '許容一日摂取量 ADI',
+    adiValue: 'ADI {{value}} mg/kg体重/日',
+    weight: '体重',
+    units: { mgPerDay: 'mg/日', adi: 'mg/kg体重/日', weight: 'kg' },
+    adiNote:
+      'ADIは、毎日一生とり続けても健康への悪影響がないと推定される量で、とるべき量ではありません。この商品に含まれる量は、ラベルからはわかりません。',
+    infantNote: '生後16週未満の赤ちゃんには、そのまま当てはまりません。',
+    notInDictionary: 'この辞書にはADIの記載がありません',
+    conclusions: {
+      notSpecified: 'ADIは「特定しない」',
+      notAllocated: 'ADIは設定されていません',
+      notAnAdi: 'ADIとは別の指標があります',
+      otherConclusion: '数値のADIはありません',
+    },
+    evaluator: '{{body}}（{{year}}年）',
+    expressedAs: '{{substance}}としての量です。',
+    group: '同じグループの物質を合わせた量です。',
+    groupWithNames: '{{names}}など、同じグループの物質を合わせた量です。',
+    counterpart: 'もっとも近い物質についての評価で、日本の規格とは異なることがあります。',
+    foreignBody: '日本の評価とは異なることがあります。',
+  },
+  tierMeanings: {
+    mandatory:
+      '表示が義務づけられている「特定原材料」です。容器包装された加工食品に原材料として含まれるときは、表示する決まりです。',
+    recommended:
+      '表示が推奨されている「特定原材料に準ずるもの」です。義務ではないため、含まれていても表示されないことがあります。',
+    formerlyRecommended:
+      '以前は表示が推奨されていた品目です。いまは対象外のため、含まれていても表示されないことがあります。',
+  },
+  wordsFound: 'このラベルで見つかった語',
+  matchTypes: {
+    declared: '原材料に記載',
+    uncertain: '読み違いの可能性',
+    implied: '原材料から推定',
+    precautionary: '同じ設備で製造',
+  },
+  labelNames: 'ラベルでの書かれ方の例',
+  ownScans: {
+    title: '見つかったスキャン',
+    otherTitle: 'ほかに見つかったスキャン',
+    loadFailed: '履歴を読み込めませんでした',
+  },
+  sources: '出典',
+  avoid: {
+    add: '{{name}}の避けたいものに追加',
+    add_me: 'わたしの避けたいものに追加',
+    added: '{{name}}の避けたいものに登録中',
+    added_me: 'わたしの避けたいものに登録中',
+    saveFailed: '保存できませんでした。避けたいものは変わっていません',
+    certain: '避けたいものの「{{names}}」にあたります',
+    possible: '避けたいものの「{{names}}」にあたる可能性があります',
+  },
+};

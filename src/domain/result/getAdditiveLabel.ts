@@ -1,0 +1,27 @@
+import { getEntry, getEntryName } from '@/domain/dictionary/entries';
+import type { AdditiveMatch } from '@/domain/label/labelAnalysis';
+import type { Language } from '@/domain/language';
+import { toSearchKey } from '@/domain/text/searchKey';
+
+interface AdditiveLabel {
+  name: string;
+  /** The words on the pack, when the reader could not find them from `name`. */
+  printedText?: string;
+}
+
+export function getAdditiveLabel(
+  { entryId, matchedText }: AdditiveMatch,
+  language: Language,
+): AdditiveLabel {
+  const name = getEntryName(getEntry(entryId), language);
+  if (language !== 'ja') {
+    return { name, printedText: matchedText };
+  }
+  if (matchedText.includes(name)) {
+    // Keeps a qualifier: 調味料（アミノ酸等）.
+    return { name: matchedText };
+  }
+  // An abbreviation starts with a character of its name (赤102, ソルビン酸K); a synonym does not (重曹).
+  const isAbbreviation = toSearchKey(name).includes(toSearchKey(matchedText).charAt(0));
+  return isAbbreviation ? { name } : { name, printedText: matchedText };
+}

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getAllergenIcon } from '@/components/allergenIcons/getAllergenIcon';
+import { AppText } from '@/components/AppText';
+import { IconTile } from '@/components/IconTile';
+import { PurposeTile } from '@/components/PurposeTile';
+import { TierTag } from '@/components/TierTag';
+import { PURPOSE_NAMES } from '@/domain/dictionary/purposeNames';
+import { useLanguage } from '@/i18n/useLanguage';
+import { useTheme } from '@/theme/theme';
+import { LARGE_FONT_SCALE } from '@/theme/tokens';
+
+import type { CardSubject } from '../cardSubject';
+
+const TILE_SIZE = 52;
+
+export function CardTile({ subject }: { subject: CardSubject }): ReactElement {
+  return subject.type === 'allergen' ? (
+    <IconTile icon={getAllergenIcon(subject.id)} size={TILE_SIZE} />
+  ) : (
+    <PurposeTile purpose={subject.purpose} size={TILE_SIZE} />
+  );
+}
+
+export function CardOverline({ subject }: { subject: CardSubject }): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { purposeColors } = useTheme();
+
+  if (subject.type === 'allergen') {
+    return (
+      <View style={styles.row}>
+        <AppText variant="labelBold" color="primary" maxFontSizeMultiplier={LARGE_FONT_SCALE}>
+          {t('cards.allergen')}
+        </AppText>
+        <TierTag tier={subject.allergen.tier} />
+      </View>
+    );
+  }
+  const { entry, purpose } = subject;
+  const purposeName = entry.use?.purpose === purpose ? entry.use.name : PURPOSE_NAMES[purpose];
+  return (
+    <AppText
+      variant="labelBold"
+      maxFontSizeMultiplier={LARGE_FONT_SCALE}
+      style={{ color: purposeColors[purpose].foreground }}
+    >
+      {entry.isCollective ? t('cards.collectiveName') : purposeName[language]}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+});

@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import type { AdiEvaluation } from '@/domain/dictionary/adiEvaluations';
+import { getEntry, getEntryName } from '@/domain/dictionary/entries';
+import type { NonNumericGuide, NumericGuide } from '@/domain/intakeGuide/intakeGuide';
+import { useLanguage } from '@/i18n/useLanguage';
+import { spacing } from '@/theme/tokens';
+import { fontFamilies } from '@/theme/typography';
+
+const MAX_GROUP_NAME_COUNT = 3;
+
+interface BodyNoteProps {
+  evaluation: AdiEvaluation;
+  sentences: string[];
+}
+
+function BodyNote({ evaluation, sentences }: BodyNoteProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  return (
+    <View>
+      <AppText variant="footnote" color="textSecondary" style={styles.body}>
+        {t('cards.guide.evaluator', { body: evaluation.bodyName[language], year: evaluation.year })}
+      </AppText>
+      {sentences.map((sentence) => (
+        <AppText key={sentence} variant="footnote" color="textSecondary">
+          {sentence}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
+/** Who reached the guide's conclusion and when, its conditions, and other bodies' differing ones. */
+export function EvaluationNotes({
+  guide,
+}: {
+  guide: NumericGuide | NonNumericGuide;
+}): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { evaluation, differingEvaluations } = guide;
+
+  function describeGroup({ groupEntryIds }: NumericGuide): string {
+    const names = groupEntryIds
+      .slice(0, MAX_GROUP_NAME_COUNT)
+      .map((entryId) => getEntryName(getEntry(entryId), language))
+      .join(t('common.listSeparator'));
+    return names === '' ? t('cards.guide.group') : t('cards.guide.groupWithNames', { names });
+  }
+
+  const conditions = [
+    guide.type === 'numeric' &&
+      evaluation.expressedAs !== null &&
+      t('cards.guide.expressedAs', { substance: evaluation.expressedAs[language] }),
+    guide.type === 'numeric' && guide.isGroupAdi && describeGroup(guide),
+    evaluation.isCounterpart && t('cards.guide.counterpart'),
+    evaluation.isForeignBody && t('cards.guide.foreignBody'),
+  ].filter((condition) => condition !== false);
+
+  return (
+    <View style={styles.notes}>
+      <BodyNote evaluation={evaluation} sentences={conditions} />
+      {differingEvaluations.map((other) => (
+        <BodyNote
+          key={other.body + other.note.en}
+          evaluation={other}
+          sentences={[other.note[language]]}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notes: { gap: spacing.sm },
+  body: { fontFamily: fontFamilies.bold },
+});

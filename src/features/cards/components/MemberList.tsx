@@ -1,0 +1,101 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ListRow } from '@/components/ListRow';
+import { Section } from '@/components/Section';
+import type { DictionaryEntry } from '@/domain/dictionary/dictionaryEntry';
+import { getEntry, getEntryName } from '@/domain/dictionary/entries';
+import type { IntakeGuide, SubstanceGuide } from '@/domain/intakeGuide/intakeGuide';
+import type { LocalizedText } from '@/domain/language';
+import { useLanguage } from '@/i18n/useLanguage';
+import { spacing } from '@/theme/tokens';
+
+import { EvaluationNotes } from './EvaluationNotes';
+import { ExpandableList } from './ExpandableList';
+
+interface Member {
+  name: LocalizedText;
+  /** Null for a component, which has no card of its own. */
+  entryId: string | null;
+  /** Present when the members' conclusions differ. */
+  guide?: SubstanceGuide;
+}
+
+interface MemberRowProps {
+  member: Member;
+  onOpenMember: (entryId: string) => void;
+}
+
+function MemberRow({ member, onOpenMember }: MemberRowProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { name, entryId, guide } = member;
+
+  function describeGuide(memberGuide: SubstanceGuide): string {
+    if (memberGuide.type === 'notInDictionary') {
+      return t('cards.guide.notInDictionary');
+    }
+    if (memberGuide.type === 'numeric') {
+      return t('cards.guide.adiValue', { value: memberGuide.adiMgPerKg });
+    }
+    return entryId === null
+      ? memberGuide.evaluation.note[language]
+      : t(`cards.guide.conclusions.${memberGuide.type}`);
+  }
+
+  const detailLines = [
+    ...(language === 'ja' ? [] : [name.ja]),
+    ...(guide ? [describeGuide(guide)] : []),
+  ];
+  const mgPerDay = guide?.type === 'numeric' ? guide.mgPerDay : null;
+
+  return (
+    <>
+      <ListRow
+        title={name[language]}
+        detail={detailLines.length > 0 ? detailLines.join('\n') : undefined}
+        value={mgPerDay === null ? undefined : `${mgPerDay} ${t('cards.guide.units.mgPerDay')}`}
+        onPress={entryId === null ? undefined : () => onOpenMember(entryId)}
+      />
+      {entryId === null && guide && 'evaluation' in guide && (
+        <View style={styles.notes}>
+          <EvaluationNotes guide={guide} />
+        </View>
+      )}
+    </>
+  );
+}
+
+function toMember(entryId: string): Member {
+  const entry = getEntry(entryId);
+  return { entryId, name: { ja: getEntryName(entry, 'ja'), en: getEntryName(entry, 'en') } };
+}
+
+interface MemberListProps extends Pick<MemberRowProps, 'onOpenMember'> {
+  entry: DictionaryEntry;
+  guide: IntakeGuide;
+}
+
+export function MemberList({ entry, guide, onOpenMember }: MemberListProps): ReactElement | null {
+  const { t } = useTranslation();
+  const members: readonly Member[] =
+    guide.type === 'perMember' ? guide.members : entry.covers.map(toMember);
+  if (members.length === 0) {
+    return null;
+  }
+  return (
+    <Section
+      title={t(entry.isCoversComplete ? 'cards.members.complete' : 'cards.members.examples')}
+    >
+      <ExpandableList
+        items={members}
+        renderItem={(member, index) => (
+          <MemberRow key={index} member={member} onOpenMember={onOpenMember} />
+        )}
+      />
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ notes: { paddingBottom: spacing.md } });

@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { InlineNotice } from '@/components/InlineNotice';
+import { ListRow } from '@/components/ListRow';
+import { ScanThumbnail } from '@/components/ScanThumbnail';
+import { Section } from '@/components/Section';
+import { findScansContaining } from '@/domain/result/findScansContaining';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useScans } from '@/hooks/useScans';
+import { useFormatDate } from '@/i18n/useFormatDate';
+
+import type { CardSubject } from '../cardSubject';
+import { ExpandableList } from './ExpandableList';
+
+interface OwnScansProps {
+  subject: CardSubject;
+  /** The scan that is already on the screen. */
+  excludedScanId: string | undefined;
+  onOpenScan: (scanId: string) => void;
+}
+
+export function OwnScans({
+  subject,
+  excludedScanId,
+  onOpenScan,
+}: OwnScansProps): ReactElement | null {
+  const { t } = useTranslation();
+  const formatDate = useFormatDate();
+  const isLargeText = useIsLargeText();
+  const { status, scans, retryLoad } = useScans();
+  const matchingScans = findScansContaining(subject, scans).filter(
+    ({ id }) => id !== excludedScanId,
+  );
+  if (matchingScans.length === 0 && status !== 'failed') {
+    return null;
+  }
+
+  return (
+    <Section
+      title={t(excludedScanId === undefined ? 'cards.ownScans.title' : 'cards.ownScans.otherTitle')}
+      caption={
+        status === 'loaded' ? t('common.itemCount', { count: matchingScans.length }) : undefined
+      }
+    >
+      {status === 'failed' && (
+        <InlineNotice
+          tone="error"
+          title={t('cards.ownScans.loadFailed')}
+          action={{ label: t('common.retry'), onPress: retryLoad }}
+        />
+      )}
+      {matchingScans.length > 0 && (
+        <ExpandableList
+          items={matchingScans}
+          renderItem={(scan) => (
+            <ListRow
+              key={scan.id}
+              leading={
+                !isLargeText && <ScanThumbnail imageFileName={scan.imageFileNames[0]} size={40} />
+              }
+              title={scan.productName ?? t('common.unnamedLabel')}
+              detail={formatDate(scan.createdAt, 'fullDate')}
+              onPress={() => onOpenScan(scan.id)}
+            />
+          )}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/AppText';
+
+const NO_VALUE = '—';
+
+interface QuantityProps {
+  value: number | null;
+  unit: string;
+  isProminent?: boolean;
+}
+
+/** A number and its unit as one text, which a screen reader speaks together. */
+export function Quantity({ value, unit, isProminent = false }: QuantityProps): ReactElement {
+  return (
+    <AppText
+      variant={isProminent ? 'metric' : 'heading'}
+      color={isProminent ? 'primary' : 'textPrimary'}
+    >
+      {value ?? NO_VALUE}
+      <AppText
+        variant={isProminent ? 'bodyBold' : 'footnote'}
+        color={isProminent ? 'primary' : 'textSecondary'}
+        // A nested line height would replace the number's on Android and clip it.
+        style={{ lineHeight: undefined }}
+      >
+        {` ${unit}`}
+      </AppText>
+    </AppText>
+  );
+}
