@@ -6,6 +6,10 @@ import { defineConfig, type Project } from '@playwright/test';
 const APP_URL = 'http://localhost:8081';
 const CAMERA_FEED_PATH = path.join(__dirname, 'e2e', 'support', 'cameraFeed.mjpeg');
 
+const TIME_ZONE = 'Asia/Tokyo';
+// Seeds are built in Node, whose "today" must be the browser's.
+process.env.TZ = TIME_ZONE;
+
 const VIEWPORTS = { regular: { width: 390, height: 844 }, small: { width: 320, height: 568 } };
 
 const screenshotProjects: Project[] = Object.entries(VIEWPORTS).flatMap(([sizeName, viewport]) =>
@@ -28,7 +32,7 @@ export default defineConfig({
     baseURL: APP_URL,
     viewport: VIEWPORTS.regular,
     locale: 'ja',
-    timezoneId: 'Asia/Tokyo',
+    timezoneId: TIME_ZONE,
     hasTouch: true,
     isMobile: true,
     permissions: ['camera'],

@@ -1,9 +1,11 @@
+import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
+import { createOtlpAnalyticsSink } from '@/services/analytics/otlpAnalyticsSink';
 import type { DeviceServices, Services } from '@/services/services';
 
 import { createFakeBilling, type FakeBilling } from './billing/fakeBilling';
-import { createDevAnalyticsSink } from './createDevAnalyticsSink';
+import { resumeCachedSubscription } from './billing/resumeCachedSubscription';
 import { createDevLabelApi } from './createDevLabelApi';
 
 /** Imported on demand, because each set has modules that throw on the other platform. */
@@ -17,11 +19,14 @@ async function loadDeviceServices(): Promise<DeviceServices> {
 }
 
 export async function createDevServices(): Promise<Services & { billing: FakeBilling }> {
+  const deviceServices = await loadDeviceServices();
+  const billing = createFakeBilling();
+  await resumeCachedSubscription(billing, deviceServices.keyValueStorage);
   return {
-    ...(await loadDeviceServices()),
+    ...deviceServices,
     labelApi: createDevLabelApi(),
     aiProviderName: 'Development server',
-    billing: createFakeBilling(),
-    analyticsSink: createDevAnalyticsSink(),
+    billing,
+    analyticsSink: createOtlpAnalyticsSink(Constants.expoConfig?.extra?.analyticsLogsUrl),
   };
 }

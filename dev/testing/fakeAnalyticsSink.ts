@@ -11,6 +11,7 @@ export function createFakeAnalyticsSink(): FakeAnalyticsSink {
     enqueueEvent(event) {
       sink.queuedEvents.push(event);
     },
+    sendCrashReport: async () => undefined,
     discardQueuedEvents() {
       sink.queuedEvents = [];
     },

@@ -1,6 +1,7 @@
 import { act, render, screen } from '@testing-library/react-native';
 
 import { App } from '@/App';
+import { resumeCachedSubscription } from '@dev/billing/resumeCachedSubscription';
 import { seedStorage, type StorageSeed } from '@dev/seed/seedStorage';
 
 import { createTestServices, type TestServices } from './createTestServices';
@@ -21,6 +22,7 @@ export async function renderApp({
   ...seed
 }: RenderAppOptions = {}): Promise<TestServices> {
   await seedStorage(services.keyValueStorage, seed);
+  await resumeCachedSubscription(services.billing, services.keyValueStorage);
   await launchApp(services);
   return services;
 }

@@ -2,7 +2,7 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { Services } from '@/services/services';
 
-import { createAnalyticsTracker, type TrackEvent } from './analyticsTracker';
+import { type AnalyticsTracker, createAnalyticsTracker } from './analyticsTracker';
 import { createEntitlementStore, type EntitlementState } from './entitlementStore';
 import { createProfilesStore, type ProfilesState } from './profilesStore';
 import { createQuotaStore, type QuotaState } from './quotaStore';
@@ -10,19 +10,18 @@ import { createScanDraftStore, type ScanDraftState } from './scanDraft/scanDraft
 import { createScansStore, type ScansState } from './scans/scansStore';
 import { createSettingsStore, type SettingsState } from './settingsStore';
 
-export interface Stores {
+export interface Stores extends AnalyticsTracker {
   settings: StoreApi<SettingsState>;
   profiles: StoreApi<ProfilesState>;
   quota: StoreApi<QuotaState>;
   entitlement: StoreApi<EntitlementState>;
   scans: StoreApi<ScansState>;
   scanDraft: StoreApi<ScanDraftState>;
-  trackEvent: TrackEvent;
 }
 
 export function createStores(services: Services): Stores {
   const settings = createSettingsStore(services);
-  const trackEvent = createAnalyticsTracker(services.analyticsSink, settings);
+  const { trackEvent, reportCrash } = createAnalyticsTracker(services.analyticsSink, settings);
   return {
     settings,
     profiles: createProfilesStore(services),
@@ -31,6 +30,7 @@ export function createStores(services: Services): Stores {
     scans: createScansStore(services),
     scanDraft: createScanDraftStore(services, trackEvent),
     trackEvent,
+    reportCrash,
   };
 }
 
