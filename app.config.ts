@@ -1,0 +1,58 @@
+// Lets this file import TypeScript modules.
+import 'tsx/cjs';
+
+import type { ConfigContext, ExpoConfig } from 'expo/config';
+
+import { type SystemTexts, systemTexts } from './src/i18n/systemTexts';
+import { parseReleaseSettings, RELEASE_SETTING_NAMES } from './src/services/releaseSettings';
+
+function getUsageDescriptions(
+  texts: SystemTexts,
+  hasTrackingPrompt: boolean,
+): Record<string, string> {
+  return {
+    NSCameraUsageDescription: texts.cameraPermission,
+    NSPhotoLibraryUsageDescription: texts.photoLibraryPermission,
+    ...(hasTrackingPrompt && { NSUserTrackingUsageDescription: texts.trackingPermission }),
+  };
+}
+
+function getLocaleStrings(
+  texts: SystemTexts,
+  hasTrackingPrompt: boolean,
+): Record<'ios' | 'android', Record<string, string>> {
+  return {
+    ios: { CFBundleDisplayName: texts.appName, ...getUsageDescriptions(texts, hasTrackingPrompt) },
+    android: { app_name: texts.appName },
+  };
+}
+
+/** Adds to app.json what depends on the build's environment variables. */
+export default function addBuildSettings({ config }: ConfigContext): Partial<ExpoConfig> {
+  const hasTrackingPrompt = process.env.TRACKING_PROMPT !== 'off';
+  const releaseSettings = Object.fromEntries(
+    Object.entries(process.env).filter(
+      ([name, value]) => RELEASE_SETTING_NAMES.includes(name) && value !== '',
+    ),
+  );
+  if (process.env.NODE_ENV === 'production') {
+    // Fails the release build here, rather than the app at its first launch.
+    parseReleaseSettings(releaseSettings);
+  }
+
+  return {
+    ...config,
+    ios: {
+      ...config.ios,
+      infoPlist: {
+        ...config.ios?.infoPlist,
+        ...getUsageDescriptions(systemTexts.en, hasTrackingPrompt),
+      },
+    },
+    locales: {
+      ja: getLocaleStrings(systemTexts.ja, hasTrackingPrompt),
+      en: getLocaleStrings(systemTexts.en, hasTrackingPrompt),
+    },
+    extra: { ...config.extra, hasTrackingPrompt, releaseSettings },
+  };
+}
