@@ -27,6 +27,8 @@ interface ChipProps extends Pick<
   'role' | 'aria-checked' | 'aria-expanded' | 'aria-label'
 > {
   label: string;
+  /** A second line below the label. */
+  detail?: string;
   size?: keyof typeof SIZES;
   colorPair?: ColorPair;
   icon?: IconComponent;
@@ -39,6 +41,7 @@ interface ChipProps extends Pick<
 
 export function Chip({
   label,
+  detail,
   size = 'regular',
   colorPair,
   icon,
@@ -68,9 +71,16 @@ export function Chip({
           <Icon color={foreground} size={iconSize} />
         </View>
       )}
-      <AppText variant={textVariant} style={[styles.label, { color: foreground }]}>
-        {label}
-      </AppText>
+      <View style={styles.texts}>
+        <AppText variant={textVariant} style={{ color: foreground }}>
+          {label}
+        </AppText>
+        {detail !== undefined && (
+          <AppText variant="footnote" style={{ color: foreground }}>
+            {detail}
+          </AppText>
+        )}
+      </View>
       {trailing}
     </>
   );
@@ -99,5 +109,5 @@ const styles = StyleSheet.create({
     gap: 5,
     paddingVertical: spacing.xs,
   },
-  label: { flexShrink: 1 },
+  texts: { flexShrink: 1 },
 });

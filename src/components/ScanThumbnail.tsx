@@ -1,8 +1,9 @@
 import { Image } from 'expo-image';
 import FileText from 'lucide-react-native/icons/file-text';
 import { type ReactElement, useState } from 'react';
+import { useStore } from 'zustand';
 
-import { useServices } from '@/services/servicesContext';
+import { useStores } from '@/stores/storesContext';
 
 import { IconTile } from './IconTile';
 
@@ -13,20 +14,23 @@ interface ScanThumbnailProps {
 }
 
 export function ScanThumbnail({ imageFileName, size = 56 }: ScanThumbnailProps): ReactElement {
-  const { imageStore } = useServices();
-  const [missingFileName, setMissingFileName] = useState<string | null>(null);
+  const uri = useStore(
+    useStores().scans,
+    (state) => imageFileName && state.getImageUri(imageFileName),
+  );
+  const [missingUri, setMissingUri] = useState<string | null>(null);
 
-  if (imageFileName === undefined || imageFileName === missingFileName) {
+  if (uri === undefined || uri === missingUri) {
     return <IconTile icon={FileText} size={size} />;
   }
   return (
     <Image
-      source={{ uri: imageStore.getImageUri(imageFileName) }}
+      source={{ uri }}
       recyclingKey={imageFileName}
       // A disk cache would keep a copy of the photo after its scan is deleted.
       cachePolicy="memory"
       accessible={false}
-      onError={() => setMissingFileName(imageFileName)}
+      onError={() => setMissingUri(uri)}
       style={{ width: size, height: size, borderRadius: size / 3.5 }}
     />
   );
