@@ -19,7 +19,6 @@ export async function createBrowserImageStore(): Promise<ImageStore> {
     },
     // A seeded scan names a sample as its image.
     getImageUri: (fileName) => urisByFileName.get(fileName) ?? getSampleUrl(fileName),
-    listFileNames: async () => [...urisByFileName.keys()],
     async deleteImage(fileName) {
       await del(fileName);
       urisByFileName.delete(fileName);

@@ -36,3 +36,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: createMeasure(100),
   };
 });
+
+// As on a phone: Node's FormData has no file parts by URI.
+globalThis.FormData = require('react-native/Libraries/Network/FormData').default;

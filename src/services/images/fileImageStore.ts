@@ -33,10 +33,6 @@ export function createFileImageStore(): ImageStore {
 
     getImageUri: (fileName) => Paths.join(imageDirectory, fileName),
 
-    async listFileNames() {
-      return imageDirectory.exists ? imageDirectory.list().map(({ name }) => name) : [];
-    },
-
     async deleteImage(fileName) {
       const file = new File(imageDirectory, fileName);
       if (file.exists) {

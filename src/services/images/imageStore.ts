@@ -3,7 +3,6 @@ export interface ImageStore {
   saveImage: (temporaryUri: string, fileName: string) => Promise<void>;
   /** Does not check that the image exists. */
   getImageUri: (fileName: string) => string;
-  listFileNames: () => Promise<string[]>;
   /** Succeeds when the image is already absent. */
   deleteImage: (fileName: string) => Promise<void>;
   /** Never throws: `clearTemporaryImages` removes whatever remains at the next launch. */
