@@ -1,20 +1,29 @@
-import { classifyItems, type Ingredient } from './additives/classifyItems';
+import { classifyItems } from './additives/classifyItems';
 import { collectAdditives } from './additives/collectAdditives';
+import type { Ingredient } from './additives/ingredient';
+import type { ItemHit } from './allergens/allergenHit';
 import { collectAllergens, collectRelatedFoods } from './allergens/collectAllergens';
-import { matchListAllergens, type ItemHit } from './allergens/matchListAllergens';
+import { matchListAllergens } from './allergens/matchListAllergens';
 import { matchPanelAllergens } from './allergens/matchPanelAllergens';
 import { findDeclarations } from './items/findDeclarations';
 import { isTruncated } from './items/isTruncated';
 import { parseItems } from './items/parseItems';
 import type { LabelAnalysis, LabelWarning } from './labelAnalysis';
-import { scanWords } from './lexicon/scanWords';
+import { scanWords, type ScannedText } from './lexicon/scanWords';
 import { findSections } from './sections/findSections';
 import { collectSuggestions } from './suggestions/collectSuggestions';
 import { findNearMisses, toUncertainHits } from './suggestions/findNearMisses';
-import { joinSpans } from './text/joinSpans';
+import { joinSpans, type PrefixedSpan } from './text/joinSpans';
 import { getPrintedText, toLabelToken } from './text/labelToken';
-import { createMask, getKey, type NormalizedText } from './text/normalizedText';
+import { createMask, type NormalizedText } from './text/normalizedText';
 import { normalizeText } from './text/normalizeText';
+
+/** Scans the joined text again, since a word can run across a heading that was in the list. */
+function extractList(panel: ScannedText, listSpans: PrefixedSpan[]): ScannedText {
+  const [firstSpan] = listSpans;
+  const isWholePanel = firstSpan?.start === 0 && firstSpan.end === panel.key.length;
+  return isWholePanel ? panel : scanWords(joinSpans(panel, listSpans));
+}
 
 /** Returns the first occurrence of each name that is no additive and shows no allergen. */
 function findUnmatched(
@@ -28,7 +37,7 @@ function findUnmatched(
   );
   const ingredientsByKey = new Map<string, Ingredient>();
   for (const ingredient of ingredients) {
-    const key = getKey(list, ingredient);
+    const { key } = ingredient;
     const isMatched =
       ingredient.entry !== null || hitMask.subarray(ingredient.start, ingredient.end).includes(1);
     if (!isMatched && !ingredientsByKey.has(key)) {
@@ -43,7 +52,7 @@ export function analyzeLabel(text: string): LabelAnalysis {
   const panel = scanWords(normalizeText(text));
   const sections = findSections(panel);
 
-  const list = scanWords(joinSpans(panel, sections.listSpans));
+  const list = extractList(panel, sections.listSpans);
   const declarations = findDeclarations(list);
   const tree = parseItems(list, declarations);
 
@@ -54,7 +63,7 @@ export function analyzeLabel(text: string): LabelAnalysis {
   const hits = [...listAllergens.hits, ...nearMisses.flatMap(toUncertainHits)];
 
   const warnings: (LabelWarning | false)[] = [
-    isTruncated(list, declarations, tree.unpairedBrackets) && 'truncated',
+    isTruncated(list, declarations, tree.unclosedBracketIndexes) && 'truncated',
     sections.hasAllergenGrid && 'allergenGrid',
     listAllergens.hasUnknownDeclaredName && 'unknownDeclaredName',
   ];

@@ -21,6 +21,8 @@ export interface AdditiveMatch {
   matchedText: string;
   /** The purpose printed on the label, otherwise the entry's main use. */
   purpose: Purpose;
+  /** The entries of the uses printed before it: `glazing_agent` for `光沢剤(シェラック)`. */
+  useEntryIds: string[];
   ranges: TextRange[];
 }
 

@@ -1,137 +1,141 @@
-import type { DictionaryEntry } from '@/domain/dictionary/dictionaryEntry';
-
-import { isNote } from '../items/isNote';
 import type { Item, ItemTree } from '../items/parseItems';
-import { isUseName, type Word } from '../lexicon/lexicon';
+import { isUse } from '../lexicon/lexicon';
 import type { ScannedText } from '../lexicon/scanWords';
 import { getKey, type Span } from '../text/normalizedText';
 import { findAdditiveWord } from './findAdditiveWord';
 import { findPositions, type Position } from './findPositions';
-import { isQualifier } from './isQualifier';
+import type { Ingredient } from './ingredient';
+import { isQualifier } from './qualifiers';
 import { splitRunOnItem } from './splitRunOnItem';
 
-/** One name in the list: an item, or a piece of an item that lost its separators. */
-export interface Ingredient extends Span {
-  item: Item;
-  position: Position;
-  /** The additive that the name denotes here, or null for a food or an unknown name. */
-  entry: DictionaryEntry | null;
-  /** The additive whose bracket holds this name: 保存料 for ソルビン酸K. */
-  parentAdditive: Ingredient | null;
-}
+const COLOR_NUMBER_PATTERN = /\d+号?$/;
 
-interface Candidate extends Ingredient {
-  word: Word | undefined;
-}
-
-type Neighbors = Record<'secondPrevious' | 'previous' | 'next', Candidate | undefined>;
-
-const COLOR_NUMBER_PATTERN = /^\d+号?$/;
-
-function createCandidates(
+function createIngredient(
   list: ScannedText,
+  span: Span,
   item: Item,
   position: Position,
-  parentAdditive: Ingredient | null,
-): Candidate[] {
-  function createCandidate({ start, end }: Span, word: Word | undefined): Candidate {
-    return { start, end, item, position, entry: null, parentAdditive, word };
-  }
-  const word = findAdditiveWord(getKey(list, item));
-  if (word !== undefined || position === 'beforeSlash') {
-    return [createCandidate(item, word)];
-  }
-  return splitRunOnItem(list, item, position).map((span) =>
-    createCandidate(span, span === item ? undefined : findAdditiveWord(getKey(list, span))),
-  );
+  parent: Ingredient | null,
+): Ingredient {
+  const key = getKey(list, span);
+  return {
+    start: span.start,
+    end: span.end,
+    key,
+    item,
+    position,
+    additiveWord: findAdditiveWord(key),
+    entry: null,
+    parent,
+    isAdditiveExpected: position === 'afterSlash',
+  };
 }
 
-function isCertainAdditive(candidate: Candidate | undefined): boolean {
-  return candidate?.word !== undefined && candidate.word.ambiguity !== 'usuallyFood';
+function getInheritedPosition(parent: Ingredient | null): Position {
+  if (parent === null) {
+    return 'unmarked';
+  }
+  if (parent.entry !== null) {
+    return 'afterSlash';
+  }
+  // The bracket after an origin names a food: 日本(茶).
+  return parent.item.isNote ? 'beforeSlash' : parent.position;
 }
 
-function isAmongAdditives({ secondPrevious, previous, next }: Neighbors): boolean {
+function isCertainAdditive(ingredient: Ingredient | undefined): boolean {
   return (
-    isCertainAdditive(previous) && (isCertainAdditive(secondPrevious) || isCertainAdditive(next))
+    ingredient?.additiveWord !== undefined && ingredient.additiveWord.ambiguity !== 'usuallyFood'
   );
+}
+
+function countCertainAdditives(siblings: Ingredient[], index: number, offsets: number[]): number {
+  return offsets.filter((offset) => isCertainAdditive(siblings[index + offset])).length;
 }
 
 /** Decides whether a name that can also be a food, such as 香辛料, is an additive here. */
-function isAdditive(list: ScannedText, candidate: Candidate, neighbors: Neighbors): boolean {
-  const { word, item, position } = candidate;
-  if (word === undefined || item.isPartHeading) {
+function isAdditive(
+  { additiveWord, item, position }: Ingredient,
+  index: number,
+  siblings: Ingredient[],
+): boolean {
+  if (additiveWord === undefined || item.isPartHeading) {
     return false;
   }
-  if (word.ambiguity === 'none') {
+  if (additiveWord.ambiguity === 'none') {
     return true;
   }
   if (item.declaration !== null) {
     return false;
   }
-  const following = item.children[0] ?? neighbors.next;
-  if (isUseName(word) && following && isQualifier(getKey(list, following))) {
+  const following = item.children[0] ?? siblings[index + 1];
+  if (isUse(additiveWord.entry) && following !== undefined && isQualifier(following.key)) {
     return true;
   }
   if (position !== 'unmarked') {
     return position === 'afterSlash';
   }
-  return word.ambiguity === 'usuallyAdditive' || isAmongAdditives(neighbors);
+  const isAmongAdditives =
+    isCertainAdditive(siblings[index - 1]) && countCertainAdditives(siblings, index, [-2, 1]) > 0;
+  return additiveWord.ambiguity === 'usuallyAdditive' || isAmongAdditives;
+}
+
+function classifyIngredient(ingredient: Ingredient, index: number, siblings: Ingredient[]): void {
+  const previousKey = ingredient.item.isNote ? siblings[index - 1]?.additiveWord?.key : undefined;
+  if (previousKey !== undefined && COLOR_NUMBER_PATTERN.test(previousKey)) {
+    // In 赤102、106 the second number shares the color of the first.
+    ingredient.additiveWord = findAdditiveWord(
+      previousKey.replace(COLOR_NUMBER_PATTERN, '') + ingredient.key,
+    );
+  }
+  if (isAdditive(ingredient, index, siblings)) {
+    ingredient.entry = ingredient.additiveWord?.entry ?? null;
+  } else if (ingredient.position === 'unmarked') {
+    ingredient.isAdditiveExpected =
+      ingredient.parent?.isAdditiveExpected === true ||
+      countCertainAdditives(siblings, index, [-2, -1, 1, 2]) > 0;
+  }
 }
 
 function classifySiblings(
   list: ScannedText,
-  siblings: Item[],
-  parent: Candidate | undefined,
-): Candidate[] {
-  const parentAdditive = parent?.entry ? parent : null;
-  const positions = findPositions(
-    list,
-    siblings,
-    parentAdditive ? 'afterSlash' : (parent?.position ?? 'unmarked'),
-  );
-  const candidates = siblings.flatMap((item, index) =>
-    createCandidates(list, item, positions[index] ?? 'unmarked', parentAdditive),
-  );
-  candidates.forEach((candidate, index) => {
-    const previous = candidates[index - 1];
-    if (previous?.word && COLOR_NUMBER_PATTERN.test(getKey(list, candidate))) {
-      // In 赤102、106 the second number shares the color of the first.
-      candidate.word = findAdditiveWord(
-        previous.word.key.replace(/\d+号?$/, getKey(list, candidate)),
+  items: Item[],
+  parent: Ingredient | null,
+): Ingredient[] {
+  const positions = findPositions(items, getInheritedPosition(parent));
+  const siblings: Ingredient[] = [];
+  items.forEach((item, index) => {
+    const position = positions[index] ?? 'unmarked';
+    const ingredient = createIngredient(list, item, item, position, parent);
+    const isKnown = ingredient.additiveWord !== undefined || item.word?.isIngredient;
+    const pieces = isKnown ? [] : splitRunOnItem(list, item, position);
+    if (pieces.length > 1) {
+      pieces.forEach((piece) =>
+        siblings.push(createIngredient(list, piece, item, position, parent)),
       );
-    }
-    if (
-      isAdditive(list, candidate, {
-        secondPrevious: candidates[index - 2],
-        previous,
-        next: candidates[index + 1],
-      })
-    ) {
-      candidate.entry = candidate.word?.entry ?? null;
+    } else {
+      siblings.push(ingredient);
     }
   });
-  return candidates;
+  siblings.forEach(classifyIngredient);
+  return siblings;
 }
 
-function isIngredient(list: ScannedText, candidate: Candidate): boolean {
-  const key = getKey(list, candidate);
-  const qualifiesAdditive = candidate.position !== 'beforeSlash' && isQualifier(key);
+function isFoodOrAdditive({ entry, item, key, position }: Ingredient): boolean {
   return (
-    candidate.entry !== null || !(candidate.item.isPartHeading || qualifiesAdditive || isNote(key))
+    entry !== null ||
+    !(item.isPartHeading || item.isNote || (position !== 'beforeSlash' && isQualifier(key)))
   );
 }
 
 /** Returns the names in the list in the order of the text, each with the additive that it denotes. */
 export function classifyItems(list: ScannedText, tree: ItemTree): Ingredient[] {
-  const candidates = classifySiblings(list, tree.roots, undefined);
+  const ingredients = classifySiblings(list, tree.roots, null);
   // The loop also visits the children that it appends, so it reaches any depth without recursion.
-  for (const candidate of candidates) {
-    const { item } = candidate;
-    if (item.children.length > 0 && candidate.end === item.end) {
-      classifySiblings(list, item.children, candidate).forEach((child) => candidates.push(child));
+  for (const ingredient of ingredients) {
+    const { item } = ingredient;
+    if (item.children.length > 0 && ingredient.end === item.end) {
+      classifySiblings(list, item.children, ingredient).forEach((child) => ingredients.push(child));
     }
   }
-  return candidates
-    .filter((candidate) => isIngredient(list, candidate))
-    .sort((first, second) => first.start - second.start);
+  return ingredients.filter(isFoodOrAdditive).sort((first, second) => first.start - second.start);
 }

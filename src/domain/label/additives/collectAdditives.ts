@@ -1,54 +1,56 @@
-import type { DictionaryEntry } from '@/domain/dictionary/dictionaryEntry';
-
 import type { AdditiveMatch } from '../labelAnalysis';
-import { toLabelToken } from '../text/labelToken';
+import { isUse } from '../lexicon/lexicon';
+import { getPrintedText, toSourceRange } from '../text/labelToken';
 import type { NormalizedText } from '../text/normalizedText';
-import type { Ingredient } from './classifyItems';
-
-function isUse(entry: DictionaryEntry | null | undefined): boolean {
-  return entry?.kind === 'useName' || entry?.kind === 'collective';
-}
+import type { Ingredient } from './ingredient';
 
 /** Tests for a bracket that only describes its substance: 水酸化Ca(凝固剤), 塩化Mg(にがり). */
-function describesParent({ entry, parentAdditive }: Ingredient): boolean {
-  const parentEntry = parentAdditive?.entry;
+function describesParent({ entry, parent }: Ingredient): boolean {
+  const parentEntry = parent?.entry;
   return Boolean(
     parentEntry && !isUse(parentEntry) && (isUse(entry) || entry?.covers.includes(parentEntry.id)),
   );
+}
+
+/**
+ * The law puts a substance in the bracket of 保存料 or 着色料. If it is not in the dictionary, it
+ * gets the entry of that use, and is still the text to quote.
+ */
+function getQuotedName(ingredient: Ingredient, next: Ingredient | undefined): Ingredient {
+  const hasUnknownSubstance =
+    ingredient.entry?.kind === 'useName' &&
+    next?.parent === ingredient &&
+    next.item.declaration === null;
+  return hasUnknownSubstance ? next : ingredient;
 }
 
 /** Groups the additives by entry. In 保存料(ソルビン酸K) the substance stands for both names. */
 export function collectAdditives(list: NormalizedText, ingredients: Ingredient[]): AdditiveMatch[] {
   const usesWithSubstance = new Set(
     ingredients
-      .filter(({ entry, parentAdditive }) => entry && isUse(parentAdditive?.entry))
-      .map(({ parentAdditive }) => parentAdditive),
+      .filter(({ entry, parent }) => entry && isUse(parent?.entry))
+      .map(({ parent }) => parent),
   );
   const matchesByEntryId = new Map<string, AdditiveMatch>();
-  const entryIdsWithPrintedPurpose = new Set<string>();
 
-  for (const ingredient of ingredients) {
-    const { entry, parentAdditive } = ingredient;
+  ingredients.forEach((ingredient, index) => {
+    const { entry, parent } = ingredient;
     if (entry === null || usesWithSubstance.has(ingredient) || describesParent(ingredient)) {
-      continue;
+      return;
     }
-    const { text, range } = toLabelToken(list, ingredient);
     const match = matchesByEntryId.get(entry.id) ?? {
       entryId: entry.id,
-      matchedText: text,
+      matchedText: getPrintedText(list, getQuotedName(ingredient, ingredients[index + 1])),
       purpose: entry.purpose,
+      useEntryIds: [],
       ranges: [],
     };
-    match.ranges.push(range);
-    if (
-      parentAdditive?.entry &&
-      isUse(parentAdditive.entry) &&
-      !entryIdsWithPrintedPurpose.has(entry.id)
-    ) {
-      match.purpose = parentAdditive.entry.purpose;
-      entryIdsWithPrintedPurpose.add(entry.id);
-    }
     matchesByEntryId.set(entry.id, match);
-  }
+    match.ranges.push(toSourceRange(list, ingredient));
+    if (parent?.entry && isUse(parent.entry) && !match.useEntryIds.includes(parent.entry.id)) {
+      match.purpose = match.useEntryIds.length === 0 ? parent.entry.purpose : match.purpose;
+      match.useEntryIds.push(parent.entry.id);
+    }
+  });
   return [...matchesByEntryId.values()];
 }

@@ -8,8 +8,7 @@ const REWRITE_RULES: [pattern: RegExp, replacement: string][] = [
   [toKeyPattern(/(?:\d{1,4}(?:%|m?g)|等|など)$/), ''],
   // A source before the name, which the allergen stage reads: 大豆由来レシチン.
   [toKeyPattern(/^.+由来の?/), ''],
-  // A natural flavouring named by its source: レモン香料.
-  [toKeyPattern(/^(?:[ァ-ー]+|天然)香料$/), '香料'],
+
   [toKeyPattern(/^(?:食用)?([赤黄青緑])色?(\d+)号?$/), '$1$2'],
   [toKeyPattern(/たんぱく質?|蛋白質?|たん白質/), 'たん白'],
   [/na$/, 'ナトリウム'],
@@ -19,6 +18,7 @@ const REWRITE_RULES: [pattern: RegExp, replacement: string][] = [
   [toKeyPattern(/^(?:dl|l|d)ー/), ''],
 ];
 
+const FLAVORING_PATTERN = /^([ァ-ー]{2,8}|天然)香料$/;
 const COLOR_SUFFIX = '色素';
 
 function findEntryWord(key: string): Word | undefined {
@@ -41,6 +41,11 @@ export function findAdditiveWord(itemKey: string): Word | undefined {
         return word;
       }
     }
+  }
+  // A natural flavoring is named by its source (レモン香料), but カロチン香料 is two additives.
+  const flavorSource = FLAVORING_PATTERN.exec(key)?.[1];
+  if (flavorSource !== undefined && !findEntryWord(flavorSource)) {
+    return findEntryWord('香料');
   }
   // The short name of any coloring may take 色素: ターメリック色素.
   const colorWord = key.endsWith(COLOR_SUFFIX)

@@ -1,20 +1,25 @@
-import { findWord, isUseName } from '../lexicon/lexicon';
+import { isUse } from '../lexicon/lexicon';
 import { getLongestWords, type ScannedText, type WordMatch } from '../lexicon/scanWords';
-import { getKey, hasGapBefore, type Span } from '../text/normalizedText';
+import { toKeyPattern } from '../text/characterFolding';
+import { hasGapBefore, splitSpan, type Span } from '../text/normalizedText';
 import type { Position } from './findPositions';
-import { isQualifier } from './isQualifier';
+import { isQualifier } from './qualifiers';
 
-const SELF_DELIMITING_PATTERN = /^加工|(?:色素|多糖類)$/;
+const SELF_DELIMITING_PATTERN = toKeyPattern(/^加工|(?:色素|多糖類)$/);
+/** How the names of foods and uses end. No chemical name continues after one of these. */
+const NAME_ENDING_PATTERN = toKeyPattern(/(?:[粉油糖塩汁品物液料剤酢脂節類等]|ダー|キス|スト)$/);
+const NAME_ENDING_LENGTH = 2;
+const MIN_DISTINCTIVE_LENGTH = 4;
 
 /** 乳化剤 or カラメル色素 is a complete name wherever it stands, unlike 乳酸 or 酵素. */
 function isSelfDelimiting({ word }: WordMatch): boolean {
   return (
     word.ambiguity === 'none' &&
-    (isUseName(word) ? word.key !== '酵素' : SELF_DELIMITING_PATTERN.test(word.key))
+    (isUse(word.entry) ? word.key !== '酵素' : SELF_DELIMITING_PATTERN.test(word.key))
   );
 }
 
-/** Tests whether `left` and `right` are two names, as opposed to one unlisted salt: グルコン酸銅. */
+/** Tests whether `left` and `right` are two names, as opposed to one unlisted salt or ester. */
 function areSeparateNames(left: WordMatch | undefined, right: WordMatch | undefined): boolean {
   return (
     left !== undefined &&
@@ -24,11 +29,63 @@ function areSeparateNames(left: WordMatch | undefined, right: WordMatch | undefi
   );
 }
 
-/** An acid at the end of a line usually continues on the next: 乳酸⏎発酵卵白. */
-function isWrappedAcid(list: ScannedText, { end, word }: WordMatch): boolean {
+function hasCertainStart(
+  list: ScannedText,
+  item: Span,
+  name: WordMatch,
+  previous: WordMatch | undefined,
+): boolean {
+  const { start, word } = name;
+  const preceding = list.key.slice(Math.max(item.start, start - NAME_ENDING_LENGTH), start);
+  const isDistinctive = word.ambiguity === 'none' && word.key.length >= MIN_DISTINCTIVE_LENGTH;
   return (
-    word.key.endsWith('酸') && list.gaps[end] === 'lineBreak' && !list.wordByStart[end]?.word.entry
+    start === item.start ||
+    hasGapBefore(list, start) ||
+    areSeparateNames(previous, name) ||
+    (isDistinctive && NAME_ENDING_PATTERN.test(preceding))
   );
+}
+
+function hasQualifier(list: ScannedText, item: Span, name: WordMatch): boolean {
+  return isQualifier(list.key.slice(name.end, item.end));
+}
+
+function hasCertainEnd(
+  list: ScannedText,
+  item: Span,
+  name: WordMatch,
+  next: WordMatch | undefined,
+): boolean {
+  const { end, word } = name;
+  // A short name at the end of a line usually continues on the next: 乳酸⏎発酵卵白.
+  const isWrapped =
+    list.gaps[end] === 'lineBreak' &&
+    /[酸素a-z]$/.test(word.key) &&
+    word.key.length <= 2 &&
+    !list.wordByStart[end]?.word.entry;
+  return (
+    end === item.end ||
+    (hasGapBefore(list, end) && !isWrapped) ||
+    areSeparateNames(name, next) ||
+    hasQualifier(list, item, name)
+  );
+}
+
+/** The less an additive is expected at `position`, the plainer the name must be. */
+function justifiesSplit(
+  list: ScannedText,
+  item: Span,
+  name: WordMatch,
+  position: Position,
+): boolean {
+  switch (position) {
+    case 'afterSlash':
+      return true;
+    case 'unmarked':
+      return name.word.ambiguity !== 'usuallyFood' || hasQualifier(list, item, name);
+    case 'beforeSlash':
+      return name.end === item.end && isSelfDelimiting(name) && isUse(name.word.entry);
+  }
 }
 
 /**
@@ -37,37 +94,17 @@ function isWrappedAcid(list: ScannedText, { end, word }: WordMatch): boolean {
  * matches the shorter ○○酸.
  */
 export function splitRunOnItem(list: ScannedText, item: Span, position: Position): Span[] {
-  if (findWord(getKey(list, item))?.isIngredient) {
+  const names = getLongestWords(list, item).filter(
+    (name, index, words) =>
+      name.word.entry !== null &&
+      name.word.key.length > 1 &&
+      (isSelfDelimiting(name) ||
+        (hasCertainStart(list, item, name, words[index - 1]) &&
+          hasCertainEnd(list, item, name, words[index + 1]))),
+  );
+  if (!names.some((name) => justifiesSplit(list, item, name, position))) {
     return [item];
   }
-  const hasQualifier = ({ end }: Span): boolean => isQualifier(list.key.slice(end, item.end));
-  const words = getLongestWords(list, item);
-  const names = words.filter((match, index) => {
-    const hasCertainStart =
-      match.start === item.start ||
-      hasGapBefore(list, match.start) ||
-      areSeparateNames(words[index - 1], match);
-    const hasCertainEnd =
-      match.end === item.end ||
-      (hasGapBefore(list, match.end) && !isWrappedAcid(list, match)) ||
-      areSeparateNames(match, words[index + 1]) ||
-      hasQualifier(match);
-    return (
-      match.word.entry !== null &&
-      match.word.key.length > 1 &&
-      (isSelfDelimiting(match) || (hasCertainStart && hasCertainEnd))
-    );
-  });
-  if (
-    !names.some(
-      (name) =>
-        position === 'afterSlash' || name.word.ambiguity !== 'usuallyFood' || hasQualifier(name),
-    )
-  ) {
-    return [item];
-  }
-  const boundaries = [
-    ...new Set([item.start, ...names.flatMap(({ start, end }) => [start, end]), item.end]),
-  ];
-  return boundaries.slice(1).map((end, index) => ({ start: boundaries[index] ?? item.start, end }));
+  const boundaries = new Set(names.flatMap(({ start, end }) => [start, end]));
+  return splitSpan(item, (index) => boundaries.has(index));
 }

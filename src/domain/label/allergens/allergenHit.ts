@@ -1,3 +1,4 @@
+import type { Item } from '../items/parseItems';
 import type { AllergenMatchType } from '../labelAnalysis';
 import type { AllergenTerm } from '../lexicon/allergenTerms';
 import type { Span } from '../text/normalizedText';
@@ -6,4 +7,9 @@ import type { Span } from '../text/normalizedText';
 export interface AllergenHit extends Span {
   term: AllergenTerm;
   matchType: AllergenMatchType | 'related';
+}
+
+/** A hit in the ingredient list. */
+export interface ItemHit extends AllergenHit {
+  item: Item;
 }

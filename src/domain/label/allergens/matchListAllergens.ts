@@ -1,89 +1,107 @@
-import { isNote } from '../items/isNote';
 import type { Item } from '../items/parseItems';
+import { isLegalName } from '../lexicon/allergenTerms';
 import type { ScannedText } from '../lexicon/scanWords';
 import { toKeyPattern } from '../text/characterFolding';
-import { getKey } from '../text/normalizedText';
-import type { AllergenHit } from './allergenHit';
+import { createMask } from '../text/normalizedText';
+import type { AllergenHit, ItemHit } from './allergenHit';
 import { matchTerms } from './matchTerms';
 import { findNearLegalNames, readDeclaredNames } from './readDeclaredNames';
-
-export interface ItemHit extends AllergenHit {
-  item: Item;
-}
 
 export interface ListAllergens {
   hits: ItemHit[];
   hasUnknownDeclaredName: boolean;
 }
 
+/** Enough to get past the origins at the start of a bracket. */
+const MAX_INSPECTED_CHILD_COUNT = 8;
 const MEAT_PATTERN = toKeyPattern(/(?:(?<!果)肉|鶏|豚|牛|どり|チキン|ポーク|ビーフ)$/);
 
 /** Tests for the もも of 鶏肉(もも), which is a cut of meat. */
-function isMeatCut(list: ScannedText, { term, item }: ItemHit): boolean {
+function isMeatCut({ term, item }: ItemHit): boolean {
   return (
     term.allergenId === 'peach' &&
     item.declaration === null &&
     item.parent !== null &&
-    MEAT_PATTERN.test(getKey(list, item.parent))
+    MEAT_PATTERN.test(item.parent.key)
   );
+}
+
+function toItemHit({ start, end, term, matchType }: AllergenHit, item: Item): ItemHit {
+  return { start, end, term, matchType, item };
 }
 
 function findTermHits(list: ScannedText, items: Item[]): ItemHit[] {
   const itemByIndex = new Array<Item | undefined>(list.key.length);
   items.forEach((item) => itemByIndex.fill(item, item.start, item.end));
-  return matchTerms(list, (index) => itemByIndex[index - 1] !== itemByIndex[index]).flatMap(
+  const hits: ItemHit[] = [];
+  matchTerms(list, list.words, (index) => itemByIndex[index - 1] !== itemByIndex[index]).forEach(
     (hit) => {
       const item = itemByIndex[hit.start];
-      return item ? { ...hit, item } : [];
+      if (item !== undefined) {
+        hits.push(toItemHit(hit, item));
+      }
     },
+  );
+  return hits.filter((hit) => !isMeatCut(hit));
+}
+
+/** Reads the names in the declarations, where text that is near a legal name is a probable misread. */
+function matchDeclarations(list: ScannedText, items: Item[], termHits: ItemHit[]): ListAllergens {
+  const itemsWithTerm = new Set(
+    termHits.filter(({ matchType }) => matchType !== 'uncertain').map(({ item }) => item),
+  );
+  const declared: ListAllergens = { hits: [], hasUnknownDeclaredName: false };
+  for (const item of items.filter(needsSegmentation)) {
+    const { hits, unknownSpans } = readDeclaredNames(list, item);
+    const nearHits = unknownSpans.flatMap((span) => findNearLegalNames(list, span));
+    hits.concat(nearHits).forEach((hit) => declared.hits.push(toItemHit(hit, item)));
+    // 由来 follows any source (紅藻由来), so an unknown name there is a warning only if it is near one.
+    const expectsAllergen =
+      item.declaration?.form !== 'derived' && (hits.length > 0 || !itemsWithTerm.has(item));
+    declared.hasUnknownDeclaredName ||=
+      nearHits.length > 0 || (expectsAllergen && unknownSpans.length > 0);
+  }
+  return declared;
+}
+
+/** A declared name with a bracket of its own is a food from an unsorted catch: 魚醤(魚介類). */
+function needsSegmentation({ declaration, children, word }: Item): boolean {
+  return (
+    declaration !== null && children[0]?.key !== '魚介類' && !word?.allergenTerms.some(isLegalName)
   );
 }
 
-/** Finds the items whose bracket says what is in them: しょうゆ(大豆を含む), but not しょうゆ(濃口). */
-function findItemsWithBreakdown(
-  list: ScannedText,
-  items: Item[],
-  hits: ItemHit[],
-): Set<Item | null> {
-  const itemsWithSeveralParts = items.filter(
-    ({ children }) =>
-      children.length > 1 &&
-      children.filter(
-        (child) => child.declaration?.form !== 'collective' && !isNote(getKey(list, child)),
-      ).length > 1,
+/** A collective declaration is about the whole product, even in the bracket after an item. */
+function describesParent({ declaration, isNote }: Item): boolean {
+  return declaration?.form !== 'collective' && !isNote;
+}
+
+/** Drops what an item implies if its bracket says what is in it: しょうゆ(大豆), but not しょうゆ(濃口). */
+function dropSupersededHits(hits: ItemHit[]): ItemHit[] {
+  const itemsWithAllergen = new Set(
+    hits
+      .filter(({ item, matchType }) => matchType === 'declared' && describesParent(item))
+      .map(({ item }) => item.parent),
   );
-  const itemsWithAllergen = hits
-    .filter(
-      ({ item, matchType }) => matchType === 'declared' && item.declaration?.form !== 'collective',
-    )
-    .map(({ item }) => item.parent);
-  return new Set([...itemsWithSeveralParts, ...itemsWithAllergen]);
+  const hasBreakdown = (item: Item): boolean =>
+    itemsWithAllergen.has(item) ||
+    item.children.slice(0, MAX_INSPECTED_CHILD_COUNT).filter(describesParent).length > 1;
+  return hits.filter(
+    ({ term: { kind }, item }) =>
+      !((kind === 'typical' || kind === 'unspecified') && hasBreakdown(item)),
+  );
 }
 
 export function matchListAllergens(list: ScannedText, items: Item[]): ListAllergens {
-  const hits = findTermHits(list, items).filter((hit) => !isMeatCut(list, hit));
-  const itemsWithTerm = new Set(
-    hits.filter(({ matchType }) => matchType !== 'uncertain').map(({ item }) => item),
+  const termHits = findTermHits(list, items);
+  const { hits, hasUnknownDeclaredName } = matchDeclarations(list, items, termHits);
+  // The 牛 of a misread 落花牛 is not beef.
+  const misreadMask = createMask(
+    list,
+    hits.filter(({ matchType }) => matchType === 'uncertain'),
   );
-  let hasUnknownDeclaredName = false;
-
-  for (const item of items) {
-    // A declared name with a bracket of its own is a food from an unsorted catch: 魚醤(魚介類).
-    if (item.declaration === null || item.children.length > 0) {
-      continue;
-    }
-    const names = readDeclaredNames(list, item);
-    const nearHits = names.unknownSpans.flatMap((span) => findNearLegalNames(list, span));
-    [...names.hits, ...nearHits].forEach((hit) => hits.push({ ...hit, item }));
-    // 由来 follows any source (紅麹由来), so an unknown name there is a warning only if it is near one.
-    const expectsAllergen =
-      item.declaration.form !== 'derived' && (names.hits.length > 0 || !itemsWithTerm.has(item));
-    hasUnknownDeclaredName ||=
-      nearHits.length > 0 || (expectsAllergen && names.unknownSpans.length > 0);
-  }
-
-  const itemsWithBreakdown = findItemsWithBreakdown(list, items, hits);
-  const isSuperseded = ({ term, item }: ItemHit): boolean =>
-    (term.kind === 'typical' || term.kind === 'unspecified') && itemsWithBreakdown.has(item);
-  return { hits: hits.filter((hit) => !isSuperseded(hit)), hasUnknownDeclaredName };
+  const validTermHits = termHits.filter(
+    ({ start, end }) => end - start > 1 || misreadMask[start] === 0,
+  );
+  return { hits: dropSupersededHits(validTermHits.concat(hits)), hasUnknownDeclaredName };
 }

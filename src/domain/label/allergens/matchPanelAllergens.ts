@@ -1,42 +1,48 @@
 import type { ScannedText } from '../lexicon/scanWords';
 import type { LabelSections } from '../sections/findSections';
-import type { StatementKind } from '../sections/findStatements';
 import { createMask, isClauseBoundary } from '../text/normalizedText';
 import type { AllergenHit } from './allergenHit';
 import { matchTerms } from './matchTerms';
 import { readDeclaredNames } from './readDeclaredNames';
 
-/** Matches the allergens outside the list: in statements and in the product name. */
+const MATCH_TYPE_BY_STATEMENT_KIND = {
+  contains: 'declared',
+  precautionary: 'precautionary',
+  freeFrom: undefined,
+} as const;
+
+/** Matches the allergens outside the list: in statements, in a summary and in the product name. */
 export function matchPanelAllergens(
   text: ScannedText,
-  { statements, productNames }: LabelSections,
+  { listSpans, statements, summaries, productNames }: LabelSections,
 ): AllergenHit[] {
-  if (statements.length === 0 && productNames.length === 0) {
+  const listMask = createMask(text, listSpans);
+  const outerStatements = statements.filter(({ names }) =>
+    listMask.subarray(names.start, names.end).includes(0),
+  );
+  if (outerStatements.length + summaries.length + productNames.length === 0) {
     return [];
   }
-  const statementKindByIndex = new Array<StatementKind | undefined>(text.key.length);
-  statements.forEach(({ kind, names }) => statementKindByIndex.fill(kind, names.start, names.end));
-  const productNameMask = createMask(text, productNames);
 
+  const matchTypeByIndex = new Array<AllergenHit['matchType'] | undefined>(text.key.length);
+  // A name can say what a product is for (たまごかけごはんのたれ), so beside a list it only implies.
+  productNames.forEach(({ start, end }) => matchTypeByIndex.fill('implied', start, end));
+  summaries.forEach(({ start, end }) => matchTypeByIndex.fill('declared', start, end));
+  outerStatements.forEach(({ kind, names }) =>
+    matchTypeByIndex.fill(MATCH_TYPE_BY_STATEMENT_KIND[kind], names.start, names.end),
+  );
+
+  const words = text.words.filter(
+    ({ start, end }) => matchTypeByIndex[start] ?? matchTypeByIndex[end - 1],
+  );
+  const isBoundary = (index: number): boolean =>
+    isClauseBoundary(text, index) && text.gaps[index] !== 'lineBreak';
+  const nameSpans = [...summaries, ...outerStatements.map(({ names }) => names)];
   return [
-    ...matchTerms(
-      text,
-      (index) => isClauseBoundary(text, index) && text.gaps[index] !== 'lineBreak',
-    ),
-    ...statements.flatMap(({ names }) => readDeclaredNames(text, names).hits),
-  ]
-    .filter(({ matchType }) => matchType === 'declared')
-    .flatMap((hit): AllergenHit | [] => {
-      switch (statementKindByIndex[hit.start]) {
-        case 'contains':
-          return hit;
-        case 'precautionary':
-          return { ...hit, matchType: 'precautionary' };
-        case 'freeFrom':
-          return [];
-        case undefined:
-          // A name can say what a product is for (そばつゆ), so beside a list it only implies.
-          return productNameMask[hit.start] === 1 ? { ...hit, matchType: 'implied' } : [];
-      }
-    });
+    ...matchTerms(text, words, isBoundary),
+    ...nameSpans.flatMap((span) => readDeclaredNames(text, span).hits),
+  ].flatMap((hit) => {
+    const matchType = matchTypeByIndex[hit.start];
+    return hit.matchType === 'declared' && matchType ? { ...hit, matchType } : [];
+  });
 }

@@ -1,6 +1,6 @@
 import { isDefiniteTerm, type AllergenTerm, type TermKind } from '../lexicon/allergenTerms';
-import type { ScannedText } from '../lexicon/scanWords';
-import type { Span } from '../text/normalizedText';
+import type { WordMatch } from '../lexicon/scanWords';
+import type { NormalizedText, Span } from '../text/normalizedText';
 import type { AllergenHit } from './allergenHit';
 import { isAccidentalMatch } from './isAccidentalMatch';
 
@@ -32,14 +32,15 @@ function crossesBoundary(
  * allergen covers it, so 乳化剤 hides 乳 while 牛脂豚脂 keeps both meats.
  */
 export function matchTerms(
-  text: ScannedText,
+  text: NormalizedText,
+  words: WordMatch[],
   isItemBoundary: (index: number) => boolean,
 ): AllergenHit[] {
   const hits: AllergenHit[] = [];
   const coveredEndByAllergenId = new Map<string, number>();
   const disputedEndByAllergenId = new Map<string, number>();
 
-  for (const match of text.words) {
+  for (const match of words) {
     const { start, end, word } = match;
     if (word.allergenTerms.length === 0 || isAccidentalMatch(text, match)) {
       continue;

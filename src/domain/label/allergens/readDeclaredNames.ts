@@ -89,8 +89,10 @@ function getMaxDistance({ key }: LegalName): number {
 export function findNearLegalNames(text: ScannedText, span: Span): AllergenHit[] {
   const key = getKey(text, span);
   const nearNames = getLegalNames()
-    .filter((name) => Math.abs(name.key.length - key.length) <= getMaxDistance(name))
-    .map((name) => ({ ...name, distance: getEditDistance(key, name.key) }))
+    .filter(
+      (name) => name.key.length === 1 || [...name.key].some((character) => key.includes(character)),
+    )
+    .map((name) => ({ ...name, distance: getEditDistance(key, name.key, getMaxDistance(name)) }))
     .filter((name) => name.distance <= getMaxDistance(name));
   const minDistance = Math.min(...nearNames.map(({ distance }) => distance));
   return nearNames

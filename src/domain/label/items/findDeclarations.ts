@@ -1,5 +1,5 @@
 import { isPunctuation, toKeyPattern } from '../text/characterFolding';
-import { getMatchSpan, type NormalizedText, type Span } from '../text/normalizedText';
+import { findMatches, getMatchSpan, type NormalizedText, type Span } from '../text/normalizedText';
 
 /** `一部に卵・大豆を含む` or `大豆由来`. The span includes the words around `names`. */
 export interface Declaration extends Span {
@@ -81,7 +81,7 @@ function endsItem(text: NormalizedText, { start, end }: Span): boolean {
 }
 
 export function findDeclarations(text: NormalizedText): Declaration[] {
-  const cues = [...text.key.matchAll(CUE_PATTERN)];
+  const cues = findMatches(text.key, CUE_PATTERN);
   const declarations: Declaration[] = [];
   cues.forEach((cue, cueIndex) => {
     const span = getMatchSpan(cue);

@@ -1,50 +1,53 @@
 import type { ScannedText } from '../lexicon/scanWords';
-import { isPunctuation } from '../text/characterFolding';
-import { createMask } from '../text/normalizedText';
+import { PUNCTUATION_PATTERN } from '../text/characterFolding';
+import { createMask, findMatches } from '../text/normalizedText';
 import type { Declaration } from './findDeclarations';
 
-const SLASH_MISREADS = 'ノ1lI';
+/** A character that is no part of an item. */
+export interface Delimiter {
+  index: number;
+  /** The key punctuation that it acts as. */
+  mark: string;
+}
+
+const SLASH_MISREAD_PATTERN = /[ノ1lI]/g;
+const NUMBER_WITH_SLASH_PATTERN = /^\d\/\d$/;
 const PUNCTUATED_KEY_PATTERN = /[,・/:(]/;
 
-function isDigit(character: string): boolean {
-  return character >= '0' && character <= '9';
-}
-
-/** Tests for the ノ of 食塩ノ乳化剤: outside every known word, and just before an additive. */
-function isMisreadSlash(list: ScannedText, index: number, wordMask: Uint8Array): boolean {
-  if (wordMask[index] === 1 || !SLASH_MISREADS.includes(list.plain.charAt(index))) {
-    return false;
-  }
-  const nextWord = list.wordByStart[index + 1]?.word;
-  return Boolean(nextWord?.entry) && nextWord?.ambiguity !== 'usuallyFood';
-}
-
-/** Tests for the slash of 1/2 or of a date. */
-function isInNumber(key: string, index: number): boolean {
-  return (
-    key.charAt(index) === '/' && isDigit(key.charAt(index - 1)) && isDigit(key.charAt(index + 1))
-  );
+/** Finds the ノ of 食塩ノ乳化剤: outside every known word, and just before an additive. */
+function findMisreadSlashes(list: ScannedText): number[] {
+  const indexes = findMatches(list.plain, SLASH_MISREAD_PATTERN)
+    .map(({ index }) => index)
+    .filter((index) => {
+      const nextWord = list.wordByStart[index + 1]?.word;
+      return nextWord?.entry && nextWord.ambiguity !== 'usuallyFood';
+    });
+  const wordMask = createMask(list, indexes.length > 0 ? list.words : []);
+  return indexes.filter((index) => wordMask[index] === 0);
 }
 
 /**
- * Returns, for each character, the punctuation that it acts as, or '' if it is part of an item.
- * Punctuation inside a known name is part of that name, and 一部に and を含む separate like commas.
+ * Returns the delimiters in order. Punctuation inside a known name or a fraction is part of it,
+ * and the words 一部に and を含む separate as commas do.
  */
-export function findDelimiters(list: ScannedText, declarations: Declaration[]): string[] {
-  const wordMask = createMask(list, list.words);
-  const delimiters = list.key.split('').map((character, index): string => {
-    if (isPunctuation(character)) {
-      return isInNumber(list.key, index) ? '' : character;
+export function findDelimiters(list: ScannedText, declarations: Declaration[]): Delimiter[] {
+  const marks = new Array<string | undefined>(list.key.length);
+  findMatches(list.key, PUNCTUATION_PATTERN).forEach(({ index, 0: mark }) => {
+    if (mark !== '/' || !NUMBER_WITH_SLASH_PATTERN.test(list.key.slice(index - 1, index + 2))) {
+      marks[index] = mark;
     }
-    return isMisreadSlash(list, index, wordMask) ? '/' : '';
   });
-  for (const { start, end, word } of list.words) {
+  findMisreadSlashes(list).forEach((index) => (marks[index] = '/'));
+  list.words.forEach(({ start, end, word }) => {
     if (PUNCTUATED_KEY_PATTERN.test(word.key)) {
-      delimiters.fill('', start, end);
+      marks.fill(undefined, start, end);
     }
-  }
-  for (const { start, end, names } of declarations) {
-    delimiters.fill(',', start, names.start).fill(',', names.end, end);
-  }
+  });
+  declarations.forEach(({ start, end, names }) =>
+    marks.fill(',', start, names.start).fill(',', names.end, end),
+  );
+
+  const delimiters: Delimiter[] = [];
+  marks.forEach((mark, index) => mark !== undefined && delimiters.push({ index, mark }));
   return delimiters;
 }

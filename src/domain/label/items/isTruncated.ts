@@ -1,4 +1,4 @@
-import { isClosingBracket, isListSeparator, isOpeningBracket } from '../text/characterFolding';
+import { isClosingBracket, isListSeparator } from '../text/characterFolding';
 import type { NormalizedText } from '../text/normalizedText';
 import type { Declaration } from './findDeclarations';
 
@@ -6,7 +6,7 @@ import type { Declaration } from './findDeclarations';
 export function isTruncated(
   list: NormalizedText,
   declarations: Declaration[],
-  unpairedBrackets: number[],
+  unclosedBracketIndexes: number[],
 ): boolean {
   const { key } = list;
   const lastDeclaration = declarations.at(-1);
@@ -24,6 +24,6 @@ export function isTruncated(
   const tailStart = Math.max(closedEnd, list.gaps.lastIndexOf('blankLine'));
   return (
     isListSeparator(key.charAt(key.length - 1)) ||
-    unpairedBrackets.some((index) => index >= tailStart && isOpeningBracket(key.charAt(index)))
+    unclosedBracketIndexes.some((index) => index >= tailStart)
   );
 }

@@ -1,14 +1,22 @@
+import { findWord, type Word } from '../lexicon/lexicon';
 import type { ScannedText } from '../lexicon/scanWords';
-import { isClosingBracket, isOpeningBracket } from '../text/characterFolding';
-import type { Span } from '../text/normalizedText';
+import { isOpeningBracket } from '../text/characterFolding';
+import { getKey, type Span } from '../text/normalizedText';
 import type { Declaration } from './findDeclarations';
-import { findDelimiters } from './findDelimiters';
+import { findDelimiters, type Delimiter } from './findDelimiters';
+import { isNote } from './isNote';
+import { pairBrackets } from './pairBrackets';
 import { splitAtGaps } from './splitAtGaps';
 
 /** The strongest mark between an item and the one before it. `part` starts another sub-list. */
 export type Separator = 'comma' | 'blankLine' | 'part' | 'slash';
 
 export interface Item extends Span {
+  key: string;
+  /** The word that the whole item is, if it is one. */
+  word: Word | undefined;
+  /** True for text that is no ingredient, such as an origin. */
+  isNote: boolean;
   separator: Separator;
   /** The item whose bracket holds this one. */
   parent: Item | null;
@@ -24,8 +32,7 @@ export interface ItemTree {
   roots: Item[];
   /** Every item at any depth, in the order of the text. */
   items: Item[];
-  /** The indexes of the brackets that have no counterpart. */
-  unpairedBrackets: number[];
+  unclosedBracketIndexes: number[];
 }
 
 interface Bracket {
@@ -35,45 +42,26 @@ interface Bracket {
   isPartHeading: boolean;
 }
 
-/** OCR mixes up bracket shapes, so any closing bracket closes any opening one. */
-function pairBrackets(delimiters: string[]): {
-  endByStart: Map<number, number>;
-  unpairedBrackets: number[];
-} {
-  const endByStart = new Map<number, number>();
-  const openIndexes: number[] = [];
-  const unopenedIndexes: number[] = [];
-  delimiters.forEach((delimiter, index) => {
-    if (isOpeningBracket(delimiter)) {
-      openIndexes.push(index);
-    } else if (isClosingBracket(delimiter)) {
-      const start = openIndexes.pop();
-      if (start === undefined) {
-        unopenedIndexes.push(index);
-      } else {
-        endByStart.set(start, index);
-      }
-    }
-  });
-  return { endByStart, unpairedBrackets: [...unopenedIndexes, ...openIndexes] };
-}
-
 /** Tests for a non-round bracket that holds one name and is followed directly by an item. */
-function isPartHeading(delimiters: string[], start: number): boolean {
-  let end = start + 1;
-  while (delimiters[end] === '') {
-    end += 1;
-  }
-  return delimiters[start] === '[' && delimiters[end] === ']' && delimiters[end + 1] === '';
+function isPartHeading(delimiters: Delimiter[], delimiterIndex: number): boolean {
+  const closing = delimiters[delimiterIndex + 1];
+  return (
+    delimiters[delimiterIndex]?.mark === '[' &&
+    closing?.mark === ']' &&
+    delimiters[delimiterIndex + 2]?.index !== closing.index + 1
+  );
 }
 
 /** Parses with an explicit stack, so that the depth of brackets has no limit. */
 export function parseItems(list: ScannedText, declarations: Declaration[]): ItemTree {
-  const delimiters = findDelimiters(list, declarations);
-  const { endByStart, unpairedBrackets } = pairBrackets(delimiters);
+  const delimiters = findDelimiters(list, declarations).concat({
+    index: list.key.length,
+    mark: ',',
+  });
+  const { endByStart, unclosedIndexes } = pairBrackets(delimiters);
   const hasNestedCommas = list.key.includes(',');
   const hasRootCommas = list.key.replace(/\([^()]*\)/g, '').includes(',');
-  const tree: ItemTree = { roots: [], items: [], unpairedBrackets };
+  const tree: ItemTree = { roots: [], items: [], unclosedBracketIndexes: unclosedIndexes };
   const brackets: Bracket[] = [];
   let previousItem: Item | null = null;
   let separator: Separator = 'comma';
@@ -94,9 +82,14 @@ export function parseItems(list: ScannedText, declarations: Declaration[]): Item
   function addItem(span: Span): void {
     const declaration = findDeclaration(span);
     const bracket = brackets.at(-1);
+    const key = getKey(list, span);
+    const word = findWord(key);
     const item: Item = {
       start: span.start,
       end: span.end,
+      key,
+      word,
+      isNote: word === undefined && isNote(key),
       separator:
         separator === 'comma' && list.gaps[span.start] === 'blankLine' ? 'blankLine' : separator,
       parent: bracket?.owner ?? null,
@@ -110,8 +103,7 @@ export function parseItems(list: ScannedText, declarations: Declaration[]): Item
     separator = 'comma';
   }
 
-  function openBracket(index: number): void {
-    const isHeading = isPartHeading(delimiters, index);
+  function openBracket(index: number, isHeading: boolean): void {
     const enclosingOwner = brackets.at(-1)?.owner ?? null;
     const owner = isHeading ? enclosingOwner : (previousItem ?? enclosingOwner);
     brackets.push({ owner, end: endByStart.get(index), isPartHeading: isHeading });
@@ -119,37 +111,33 @@ export function parseItems(list: ScannedText, declarations: Declaration[]): Item
     separator = isHeading ? 'part' : separator;
   }
 
-  function readSeparator(delimiter: string): void {
+  function readSeparator(mark: string): void {
     // Nothing shows where an unclosed bracket ends, so it keeps only its first item.
     while (brackets.length > 0 && brackets.at(-1)?.end === undefined) {
       brackets.pop();
     }
     previousItem = null;
-    if (delimiter === '/') {
+    if (mark === '/') {
       separator = 'slash';
-    } else if (delimiter === ':' && brackets.length === 0) {
+    } else if (mark === ':' && brackets.length === 0) {
       separator = 'part';
     }
   }
 
   let textStart = 0;
-  for (let index = 0; index <= delimiters.length; index += 1) {
-    const delimiter = delimiters[index] ?? ',';
-    if (delimiter === '') {
-      continue;
-    }
+  delimiters.forEach(({ index, mark }, delimiterIndex) => {
     if (textStart < index) {
       const hasCommas = brackets.length === 0 ? hasRootCommas : hasNestedCommas;
       splitAtGaps(list, { start: textStart, end: index }, hasCommas).forEach(addItem);
     }
     textStart = index + 1;
-    if (isOpeningBracket(delimiter)) {
-      openBracket(index);
+    if (isOpeningBracket(mark)) {
+      openBracket(index, isPartHeading(delimiters, delimiterIndex));
     } else if (brackets.at(-1)?.end === index) {
       previousItem = brackets.pop()?.owner ?? null;
     } else {
-      readSeparator(delimiter);
+      readSeparator(mark);
     }
-  }
+  });
   return tree;
 }

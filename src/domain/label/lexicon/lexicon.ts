@@ -130,7 +130,7 @@ export function findWord(key: string): Word | undefined {
 }
 
 /** Tests for the name of a use, which a bracket of substances can follow: 着色料, 酸味料. */
-export function isUseName({ entry }: Word): boolean {
+export function isUse(entry: DictionaryEntry | null | undefined): boolean {
   return entry?.kind === 'useName' || entry?.kind === 'collective';
 }
 

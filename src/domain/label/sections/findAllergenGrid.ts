@@ -1,13 +1,25 @@
 import { getAllergen } from '@/domain/dictionary/allergens';
 
+import { isLegalName } from '../lexicon/allergenTerms';
 import { getLongestWords, type ScannedText, type WordMatch } from '../lexicon/scanWords';
 import { toKeyPattern } from '../text/characterFolding';
-import type { Span } from '../text/normalizedText';
-import type { Field } from './findFields';
+import { hasGapBefore, isClauseBoundary, type Span } from '../text/normalizedText';
+import { isListField, type Field } from './findFields';
 
 /** Few products contain this many, and every grid prints at least the 7 oldest mandatory names. */
 const MIN_MANDATORY_COUNT = 6;
 const MIN_ALLERGEN_COUNT = 16;
+const RARE_ALLERGEN_IDS = [
+  'crab',
+  'buckwheat',
+  'peanut',
+  'walnut',
+  'abalone',
+  'salmon_roe',
+  'kiwi',
+  'matsutake',
+];
+const MIN_RARE_COUNT = 3;
 /** Room between two cells for marks and for a cell that OCR misread. */
 const MAX_CELL_DISTANCE = 8;
 
@@ -15,7 +27,7 @@ const STATEMENT_END_PATTERN = toKeyPattern(/^(?:\)?(?:等|など)?[をがはと�
 const DECLARATION_START_PATTERN = toKeyPattern(/部に$/);
 
 function getNamedAllergenId({ word }: WordMatch): string | undefined {
-  return word.allergenTerms.find(({ kind }) => kind === 'name' || kind === 'alternative')
+  return word.allergenTerms.find((term) => isLegalName(term) || term.kind === 'synonym')
     ?.allergenId;
 }
 
@@ -39,15 +51,36 @@ function findCellRuns(text: ScannedText, field: Field): WordMatch[][] {
   return runs;
 }
 
-function isGrid(text: ScannedText, cells: WordMatch[]): boolean {
+function isGrid(text: ScannedText, field: Field, cells: WordMatch[]): boolean {
   const allergenIds = [...new Set(cells.flatMap((cell) => getNamedAllergenId(cell) ?? []))];
-  const mandatoryIds = allergenIds.filter((id) => getAllergen(id).tier === 'mandatory');
+  const mandatoryCount = allergenIds.filter((id) => getAllergen(id).tier === 'mandatory').length;
+  const rareCount = allergenIds.filter((id) => RARE_ALLERGEN_IDS.includes(id)).length;
   const start = cells[0]?.start ?? 0;
   const end = cells.at(-1)?.end ?? 0;
+  // OCR often drops the colored cells, which leaves the names that few products contain.
+  const isPartialGrid =
+    field.kind === 'allergens' &&
+    rareCount >= MIN_RARE_COUNT &&
+    !/[,・]/.test(text.key.slice(start, end));
   return (
-    (mandatoryIds.length >= MIN_MANDATORY_COUNT || allergenIds.length >= MIN_ALLERGEN_COUNT) &&
+    (mandatoryCount >= MIN_MANDATORY_COUNT ||
+      allergenIds.length >= MIN_ALLERGEN_COUNT ||
+      isPartialGrid) &&
+    !(isListField(field) && start === field.start) &&
     !DECLARATION_START_PATTERN.test(text.key.slice(Math.max(0, start - 2), start)) &&
     !STATEMENT_END_PATTERN.test(text.key.slice(end, end + MAX_CELL_DISTANCE))
+  );
+}
+
+/** Tests for names that nothing attaches to a list: no separator, and no ingredient around them. */
+function isDetached(text: ScannedText, cells: WordMatch[]): boolean {
+  const start = cells[0]?.start ?? 0;
+  const end = cells.at(-1)?.end ?? 0;
+  const outerStart = text.key.charAt(start - 1) === '(' ? start - 1 : start;
+  return (
+    hasGapBefore(text, outerStart) &&
+    isClauseBoundary(text, end) &&
+    !/[,・/]/.test(text.key.slice(Math.max(0, outerStart - 1), end + 2))
   );
 }
 
@@ -56,8 +89,16 @@ function isGrid(text: ScannedText, cells: WordMatch[]): boolean {
  * lost the colors, so a cell means neither "contains" nor "absent".
  */
 export function findAllergenGridCells(text: ScannedText, fields: Field[]): Span[] {
-  return fields
-    .flatMap((field) => findCellRuns(text, field))
-    .filter((cells) => cells.length >= MIN_MANDATORY_COUNT && isGrid(text, cells))
-    .flat();
+  const runs = fields.flatMap((field) =>
+    findCellRuns(text, field).map((cells) => ({ field, cells })),
+  );
+  const gridRuns = runs.filter(
+    ({ field, cells }) => cells.length >= MIN_RARE_COUNT && isGrid(text, field, cells),
+  );
+  // OCR scatters the cells of a grid among the other rows.
+  const scatteredRuns =
+    gridRuns.length > 0 && fields.some(isListField)
+      ? runs.filter(({ field, cells }) => !isListField(field) && isDetached(text, cells))
+      : [];
+  return [...gridRuns, ...scatteredRuns].flatMap(({ cells }) => cells);
 }

@@ -1,6 +1,11 @@
 import fieldHeadings from '../data/fieldHeadings.json';
 import { toKeyPattern } from '../text/characterFolding';
-import { isClauseBoundary, type NormalizedText, type Span } from '../text/normalizedText';
+import {
+  findMatches,
+  isClauseBoundary,
+  type NormalizedText,
+  type Span,
+} from '../text/normalizedText';
 
 /** `preamble` is the text before the first heading. */
 export type FieldKind = 'preamble' | 'name' | 'ingredients' | 'additives' | 'allergens' | 'other';
@@ -52,13 +57,13 @@ interface Heading extends Span {
 function includeDecoration(key: string, { kind, start, end }: Heading): Heading {
   const isBracketed = /^[([][)\]]$/.test(key.charAt(start - 1) + key.charAt(end));
   const padding = isBracketed ? 1 : 0;
-  const hasSeparator = /[:/]/.test(key.charAt(end + padding));
+  const hasSeparator = /[:/・,]/.test(key.charAt(end + padding));
   return { kind, start: start - padding, end: end + padding + (hasSeparator ? 1 : 0) };
 }
 
 function findHeadings(text: NormalizedText): Heading[] {
   return HEADING_RULES.flatMap(({ kind, pattern, needsBoundary }) =>
-    [...text.key.matchAll(pattern)]
+    findMatches(text.key, pattern)
       .filter(({ index }) => !needsBoundary || isClauseBoundary(text, index))
       .map((match) =>
         includeDecoration(text.key, {

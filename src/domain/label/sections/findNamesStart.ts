@@ -1,11 +1,11 @@
-import { isUseName } from '../lexicon/lexicon';
+import { isUse } from '../lexicon/lexicon';
 import type { ScannedText } from '../lexicon/scanWords';
 import { isListSeparator } from '../text/characterFolding';
 import { isClauseBoundary } from '../text/normalizedText';
 import { isAllergenName, type RunName } from './findNameRuns';
 
 const TOPIC_LENGTH = 5;
-const TOPIC_PATTERN = /(?:[品でに]は|(?:ライン|工場|設備|施設)で|は(?=[、,]))[、,]?$/;
+const TOPIC_PATTERN = /(?:は|(?:ライン|工場|設備|施設)で|中(?=[、,]))[、,]?$/;
 
 /** Walks left from the last name for as long as `isJoined` accepts the name before. */
 function findChainStart(
@@ -27,14 +27,14 @@ function findChainStart(
 /** In 小麦粉・保存料不使用 the claim is about the additive alone. */
 function isConjoined(previous: RunName, name: RunName): boolean {
   const isFoodBeforeUse =
-    isUseName(name.word) && !isUseName(previous.word) && !isAllergenName(previous);
+    isUse(name.word.entry) && !isUse(previous.word.entry) && !isAllergenName(previous);
   return name.connector === 'conjunction' && !isFoodBeforeUse;
 }
 
 /** A statement enumerates allergens or uses, so 小麦粉 before a comma is an item of the list. */
 function isEnumerated(previous: RunName, name: RunName): boolean {
-  const isSameClass = isUseName(name.word)
-    ? isUseName(previous.word)
+  const isSameClass = isUse(name.word.entry)
+    ? isUse(previous.word.entry)
     : isAllergenName(previous) && name.word.allergenTerms.length > 0;
   return isConjoined(previous, name) || (name.connector === 'comma' && isSameClass);
 }

@@ -1,6 +1,6 @@
 import { getLongestWords, type ScannedText, type WordMatch } from '../lexicon/scanWords';
 import { isListSeparator, isOpeningBracket } from '../text/characterFolding';
-import { getMatchSpan, isClauseBoundary, type Span } from '../text/normalizedText';
+import { findMatches, getMatchSpan, isClauseBoundary, type Span } from '../text/normalizedText';
 import { isListedIngredient } from './wordContext';
 
 // These patterns match `plain`: in a key, the ending ます would also match カカオマス.
@@ -56,7 +56,7 @@ export function extendToSentence(text: ScannedText, statement: Span): Span {
 
 /** Finds the clauses that are instructions, company names or addresses, under any heading. */
 export function findProse(text: ScannedText): Span[] {
-  const cues = [...text.plain.matchAll(CUE_PATTERN)];
+  const cues = findMatches(text.plain, CUE_PATTERN);
   let previousEnd = 0;
   return cues.map((cue, cueIndex) => {
     const [, opener, ending] = cue;

@@ -1,6 +1,12 @@
 import type { ScannedText } from '../lexicon/scanWords';
 import type { PrefixedSpan } from '../text/joinSpans';
-import { createMask, findUnmaskedSpans, getMatchSpan, type Span } from '../text/normalizedText';
+import {
+  findMatches,
+  createMask,
+  findUnmaskedSpans,
+  getMatchSpan,
+  type Span,
+} from '../text/normalizedText';
 import { findAllergenGridCells } from './findAllergenGrid';
 import { findFields, isListField, type Field } from './findFields';
 import { findListSpans } from './findListSpans';
@@ -13,6 +19,8 @@ export interface LabelSections {
   /** The pieces of the ingredient list, in the order of the text. */
   listSpans: PrefixedSpan[];
   statements: Statement[];
+  /** The list spans under アレルギー物質, where bare names say what 含む says. */
+  summaries: Span[];
   hasAllergenGrid: boolean;
 }
 
@@ -27,7 +35,7 @@ function createNonListMask(
   const mask = createMask(text, [
     ...findProse(text),
     ...gridCells,
-    ...[...text.key.matchAll(SCOPE_NOTE_PATTERN)].map(getMatchSpan),
+    ...findMatches(text.key, SCOPE_NOTE_PATTERN).map(getMatchSpan),
     ...statements
       .filter(({ kind }) => kind !== 'contains')
       .map((statement) => extendToSentence(text, statement)),
@@ -36,17 +44,6 @@ function createNonListMask(
     .filter(({ kind }) => kind === 'contains')
     .forEach(({ start, end }) => mask.fill(0, start, end));
   return mask;
-}
-
-/** Under アレルギー物質, bare names say what 含む says. */
-function findSummaries(text: ScannedText, fields: Field[], listSpans: Span[]): Statement[] {
-  const summaryMask = createMask(
-    text,
-    fields.filter(({ kind }) => kind === 'allergens'),
-  );
-  return listSpans
-    .filter(({ start }) => summaryMask[start] === 1)
-    .map(({ start, end }) => ({ kind: 'contains', start, end, names: { start, end } }));
 }
 
 /** Separates the ingredient list from the other fields, from prose and from allergen statements. */
@@ -71,11 +68,16 @@ export function findSections(text: ScannedText): LabelSections {
     : productNames.flatMap((name) => findUnmaskedSpans(name, mask));
   productNames.forEach(({ start, end }) => mask.fill(1, start, end));
   const listSpans = findListSpans(text, fields, mask);
+  const summaryMask = createMask(
+    text,
+    fields.filter(({ kind }) => kind === 'allergens'),
+  );
 
   return {
     productNames,
     listSpans: [...nameSpans, ...listSpans].sort((first, second) => first.start - second.start),
-    statements: [...statements, ...findSummaries(text, fields, listSpans)],
+    statements,
+    summaries: listSpans.filter(({ start }) => summaryMask[start] === 1),
     hasAllergenGrid: gridCells.length > 0,
   };
 }

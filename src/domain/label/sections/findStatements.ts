@@ -1,4 +1,4 @@
-import { isUseName } from '../lexicon/lexicon';
+import { isUse } from '../lexicon/lexicon';
 import type { ScannedText } from '../lexicon/scanWords';
 import { toKeyPattern } from '../text/characterFolding';
 import type { Span } from '../text/normalizedText';
@@ -27,7 +27,7 @@ const NO_ADDITIVE_PATTERN = toKeyPattern(/^は?無添加/);
 const PRECAUTION_PATTERN = toKeyPattern(
   /^(?:類|等|など)?(?:[をがも],?|と(?=同|共)|の(?=混入|生息|製))/,
   /(?:(?!本品|本製品|この製品|製造[者所]|ます|おり|(?<=含む)(?:同|当|製造工場))[^,/:。()[\]])*/,
-  /工場|設備|ライン|施設|工程|同じ|同一|共[通用有]|(?:含む|含んだ|使用した|使った)(?:他の)?[製商]品|漁法|混[ざじ入獲]|食べて[いお]|捕食|餌|エサ|生息|付着|可能性|場合が|おそれ|恐れ|ことがあ/,
+  /工場|設備|ライン|施設|工程|同じ|同一|共[通用有]|(?:含む|含んだ|使用した|使った)(?:他の)?[製商]品|漁法|混[ざじ入獲]|食べて[いおま]|捕食|餌|エサ|生息|付着|可能性|場合が|おそれ|恐れ|ことがあ/,
 );
 const FACILITY_LEAD_PATTERN = toKeyPattern(
   /(?:工場|設備|ライン|施設|工程)内?(?:では?|には|にて|は),?$/,
@@ -80,7 +80,7 @@ function readStatement(text: ScannedText, run: RunName[], listStarts: Set<number
 
   const negation =
     NEGATION_PATTERN.exec(following) ??
-    (isUseName(lastName.word) ? NO_ADDITIVE_PATTERN.exec(following) : null);
+    (isUse(lastName.word.entry) ? NO_ADDITIVE_PATTERN.exec(following) : null);
   if (negation) {
     return createStatement('freeFrom', findStart(), end, negation[0]);
   }

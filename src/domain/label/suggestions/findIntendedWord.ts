@@ -1,22 +1,23 @@
 import { createLazyGetter } from '@/domain/dictionary/createLazyGetter';
 
-import type { Ingredient } from '../additives/classifyItems';
-import type { Position } from '../additives/findPositions';
+import type { Ingredient } from '../additives/ingredient';
+import { findSalt } from '../additives/qualifiers';
 import commonAdditiveNames from '../data/commonAdditiveNames.json';
-import { isDefiniteTerm } from '../lexicon/allergenTerms';
+import { isLegalName } from '../lexicon/allergenTerms';
 import { CONFUSABLE_COST, getEditDistance } from '../lexicon/editDistance';
-import { isUseName, type Word } from '../lexicon/lexicon';
+import { isUse, type Word } from '../lexicon/lexicon';
 import { toKey } from '../text/normalizeText';
-import { findSimilarWords } from './findSimilarWords';
+import { findSimilarWords, getAdditiveIndex, getAllergenIndex } from './findSimilarWords';
 
 /** A shorter name is one edit from too many other words. */
 const LONG_NAME_LENGTH = 5;
-const MIN_CONFUSABLE_TERM_LENGTH = 3;
-/** The share of a name's characters that may differ where only an additive can stand. */
+const MIN_NAME_LENGTH = 3;
+/** The share of a name's characters that may differ where an additive is expected. */
 const COMMON_NAME_EDIT_RATIO = 0.5;
 const RARE_NAME_EDIT_RATIO = 0.25;
+/** Less than any edit, so that fitting the printed use only breaks a tie. */
+const USE_BONUS = 0.3;
 
-const SALT_PATTERN = /(?:na|k|ca|mg|ナトリウム|カリウム|カルシウム|マグネシウム)$/;
 const ABBREVIATION_PATTERN = /^[a-z]{1,3}$/;
 const DIGITS_PATTERN = /\d+/;
 
@@ -29,80 +30,65 @@ function getRank({ key }: Word): number {
   return getRankByKey().get(key) ?? commonAdditiveNames.names.length;
 }
 
-function getMaxAdditiveDistance(word: Word, position: Position): number {
-  const { key, entry, ambiguity } = word;
-  if (entry === null || position === 'beforeSlash' || ABBREVIATION_PATTERN.test(key)) {
+function getMaxAdditiveDistance(
+  { key, entry, ambiguity }: Word,
+  isAdditiveExpected: boolean,
+): number {
+  const isCommon = getRankByKey().has(key);
+  if (ABBREVIATION_PATTERN.test(key)) {
     return 0;
   }
-  const isCommon = getRankByKey().has(key);
-  if (position === 'afterSlash') {
-    return (
-      key.length * (isCommon ? COMMON_NAME_EDIT_RATIO : RARE_NAME_EDIT_RATIO) -
-      (isCommon ? CONFUSABLE_COST : 0)
-    );
+  if (isAdditiveExpected) {
+    return isCommon
+      ? Math.max(1, (key.length - 1) * COMMON_NAME_EDIT_RATIO)
+      : key.length * RARE_NAME_EDIT_RATIO;
   }
   const isDistinctive =
-    key.length >= LONG_NAME_LENGTH || (isCommon && isUseName(word) && key.length > 2);
+    key.length >= LONG_NAME_LENGTH || (isCommon && isUse(entry) && key.length >= MIN_NAME_LENGTH);
   return ambiguity !== 'usuallyFood' && isDistinctive ? 1 : 0;
-}
-
-/** A compound gets no whole edit, which would turn 大麦でん粉 into 小麦でん粉. */
-function getMaxAllergenDistance({ key, allergenTerms }: Word): number {
-  const term = allergenTerms.find(isDefiniteTerm);
-  if (term === undefined || key.length < MIN_CONFUSABLE_TERM_LENGTH) {
-    return 0;
-  }
-  return key.length >= LONG_NAME_LENGTH &&
-    term.kind !== 'compound' &&
-    term.kind !== 'derived' &&
-    term.kind !== 'synonym'
-    ? 1
-    : CONFUSABLE_COST;
 }
 
 /** 赤2 and 赤3, or 乳酸Na and 乳酸Ca, are different substances however near their names are. */
 function changesSubstance(key: string, intendedKey: string): boolean {
   const intendedDigits = DIGITS_PATTERN.exec(intendedKey)?.[0];
-  const salt = SALT_PATTERN.exec(key)?.[0];
-  return (
-    (intendedDigits !== undefined && intendedDigits !== DIGITS_PATTERN.exec(key)?.[0]) ||
-    (salt !== undefined && !intendedKey.endsWith(salt))
-  );
+  const changesDigits =
+    intendedDigits !== undefined && intendedDigits !== DIGITS_PATTERN.exec(key)?.[0];
+  return changesDigits || !intendedKey.endsWith(findSalt(key) ?? '');
 }
 
-/** Returns the word that `key` is probably a misread of, at the position of `ingredient`. */
-export function findIntendedWord(
+/** Returns the additive name that `key` is probably a misread of, at the position of `ingredient`. */
+export function findIntendedAdditive(
   key: string,
-  { position, parentAdditive }: Ingredient,
+  { isAdditiveExpected, parent }: Ingredient,
 ): Word | undefined {
-  const [best, secondBest] = findSimilarWords(key)
+  const printedUseId = parent?.entry?.use?.id;
+  const [best, secondBest] = findSimilarWords(getAdditiveIndex(), key)
     .flatMap((word) => {
-      const maxDistance = Math.max(
-        getMaxAdditiveDistance(word, position),
-        getMaxAllergenDistance(word),
-      );
-      if (
-        maxDistance === 0 ||
-        Math.abs(word.key.length - key.length) > maxDistance ||
-        changesSubstance(key, word.key)
-      ) {
+      const maxDistance = getMaxAdditiveDistance(word, isAdditiveExpected);
+      if (maxDistance === 0 || changesSubstance(key, word.key)) {
         return [];
       }
-      const distance = getEditDistance(key, word.key);
-      const fitsUse = Boolean(
-        word.entry?.use && word.entry.use.id === parentAdditive?.entry?.use?.id,
-      );
-      return distance <= maxDistance
-        ? { word, cost: distance - (fitsUse ? CONFUSABLE_COST / 2 : 0) }
-        : [];
+      const distance = getEditDistance(key, word.key, maxDistance);
+      const fitsUse = printedUseId !== undefined && word.entry?.use?.id === printedUseId;
+      return distance <= maxDistance ? { word, cost: distance - (fitsUse ? USE_BONUS : 0) } : [];
     })
     .sort(
       (first, second) => first.cost - second.cost || getRank(first.word) - getRank(second.word),
     );
   // Frequency must not choose between two salts such as 亜硫酸Na and 亜硝酸Na.
-  const isAmbiguousSalt =
-    secondBest?.cost === best?.cost &&
-    secondBest?.word.entry !== best?.word.entry &&
-    SALT_PATTERN.test(key);
-  return isAmbiguousSalt ? undefined : best?.word;
+  const isTie = secondBest?.cost === best?.cost && secondBest?.word.entry !== best?.word.entry;
+  return isTie && findSalt(key) !== undefined ? undefined : best?.word;
+}
+
+/** Only a long legal name allows a whole edit, which would turn 大麦でん粉 into 小麦でん粉. */
+export function findIntendedAllergenTerm(key: string): Word | undefined {
+  return findSimilarWords(getAllergenIndex(), key).find((word) => {
+    const isLongLegalName =
+      word.key.length >= LONG_NAME_LENGTH && word.allergenTerms.some(isLegalName);
+    const maxDistance = isLongLegalName ? 1 : CONFUSABLE_COST;
+    return (
+      word.key.length >= MIN_NAME_LENGTH &&
+      getEditDistance(key, word.key, maxDistance) <= maxDistance
+    );
+  });
 }

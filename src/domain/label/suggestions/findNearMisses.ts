@@ -1,12 +1,14 @@
-import type { Ingredient } from '../additives/classifyItems';
-import type { ItemHit } from '../allergens/matchListAllergens';
+import type { Ingredient } from '../additives/ingredient';
+import { isSeasoningSubgroup } from '../additives/qualifiers';
+import type { ItemHit } from '../allergens/allergenHit';
 import type { Item } from '../items/parseItems';
 import { isDefiniteTerm } from '../lexicon/allergenTerms';
 import { findWord, type Word } from '../lexicon/lexicon';
 import { getLongestWords, type ScannedText } from '../lexicon/scanWords';
+import { toKeyPattern } from '../text/characterFolding';
 import { getPrintedText } from '../text/labelToken';
 import { getKey, hasGapBefore, splitSpan, type Span } from '../text/normalizedText';
-import { findIntendedWord } from './findIntendedWord';
+import { findIntendedAdditive, findIntendedAllergenTerm } from './findIntendedWord';
 
 /** Unknown text that is probably `word`. */
 export interface NearMiss extends Span {
@@ -18,57 +20,82 @@ export interface NearMiss extends Span {
 const MIN_KEY_LENGTH = 2;
 const MAX_KEY_LENGTH = 32;
 const MIN_EMBEDDED_NAME_LENGTH = 4;
+const SEASONING_KEY = '調味料';
+/** 米でん粉 is a food, although it is near 加工でん粉. */
+const FOOD_ENDING_PATTERN = toKeyPattern(
+  /(?:でん粉|でんぷん|澱粉|調味[料液油]|アルコール|ソース|エキス|パウダー|ペースト|粉末|[油脂糖品汁])$/,
+);
 
-function findMisspelling(list: ScannedText, span: Span, ingredient: Ingredient): NearMiss[] {
-  const key = getKey(list, span);
+function findIntendedWord(key: string, ingredient: Ingredient): Word | undefined {
   if (key.length < MIN_KEY_LENGTH || key.length > MAX_KEY_LENGTH || findWord(key)?.isIngredient) {
-    return [];
+    return undefined;
   }
-  const word = findIntendedWord(key, ingredient);
-  return word
-    ? [
-        {
-          start: span.start,
-          end: span.end,
-          item: ingredient.item,
-          word,
-          replacement: word.spelling,
-        },
-      ]
-    : [];
+  if (
+    ingredient.position !== 'afterSlash' &&
+    FOOD_ENDING_PATTERN.test(key) &&
+    !key.includes('〓')
+  ) {
+    return undefined;
+  }
+  const additiveWord =
+    ingredient.position === 'beforeSlash' ? undefined : findIntendedAdditive(key, ingredient);
+  return additiveWord ?? findIntendedAllergenTerm(key);
+}
+
+function createNearMisses({ start, end }: Span, item: Item, word: Word | undefined): NearMiss[] {
+  return word ? [{ start, end, item, word, replacement: word.spelling }] : [];
 }
 
 /** Offers the separators that would free a whole additive name from the text around it. */
 function findEmbeddedName(list: ScannedText, ingredient: Ingredient): NearMiss[] {
-  const { start, end, item } = ingredient;
+  const { start, end, item, key } = ingredient;
   const names = getLongestWords(list, ingredient).filter(
-    ({ word }) => word.entry !== null && word.key.length >= MIN_EMBEDDED_NAME_LENGTH,
+    ({ word }) =>
+      word.entry !== null &&
+      word.ambiguity !== 'usuallyFood' &&
+      word.key.length >= MIN_EMBEDDED_NAME_LENGTH,
   );
-  const pieces = splitSpan(ingredient, (index) =>
+  const [firstName] = names;
+  if (firstName === undefined || firstName.word.key === key || key.length > MAX_KEY_LENGTH) {
+    return [];
+  }
+  const replacement = splitSpan(ingredient, (index) =>
     names.some((name) => name.start === index || name.end === index),
+  )
+    .map((piece) => getPrintedText(list, piece))
+    .join('、');
+  return [{ start, end, item, word: firstName.word, replacement }];
+}
+
+/** Whatever is left of the name before (アミノ酸等), it was 調味料. */
+function isDamagedSeasoning({ key, end, item, position }: Ingredient): boolean {
+  const subgroup = end === item.end ? item.children[0] : undefined;
+  return (
+    position !== 'beforeSlash' &&
+    key.length <= SEASONING_KEY.length + 1 &&
+    subgroup !== undefined &&
+    isSeasoningSubgroup(subgroup.key)
   );
-  const replacement = pieces.map((piece) => getPrintedText(list, piece)).join('、');
-  return names[0] && pieces.length > 1
-    ? [{ start, end, item, word: names[0].word, replacement }]
-    : [];
 }
 
 export function findNearMisses(list: ScannedText, ingredient: Ingredient): NearMiss[] {
-  const wholeMisses = findMisspelling(list, ingredient, ingredient);
-  if (
-    wholeMisses.length > 0 ||
-    ingredient.position !== 'afterSlash' ||
-    ingredient.item.declaration !== null
-  ) {
-    return wholeMisses;
+  const { key, item, position, isAdditiveExpected } = ingredient;
+  const word = isDamagedSeasoning(ingredient)
+    ? findWord(SEASONING_KEY)
+    : findIntendedWord(key, ingredient);
+  if (word !== undefined || !isAdditiveExpected || item.declaration !== null) {
+    return createNearMisses(ingredient, item, word);
   }
   // Text from a neighboring column often shares an item with the name.
-  const pieces = splitSpan(ingredient, (index) => hasGapBefore(list, index));
+  const pieces =
+    position === 'afterSlash' ? splitSpan(ingredient, (index) => hasGapBefore(list, index)) : [];
   const pieceMisses =
-    pieces.length > 1 ? pieces.flatMap((piece) => findMisspelling(list, piece, ingredient)) : [];
-  return pieceMisses.length > 0 || ingredient.end - ingredient.start > MAX_KEY_LENGTH
-    ? pieceMisses
-    : findEmbeddedName(list, ingredient);
+    pieces.length > 1
+      ? pieces.flatMap((piece) =>
+          createNearMisses(piece, item, findIntendedWord(getKey(list, piece), ingredient)),
+        )
+      : [];
+  return pieceMisses.length > 0 ? pieceMisses : findEmbeddedName(list, ingredient);
 }
 
 /** An additive waits for the user to accept its suggestion, but an allergen must not. */

@@ -40,9 +40,12 @@ export function toKeyPattern(pattern: RegExp, ...nextPatterns: RegExp[]): RegExp
   return new RegExp(source.replace(/[^ -~]/g, foldCharacter), pattern.flags);
 }
 
-/** Tests a key character. `[` is any non-round bracket, and `。` is also any bullet. */
+/** The punctuation of a key. `[` is any non-round bracket, and `。` is also any bullet. */
+const PUNCTUATION = ',・/:。()[]';
+export const PUNCTUATION_PATTERN = new RegExp(`[${PUNCTUATION.replace(']', '\\]')}]`, 'g');
+
 export function isPunctuation(character: string): boolean {
-  return character !== '' && ',・/:。()[]'.includes(character);
+  return character !== '' && PUNCTUATION.includes(character);
 }
 
 export function isOpeningBracket(character: string): boolean {

@@ -10,6 +10,8 @@ export const HTML_TAG_PATTERN = /<\/?[a-z][^<>\u3040-\u9fff]{0,200}>/gi;
 const HTML_LINE_BREAK_PATTERN = /^<\/?(?:br|p|div|tr|li)\b/i;
 const HTML_ENTITY_PATTERN = /&(?:[a-z]{2,6}|#\d{1,5});/g;
 const LINE_BREAK_PATTERN = /\r\n|[\r\v\f\u0085\u2028\u2029]/g;
+const BLANK_LINE_PATTERN = /\n[\0 \t\u00a0\u3000]*\n/g;
+const BLANK_LINE = '\u2029';
 const VOICING_MARKS = '\u3099\u309a';
 /** Stands for removed markup, so that every index still refers to the source. */
 const FILLER = '\0';
@@ -47,14 +49,15 @@ function maskMarkup(source: string): string {
     )
     .replace(HTML_ENTITY_PATTERN, (entity) => padWithFiller(' ', entity))
     .replace(LINE_BREAK_PATTERN, (lineBreak) => padWithFiller('\n', lineBreak))
-    .replace(INVISIBLE_PATTERN, (invisible) => padWithFiller('', invisible));
+    .replace(INVISIBLE_PATTERN, (invisible) => padWithFiller('', invisible))
+    .replace(BLANK_LINE_PATTERN, (blankLine) => padWithFiller(BLANK_LINE, blankLine));
 }
 
 function extendGap(gap: Gap, whitespace: string): Gap {
-  if (whitespace === '\n') {
-    return gap === 'none' || gap === 'space' ? 'lineBreak' : 'blankLine';
+  if (gap === 'blankLine' || whitespace === BLANK_LINE) {
+    return 'blankLine';
   }
-  return gap === 'none' ? 'space' : gap;
+  return gap === 'lineBreak' || whitespace === '\n' ? 'lineBreak' : 'space';
 }
 
 /** Returns the key of a dictionary name, which has no markup and no detached voicing marks. */

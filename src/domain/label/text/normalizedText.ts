@@ -85,3 +85,12 @@ export function splitSpan(span: Span, isBoundary: (index: number) => boolean): S
   }
   return pieces;
 }
+
+/** Equals `matchAll` for a global pattern with no empty match, without compiling a copy of it. */
+export function findMatches(characters: string, pattern: RegExp): RegExpExecArray[] {
+  const matches: RegExpExecArray[] = [];
+  for (let match = pattern.exec(characters); match !== null; match = pattern.exec(characters)) {
+    matches.push(match);
+  }
+  return matches;
+}

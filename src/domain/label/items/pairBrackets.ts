@@ -1,0 +1,25 @@
+import { isClosingBracket, isOpeningBracket } from '../text/characterFolding';
+import type { Delimiter } from './findDelimiters';
+
+export interface BracketPairs {
+  /** Maps the index of an opening bracket to the index of its closing bracket. */
+  endByStart: Map<number, number>;
+  unclosedIndexes: number[];
+}
+
+/** OCR mixes up bracket shapes, so any closing bracket closes any opening one. */
+export function pairBrackets(delimiters: Delimiter[]): BracketPairs {
+  const endByStart = new Map<number, number>();
+  const unclosedIndexes: number[] = [];
+  delimiters.forEach(({ index, mark }) => {
+    if (isOpeningBracket(mark)) {
+      unclosedIndexes.push(index);
+    } else if (isClosingBracket(mark)) {
+      const start = unclosedIndexes.pop();
+      if (start !== undefined) {
+        endByStart.set(start, index);
+      }
+    }
+  });
+  return { endByStart, unclosedIndexes };
+}
