@@ -19,6 +19,8 @@ export interface ProfilesState {
     getChanges: (profile: Profile) => Partial<ProfileDetails>,
   ) => Promise<void>;
   deleteProfile: (profileId: string) => Promise<void>;
+  /** Keeps the unreadable records under other keys, where they are no longer counted. */
+  archiveUnreadableProfiles: () => Promise<void>;
 }
 
 export function createProfilesStore({
@@ -86,6 +88,12 @@ export function createProfilesStore({
             await repository.deleteRecord(profile);
             setProfiles(get().profiles.filter((other) => other !== profile));
           }
+        }),
+
+      archiveUnreadableProfiles: () =>
+        enqueueWrite(async () => {
+          await repository.archiveUnreadableRecords();
+          set({ unreadableCount: 0 });
         }),
     };
   });

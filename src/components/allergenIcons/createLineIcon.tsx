@@ -1,4 +1,4 @@
-import type { IconNode } from 'lucide-react-native';
+import type { LucideIconNode } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import Svg, { Ellipse, Path } from 'react-native-svg';
 
@@ -8,7 +8,7 @@ import type { IconComponent, IconProps } from '../iconComponent';
  * Draws the paths and ellipses of `iconNode` in Lucide's style. Lucide exports its own factory only
  * from the package root, which would add every icon to the bundle.
  */
-export function createLineIcon(iconNode: IconNode): IconComponent {
+export function createLineIcon(iconNode: LucideIconNode[]): IconComponent {
   return function LineIcon({ color, size, strokeWidth = 2 }: IconProps): ReactElement {
     return (
       <Svg

@@ -1,6 +1,6 @@
 import bowlChopsticks from '@lucide/lab/dist/esm/icons/bowl-chopsticks';
 import crab from '@lucide/lab/dist/esm/icons/crab';
-import type { IconNode } from 'lucide-react-native';
+import type { LucideIconNode } from 'lucide-react-native';
 import Bean from 'lucide-react-native/icons/bean';
 import Egg from 'lucide-react-native/icons/egg';
 import Milk from 'lucide-react-native/icons/milk';
@@ -12,7 +12,7 @@ import Wheat from 'lucide-react-native/icons/wheat';
 import type { IconComponent } from '../iconComponent';
 import { createLineIcon } from './createLineIcon';
 
-const cashew: IconNode = [
+const cashew: LucideIconNode[] = [
   [
     'path',
     {

@@ -1,7 +1,7 @@
 /** The package ships types only for its root, which would add every icon to the bundle. */
 declare module '@lucide/lab/dist/esm/icons/*' {
-  import type { IconNode } from 'lucide-react-native';
+  import type { LucideIconNode } from 'lucide-react-native';
 
-  const iconNode: IconNode;
+  const iconNode: LucideIconNode[];
   export default iconNode;
 }

@@ -1,8 +1,8 @@
-// SCAFFOLD: the owner replaces this file.
-export function ProfilesScreen(): null {
-  return null;
-}
-export function ProfileEditorScreen(): null {
-  return null;
-}
+export { AllergenPicker } from './components/AllergenPicker';
+export { DiscardChangesSheet } from './components/DiscardChangesSheet';
+export { NameAndWeightFields } from './components/NameAndWeightFields';
+export { SaveFailedNotice } from './components/SaveFailedNotice';
 export { UnreadableProfilesNotice } from './components/UnreadableProfilesNotice';
+export { type ProfileForm, useProfileForm } from './hooks/useProfileForm';
+export { ProfileEditorScreen } from './screens/ProfileEditorScreen';
+export { ProfilesScreen } from './screens/ProfilesScreen';

@@ -1,3 +1,16 @@
 import type { dictionary as japanese } from '../ja/dictionary';
 
-export const dictionary: typeof japanese = {};
+export const dictionary: typeof japanese = {
+  title: 'Dictionary',
+  searchPlaceholder: 'Name or INS number',
+  filters: { all: 'All', allergen: 'Allergens', collective: 'Collective names' },
+  allergenDetail: 'Allergen · {{tier}}',
+  collectiveName: 'Collective name',
+  insNumbers: 'INS\u00a0{{insNumbers}}',
+  noResults: 'Not found in the dictionary',
+  noResultsHint: 'Try part of the name, in English or Japanese.',
+  noResultsInFilter: 'Nothing under {{filter}}',
+  otherResults_one: 'There is {{count}} match in another group.',
+  otherResults_other: 'There are {{count}} matches in other groups.',
+  searchAll: 'Search all groups',
+};

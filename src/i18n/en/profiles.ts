@@ -5,7 +5,6 @@ export const profiles: typeof japanese = {
   storedOnDevice: 'Family details stay on this phone',
   weight: '{{weightKg}} kg',
   noWeight: 'No weight yet',
-  born: 'Born {{month}}',
   avoidedCount_one: 'Avoids {{count}} item',
   avoidedCount_other: 'Avoids {{count}} items',
   nothingAvoided: 'Nothing to avoid yet',
@@ -51,7 +50,7 @@ export const profiles: typeof japanese = {
     previousYear: 'Previous year',
     nextYear: 'Next year',
     clear: 'Clear birth month',
-    yearPattern: 'yyyy',
+    year: '{{year}}',
     monthPattern: 'MMM',
   },
   allergens: {

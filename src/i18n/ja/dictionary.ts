@@ -1,1 +1,14 @@
-export const dictionary = {};
+export const dictionary = {
+  title: '辞書',
+  searchPlaceholder: '名前・よみ・INS番号で検索',
+  filters: { all: 'すべて', allergen: 'アレルゲン', collective: '一括名' },
+  allergenDetail: 'アレルゲン · {{tier}}',
+  collectiveName: '一括名',
+  insNumbers: 'INS\u00a0{{insNumbers}}',
+  noResults: '辞書に見つかりませんでした',
+  noResultsHint: 'ひらがなや、名前の一部でも探せます。',
+  noResultsInFilter: '「{{filter}}」にはありません',
+  otherResults_one: 'ほかの分類に{{count}}件あります。',
+  otherResults_other: 'ほかの分類に{{count}}件あります。',
+  searchAll: 'すべてから探す',
+};

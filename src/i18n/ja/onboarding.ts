@@ -1,1 +1,30 @@
-export const onboarding = {};
+export const onboarding = {
+  progress: '{{stepNumber}} / {{stepCount}}',
+  progressLabel: '{{stepCount}}ステップ中の{{stepNumber}}',
+  welcome: {
+    title: 'ラベルを撮るだけ。\n添加物もアレルゲンも。',
+    previewLabel: '結果の例。原材料の中の避けたいものに印がつきます',
+    previewHeading: '原材料名',
+    previewBadge: 'みっけ！',
+    privacy: { title: '写真と文字は端末の中に', detail: '送るのは、あなたが確認したときだけ' },
+    misreads: { title: '実物の表示も必ず確認を', detail: '読み違いや読み落としがあります' },
+    medical: { title: '医療上の助言はしません', detail: '気になることは医師にご相談ください' },
+    next: '確認してつぎへ',
+  },
+  child: {
+    title: 'だれのために\n選びますか？',
+    message: '登録すると、避けたいものに印がつき、\n体重に合わせた目安も見られます。',
+    changeLater: 'あとで変更できます',
+    next: '登録してつぎへ',
+    skip: 'あとで登録する',
+  },
+  privacy: {
+    title: 'どちらを選んでも、\nすべて使えます',
+    titleWithoutPrompt: 'プライバシーについて',
+    message: 'つぎに、トラッキングの許可をおたずねします。許可しなくても機能は変わりません。',
+    analyticsDetail: '不具合の記録を含みます',
+    noContent: { title: '写真や文字は含みません', detail: 'ラベルの内容は集めません' },
+    noAccount: '広告もアカウントもなし',
+    next: 'つづける',
+  },
+};

@@ -3,7 +3,6 @@ export const profiles = {
   storedOnDevice: '家族の情報は、この端末にだけ保存されます',
   weight: '{{weightKg}} kg',
   noWeight: '体重は未登録',
-  born: '{{month}}生まれ',
   avoidedCount_one: '避けたいもの {{count}}件',
   avoidedCount_other: '避けたいもの {{count}}件',
   nothingAvoided: '避けたいものは未登録',
@@ -50,8 +49,8 @@ export const profiles = {
     previousYear: '前の年',
     nextYear: '次の年',
     clear: '未登録に戻す',
-    /** date-fns patterns. */
-    yearPattern: 'yyyy年',
+    year: '{{year}}年',
+    /** A date-fns pattern. */
     monthPattern: 'M月',
   },
   allergens: {

@@ -1,0 +1,50 @@
+import { type ReactElement, useDeferredValue, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+
+import { SearchField } from '@/components/SearchField';
+import { contentColumn, spacing } from '@/theme/tokens';
+
+import { DictionaryResults, type DictionaryResultsProps } from './DictionaryResults';
+import { FilterChips } from './FilterChips';
+import { type DictionaryFilter, FILTERS_BY_SCOPE } from '../dictionaryFilter';
+
+type DictionaryBrowserProps = Pick<DictionaryResultsProps, 'scope' | 'noResultsHint' | 'renderRow'>;
+
+/** The search field, filters and list of the dictionary screen and the additive picker. */
+export function DictionaryBrowser(resultsProps: DictionaryBrowserProps): ReactElement {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState<DictionaryFilter>('all');
+  // A keystroke renders the field first and the list afterwards.
+  const deferredQuery = useDeferredValue(query);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.browser}>
+      <View style={styles.search}>
+        <SearchField
+          placeholder={t('dictionary.searchPlaceholder')}
+          value={query}
+          onChangeText={setQuery}
+        />
+      </View>
+      <FilterChips
+        filters={FILTERS_BY_SCOPE[resultsProps.scope]}
+        selectedFilter={filter}
+        onSelect={setFilter}
+      />
+      <DictionaryResults
+        {...resultsProps}
+        query={deferredQuery}
+        filter={filter}
+        onSelectFilter={setFilter}
+      />
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  browser: { flex: 1 },
+  search: { ...contentColumn, paddingTop: spacing.sm },
+});

@@ -1,0 +1,71 @@
+import { memo, type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { searchDictionary } from '@/domain/dictionary/searchDictionary';
+import { contentColumn, spacing } from '@/theme/tokens';
+
+import { DictionaryList, type DictionaryListProps } from './DictionaryList';
+import {
+  type DictionaryFilter,
+  type DictionaryScope,
+  isInScope,
+  matchesFilter,
+} from '../dictionaryFilter';
+import { useFilterName } from '../hooks/useFilterName';
+
+export interface DictionaryResultsProps extends Pick<DictionaryListProps, 'renderRow'> {
+  scope: DictionaryScope;
+  query: string;
+  filter: DictionaryFilter;
+  onSelectFilter: (filter: DictionaryFilter) => void;
+  noResultsHint: string;
+}
+
+export const DictionaryResults = memo(function DictionaryResults({
+  scope,
+  query,
+  filter,
+  onSelectFilter,
+  noResultsHint,
+  renderRow,
+}: DictionaryResultsProps): ReactElement {
+  const { t } = useTranslation();
+  const getFilterName = useFilterName();
+  const matches = useMemo(
+    () => searchDictionary(query).filter((item) => isInScope(item, scope)),
+    [query, scope],
+  );
+  const items = useMemo(
+    () => matches.filter((item) => matchesFilter(item, filter)),
+    [matches, filter],
+  );
+
+  if (items.length > 0) {
+    return <DictionaryList items={items} renderRow={renderRow} />;
+  }
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.emptyBody}>
+      {matches.length === 0 ? (
+        <EmptyState title={t('dictionary.noResults')} message={noResultsHint} />
+      ) : (
+        <EmptyState
+          title={t('dictionary.noResultsInFilter', { filter: getFilterName(filter) })}
+          message={t('dictionary.otherResults', { count: matches.length })}
+        >
+          <Button
+            label={t('dictionary.searchAll')}
+            variant="secondary"
+            onPress={() => onSelectFilter('all')}
+          />
+        </EmptyState>
+      )}
+    </ScrollView>
+  );
+});
+
+const styles = StyleSheet.create({
+  emptyBody: { ...contentColumn, flexGrow: 1, paddingBottom: spacing.xl },
+});

@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getAllergenIcon } from '@/components/allergenIcons/getAllergenIcon';
+import { IconTile } from '@/components/IconTile';
+import { ListRow, type ListRowProps } from '@/components/ListRow';
+import { PurposeTile } from '@/components/PurposeTile';
+import { type Allergen, getAllergenName } from '@/domain/dictionary/allergens';
+import type { DictionaryEntry } from '@/domain/dictionary/dictionaryEntry';
+import { getEntryName } from '@/domain/dictionary/entries';
+import type { DictionaryItem } from '@/domain/dictionary/searchDictionary';
+import { useLanguage } from '@/i18n/useLanguage';
+import { useTheme } from '@/theme/theme';
+
+const MAX_OTHER_NAME_COUNT = 2;
+
+type RowProps = Pick<ListRowProps, 'role' | 'aria-checked' | 'trailing' | 'onPress'>;
+
+function joinDetails(details: (string | false | undefined)[]): string | undefined {
+  return details.filter(Boolean).join(' · ') || undefined;
+}
+
+function AllergenRow({ allergen, ...rowProps }: RowProps & { allergen: Allergen }): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const language = useLanguage();
+  return (
+    <ListRow
+      {...rowProps}
+      title={getAllergenName(allergen, language)}
+      detail={joinDetails([
+        language !== 'ja' && getAllergenName(allergen, 'ja'),
+        t('dictionary.allergenDetail', { tier: t(`common.tiers.${allergen.tier}`) }),
+      ])}
+      leading={
+        <IconTile
+          icon={getAllergenIcon(allergen.id)}
+          colorPair={{ foreground: colors.textPrimary, container: colors.surfaceSecondary }}
+        />
+      }
+    />
+  );
+}
+
+function EntryRow({ entry, ...rowProps }: RowProps & { entry: DictionaryEntry }): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const otherNames =
+    language === 'ja'
+      ? entry.names.slice(1, 1 + MAX_OTHER_NAME_COUNT)
+      : [getEntryName(entry, 'ja')];
+  return (
+    <ListRow
+      {...rowProps}
+      title={getEntryName(entry, language)}
+      detail={joinDetails([
+        otherNames.join(t('common.listSeparator')),
+        entry.isCollective && t('dictionary.collectiveName'),
+        entry.insNumbers.length > 0 &&
+          t('dictionary.insNumbers', { insNumbers: entry.insNumbers.join(', ') }),
+      ])}
+      leading={<PurposeTile purpose={entry.purpose} />}
+    />
+  );
+}
+
+export function DictionaryRow({
+  item,
+  ...rowProps
+}: RowProps & { item: DictionaryItem }): ReactElement {
+  return item.type === 'allergen' ? (
+    <AllergenRow allergen={item.allergen} {...rowProps} />
+  ) : (
+    <EntryRow entry={item.entry} {...rowProps} />
+  );
+}

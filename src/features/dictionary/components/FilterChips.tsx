@@ -1,0 +1,65 @@
+import { memo, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Chip } from '@/components/Chip';
+import { PURPOSE_ICONS } from '@/components/PurposeTile';
+import { playHaptic } from '@/device/haptics';
+import { useTheme } from '@/theme/theme';
+import { contentColumn, spacing } from '@/theme/tokens';
+
+import { type DictionaryFilter, isPurposeFilter } from '../dictionaryFilter';
+import { useFilterName } from '../hooks/useFilterName';
+
+interface FilterChipsProps {
+  filters: DictionaryFilter[];
+  selectedFilter: DictionaryFilter;
+  onSelect: (filter: DictionaryFilter) => void;
+}
+
+export const FilterChips = memo(function FilterChips({
+  filters,
+  selectedFilter,
+  onSelect,
+}: FilterChipsProps): ReactElement {
+  const { colors } = useTheme();
+  const getFilterName = useFilterName();
+
+  return (
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.scrollView}
+      contentContainerStyle={styles.chips}
+    >
+      {filters.map((filter) => {
+        const isSelected = filter === selectedFilter;
+        return (
+          <Chip
+            key={filter}
+            role="radio"
+            aria-checked={isSelected}
+            label={getFilterName(filter)}
+            icon={isPurposeFilter(filter) ? PURPOSE_ICONS[filter] : undefined}
+            colorPair={
+              isSelected
+                ? { foreground: colors.onPrimary, container: colors.primary }
+                : { foreground: colors.textPrimary, container: colors.surface }
+            }
+            onPress={() => {
+              playHaptic('selection');
+              onSelect(filter);
+            }}
+            style={{ borderWidth: 1, borderColor: isSelected ? colors.primary : colors.border }}
+          />
+        );
+      })}
+    </ScrollView>
+  );
+});
+
+const styles = StyleSheet.create({
+  scrollView: { ...contentColumn, paddingHorizontal: 0, flexGrow: 0, flexShrink: 0 },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingVertical: spacing.md },
+});

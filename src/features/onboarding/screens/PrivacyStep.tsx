@@ -1,0 +1,66 @@
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import MegaphoneOff from 'lucide-react-native/icons/megaphone-off';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { IconTile } from '@/components/IconTile';
+import { StateIllustration } from '@/components/illustrations/StateIllustration';
+import { ListCard } from '@/components/ListCard';
+import { ListRow } from '@/components/ListRow';
+import { ScrollScreen } from '@/components/ScrollScreen';
+import { AnalyticsSwitchRow } from '@/features/settings';
+import { spacing } from '@/theme/tokens';
+
+import { OnboardingHeader } from '../components/OnboardingHeader';
+import { StepTitle } from '../components/StepTitle';
+import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
+import { useOnboardingCompletion } from '../hooks/useOnboardingCompletion';
+
+export function PrivacyStep(): ReactElement {
+  const { t } = useTranslation();
+  const isCompact = useIsCompactLayout();
+  const { hasTrackingPrompt, status, completeOnboarding } = useOnboardingCompletion();
+
+  return (
+    <ScrollScreen
+      gap={spacing.screen}
+      header={<OnboardingHeader step="PrivacyStep" />}
+      footer={
+        <Button
+          label={t('onboarding.privacy.next')}
+          isDisabled={status === 'appearing'}
+          isBusy={status === 'completing'}
+          onPress={() => void completeOnboarding()}
+        />
+      }
+    >
+      {!isCompact && <StateIllustration icon={SlidersHorizontal} />}
+      {hasTrackingPrompt ? (
+        <StepTitle
+          title={t('onboarding.privacy.title')}
+          message={t('onboarding.privacy.message')}
+        />
+      ) : (
+        <StepTitle title={t('onboarding.privacy.titleWithoutPrompt')} />
+      )}
+      <ListCard>
+        <AnalyticsSwitchRow
+          leading={<IconTile icon={ChartColumn} />}
+          detail={t('onboarding.privacy.analyticsDetail')}
+        />
+        <ListRow
+          leading={<IconTile icon={ImageOff} />}
+          title={t('onboarding.privacy.noContent.title')}
+          detail={t('onboarding.privacy.noContent.detail')}
+        />
+        <ListRow
+          leading={<IconTile icon={MegaphoneOff} />}
+          title={t('onboarding.privacy.noAccount')}
+        />
+      </ListCard>
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { AvoidFlag } from '@/components/AvoidFlag';
+import type { IconComponent } from '@/components/iconComponent';
+import { Touchable } from '@/components/Touchable';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { createUseStyles } from '@/theme/createUseStyles';
+import { useTheme } from '@/theme/theme';
+import { corners, iconSizes, spacing } from '@/theme/tokens';
+
+/** Below this window width, カシューナッツ fits one of three columns only in the smallest type. */
+const NARROW_WINDOW_WIDTH = 360;
+
+interface AllergenTileProps {
+  name: string;
+  icon: IconComponent;
+  isAvoided: boolean;
+  onPress: () => void;
+}
+
+export function AllergenTile({
+  name,
+  icon: Icon,
+  isAvoided,
+  onPress,
+}: AllergenTileProps): ReactElement {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH && !isLargeText;
+
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={name}
+      aria-checked={isAvoided}
+      onPress={() => onPress()}
+      style={[
+        styles.tile,
+        isLargeText ? styles.halfWidth : styles.thirdWidth,
+        isAvoided && styles.avoided,
+      ]}
+    >
+      <Icon
+        color={isAvoided ? colors.textPrimary : colors.primary}
+        size={iconSizes.tile}
+        strokeWidth={1.6}
+      />
+      <AppText variant={isNarrow ? 'tag' : 'labelBold'} align="center">
+        {name}
+      </AppText>
+      {isAvoided && (
+        <View style={styles.flag}>
+          <AvoidFlag color={colors.textPrimary} size={13} />
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = createUseStyles(({ colors }) => ({
+  tile: {
+    ...corners.field,
+    flexGrow: 1,
+    minHeight: 78,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: 2,
+    paddingVertical: spacing.sm,
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+    borderWidth: 1,
+  },
+  thirdWidth: { flexBasis: '30%' },
+  halfWidth: { flexBasis: '45%' },
+  avoided: {
+    backgroundColor: colors.highlightContainer,
+    borderColor: colors.highlightBorder,
+    borderWidth: 1.5,
+  },
+  flag: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+}));

@@ -1,0 +1,65 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AvoidFlag } from '@/components/AvoidFlag';
+import { Chip } from '@/components/Chip';
+import { createUseStyles } from '@/theme/createUseStyles';
+import { useTheme } from '@/theme/theme';
+import { iconSizes } from '@/theme/tokens';
+
+interface AvoidChipProps {
+  name: string;
+  onPress: () => void;
+}
+
+/** One of a fixed set of choices. */
+export function CheckboxAvoidChip({
+  name,
+  isAvoided,
+  onPress,
+}: AvoidChipProps & { isAvoided: boolean }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Chip
+      role="checkbox"
+      aria-label={name}
+      aria-checked={isAvoided}
+      label={name}
+      icon={isAvoided ? AvoidFlag : undefined}
+      onPress={onPress}
+      style={isAvoided ? styles.avoided : styles.unselected}
+    />
+  );
+}
+
+/** An avoided item that a press removes. */
+export function RemovableAvoidChip({ name, onPress }: AvoidChipProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  return (
+    <Chip
+      aria-label={t('profiles.removeItem', { name })}
+      label={name}
+      icon={AvoidFlag}
+      trailing={
+        <View>
+          <X color={colors.textPrimary} size={iconSizes.small} />
+        </View>
+      }
+      onPress={onPress}
+      style={styles.avoided}
+    />
+  );
+}
+
+const useStyles = createUseStyles(({ colors }) => ({
+  unselected: { backgroundColor: colors.surface, borderColor: colors.border, borderWidth: 1 },
+  avoided: {
+    backgroundColor: colors.highlightContainer,
+    borderColor: colors.highlightBorder,
+    borderWidth: 1,
+  },
+}));

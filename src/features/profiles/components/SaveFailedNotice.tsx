@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { InlineNotice } from '@/components/InlineNotice';
+
+export function SaveFailedNotice(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <InlineNotice
+      tone="error"
+      title={t('profiles.editor.saveFailed')}
+      detail={t('profiles.editor.saveFailedDetail')}
+    />
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ListRowProps } from '@/components/ListRow';
+import { SwitchRow } from '@/components/SwitchRow';
+import { useUpdateSettings } from '@/hooks/useUpdateSettings';
+
+import { useSetting } from '../hooks/useSetting';
+
+export function AnalyticsSwitchRow(
+  rowProps: Pick<ListRowProps, 'detail' | 'icon' | 'leading'>,
+): ReactElement {
+  const { t } = useTranslation();
+  const updateSettings = useUpdateSettings();
+  return (
+    <SwitchRow
+      {...rowProps}
+      title={t('settings.analytics')}
+      isOn={useSetting('analyticsEnabled')}
+      onChange={(analyticsEnabled) => updateSettings({ analyticsEnabled })}
+    />
+  );
+}

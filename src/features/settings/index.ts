@@ -1,0 +1,2 @@
+export { AnalyticsSwitchRow } from './components/AnalyticsSwitchRow';
+export { SettingsScreen } from './screens/SettingsScreen';
