@@ -1,5 +1,2 @@
-// SCAFFOLD: the owner replaces this file.
-export function ResultScreen(): null {
-  return null;
-}
 export { AnnotatedText } from './components/AnnotatedText';
+export { ResultScreen } from './screens/ResultScreen';

@@ -84,6 +84,7 @@ export const result: typeof japanese = {
     count_other: '{{count}} words',
     note: 'Includes ordinary foods and misreads.',
     suggestion: 'Should “{{printedText}}” be “{{replacement}}”?',
+    omitted: 'and {{omittedCount}} more',
     fix: 'Fix',
     fixed: 'Changed to “{{replacement}}”',
     undo: 'Undo',

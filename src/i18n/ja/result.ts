@@ -82,6 +82,7 @@ export const result = {
     count_other: '{{count}}語',
     note: '食品そのものの名前や、読み違いも含まれます。',
     suggestion: '「{{printedText}}」は「{{replacement}}」ですか？',
+    omitted: 'ほか{{omittedCount}}語',
     fix: '直す',
     fixed: '「{{replacement}}」に直しました',
     undo: '元に戻す',

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Skeleton } from '@/components/Skeleton';
+import { spacing } from '@/theme/tokens';
+
+export function ResultSkeleton(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.body}>
+      <View style={styles.product}>
+        <Skeleton width={56} height={56} />
+        <View style={styles.texts}>
+          <Skeleton width="80%" height={22} />
+          <Skeleton width="50%" />
+        </View>
+      </View>
+      <Skeleton height={52} />
+      <Skeleton height={92} />
+      <Skeleton width="30%" height={20} />
+      <Skeleton height={180} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { gap: spacing.lg },
+  product: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1, gap: spacing.sm },
+});

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { Section } from '@/components/Section';
+import type { WordAvoidHit } from '@/domain/avoidList/avoidHit';
+import { spacing } from '@/theme/tokens';
+
+import { ItemTile } from './ItemTile';
+import { useDescribeItem } from '../hooks/useDescribeItem';
+
+export function WordSection({ hits }: { hits: WordAvoidHit[] }): ReactElement {
+  const { t } = useTranslation();
+  const describeItem = useDescribeItem();
+
+  return (
+    <Section
+      title={t('result.words.title')}
+      caption={t('common.itemCount', { count: hits.length })}
+    >
+      <Card style={styles.card}>
+        {hits.map(({ id, word, ingredients }) => {
+          const printedText = [...new Set(ingredients.map(({ text }) => text))].join(
+            t('common.listSeparator'),
+          );
+          return (
+            <View key={id} accessible aria-label={describeItem([word, printedText], true)}>
+              <ItemTile isAvoided name={word} printedText={printedText} />
+            </View>
+          );
+        })}
+      </Card>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: spacing.sm, padding: spacing.md } });
