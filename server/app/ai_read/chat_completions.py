@@ -1,5 +1,6 @@
 """A transcriber for any provider of the OpenAI-compatible chat completions protocol."""
 
+import json
 from base64 import b64encode
 
 import httpx
@@ -9,21 +10,46 @@ from app.ai_read.reply import parse_reply
 from app.errors import ApiError, ErrorCode
 from app.settings import AiProviderSettings
 
+IMAGE_PLACEHOLDER = "<image>"
+
+
+def build_body_template(settings: AiProviderSettings) -> bytes:
+    """Serialize the request once. Base64 needs no JSON escaping, so it is inserted afterwards."""
+    image_url = {"url": f"data:image/jpeg;base64,{IMAGE_PLACEHOLDER}", "detail": "high"}
+    content = [
+        {"type": "text", "text": TRANSCRIPTION_PROMPT},
+        {"type": "image_url", "image_url": image_url},
+    ]
+    body: dict[str, object] = {
+        "model": settings.ai_model,
+        "messages": [{"role": "user", "content": content}],
+        settings.ai_token_limit_parameter: settings.ai_token_limit,
+    }
+    if not settings.ai_omit_store_parameter:
+        body["store"] = False
+    return json.dumps(body).encode()
+
 
 class ChatCompletionsTranscriber:
     def __init__(self, settings: AiProviderSettings) -> None:
-        self._settings = settings
+        self._body_template = build_body_template(settings)
         self._client = httpx.AsyncClient(
             base_url=str(settings.ai_base_url),
-            headers={"Authorization": f"Bearer {settings.ai_api_key.get_secret_value()}"},
-            # LimitedTranscriber bounds both. httpx's own timeout restarts with every chunk.
+            headers={
+                "Authorization": f"Bearer {settings.ai_api_key.get_secret_value()}",
+                "Content-Type": "application/json",
+            },
+            # httpx's timeout restarts with every chunk; LimitedTranscriber sets the deadline.
             timeout=None,
-            limits=httpx.Limits(max_connections=None),
+            # No keep-alive: a stale connection would fail a call, which is never retried, and
+            # the pool's work per request is quadratic in the number of idle connections.
+            limits=httpx.Limits(max_connections=None, max_keepalive_connections=0),
         )
 
     async def transcribe_image(self, jpeg: bytes) -> str:
+        body = self._body_template.replace(IMAGE_PLACEHOLDER.encode(), b64encode(jpeg))
         try:
-            response = await self._client.post("chat/completions", json=self._build_body(jpeg))
+            response = await self._client.post("chat/completions", content=body)
         except httpx.HTTPError as error:
             raise ApiError(
                 ErrorCode.AI_UNAVAILABLE, f"provider request failed with {type(error).__name__}"
@@ -37,18 +63,3 @@ class ChatCompletionsTranscriber:
 
     async def aclose(self) -> None:
         await self._client.aclose()
-
-    def _build_body(self, jpeg: bytes) -> dict[str, object]:
-        data_url = f"data:image/jpeg;base64,{b64encode(jpeg).decode()}"
-        content = [
-            {"type": "text", "text": TRANSCRIPTION_PROMPT},
-            {"type": "image_url", "image_url": {"url": data_url, "detail": "high"}},
-        ]
-        body: dict[str, object] = {
-            "model": self._settings.ai_model,
-            "messages": [{"role": "user", "content": content}],
-            self._settings.ai_token_limit_parameter: self._settings.ai_token_limit,
-        }
-        if not self._settings.ai_omit_store_parameter:
-            body["store"] = False
-        return body

@@ -83,8 +83,11 @@ class PostgresReportStore:
 
     async def _run_transaction(self, operation: Operation[ResultT]) -> ResultT:
         try:
-            async with self._sessions.begin() as session:
-                return await operation(session)
+            # Not `self._sessions.begin()`, which shields its commit from cancellation.
+            async with self._sessions() as session:
+                result = await operation(session)
+                await session.commit()
+                return result
         except SQLAlchemyError as error:
             # Only the driver's exception type: PostgreSQL's message can quote the failing row.
             error_name = type(error.__cause__ or error).__name__

@@ -11,7 +11,7 @@ from app.uploads.route import MAX_BODY_BYTES
 
 MAX_TEXT_LENGTH = 20_000
 
-# Decoding MAX_PIXEL_COUNT pixels can take 200 MB, so images are decoded one at a time.
+# Transposing a large image takes about 100 MB, so images are processed one at a time.
 image_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="image")
 
 
@@ -26,5 +26,6 @@ class CropForm(BaseModel):
 
     async def read_sanitized_jpeg(self) -> bytes:
         content = await self.image.read()
+        await self.image.close()  # Frees the parser's copy for the rest of the request.
         loop = asyncio.get_running_loop()
         return await loop.run_in_executor(image_executor, sanitize_jpeg, content)

@@ -12,6 +12,8 @@ END_OF_IMAGE = b"\xff\xd9"
 START_OF_SCAN = b"\xff\xda"
 # 0xFF starts a marker unless a stuffed zero, a restart index or a fill byte follows it.
 MARKER_PATTERN = re.compile(rb"\xff[^\x00\xd0-\xd7\xff]")
+# Frame headers, coding tables, scans and the restart interval.
+PIXEL_DATA_PATTERN = re.compile(rb"\xff[\xc0-\xcf\xda-\xdd]")
 # APP0-APP15 (EXIF, XMP, ICC, IPTC, MPO index, thumbnails) and COM.
 METADATA_PATTERN = re.compile(rb"\xff[\xe0-\xef\xfe]")
 # Two APP segments select the color space. At these lengths they have no room for other data.
@@ -30,6 +32,11 @@ def split_segments(content: bytes) -> list[bytes]:
     while marker is not None:
         if marker.group() == END_OF_IMAGE:
             return [*segments, END_OF_IMAGE]
+        if not (PIXEL_DATA_PATTERN.match(marker.group()) or METADATA_PATTERN.match(marker.group())):
+            raise ApiError(
+                ErrorCode.INVALID_IMAGE,
+                f"image is corrupt: unknown marker at index={marker.start()}",
+            )
         if len(segments) == MAX_SEGMENT_COUNT:
             raise ApiError(
                 ErrorCode.INVALID_IMAGE, f"image exceeds max_segment_count={MAX_SEGMENT_COUNT}"
