@@ -13,6 +13,7 @@ export function buildScan(seed: ScanSeed, index = 0): Scan {
     id: `scan-${index + 1}`,
     createdAt: new Date(Date.now() - (index + 1) * SCAN_INTERVAL_MS).toISOString(),
     imageFileNames: [],
+    imageCrops: [],
     editedText: null,
     productName: null,
     source: seed.imageFileNames?.length ? 'camera' : 'manual',

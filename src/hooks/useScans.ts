@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import type { Scan } from '@/domain/scan/scan';
 import { useStores } from '@/stores/storesContext';
 
-interface ScanHistory {
+export interface ScanHistory {
   status: 'loading' | 'loaded' | 'failed';
   /** Newest first. It grows while `status` is `loading`, and can be partial when that is `failed`. */
   scans: Scan[];

@@ -6,10 +6,18 @@ import { type Scan, SCAN_SOURCES } from '@/domain/scan/scan';
 import { type CollectionRepository, createCollectionRepository } from './collectionRepository';
 import type { KeyValueStorage } from './keyValueStorage';
 
+const rectSchema = z.object({
+  x: z.number(),
+  y: z.number(),
+  width: z.number(),
+  height: z.number(),
+});
+
 const scanSchema = z.object({
   id: z.string(),
   createdAt: z.iso.datetime(),
   imageFileNames: z.array(z.string()),
+  imageCrops: z.prefault(z.array(rectSchema), []),
   rawText: z.string(),
   editedText: z.nullable(z.string()),
   productName: z.nullable(z.string()),

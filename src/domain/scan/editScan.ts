@@ -2,7 +2,7 @@ import type { Scan } from './scan';
 import { getScanAnalysis, summarizeScan } from './scanAnalysis';
 
 export type ScanEdit = Partial<
-  Pick<Scan, 'rawText' | 'editedText' | 'productName' | 'imageFileNames' | 'usedAi'>
+  Pick<Scan, 'rawText' | 'editedText' | 'productName' | 'imageFileNames' | 'imageCrops' | 'usedAi'>
 >;
 
 /** A name taken from the label follows the label's text. A blank name returns to the label's. */
@@ -12,6 +12,7 @@ export function editScan(scan: Scan, edit: ScanEdit): Scan {
     editedText = scan.editedText,
     productName = scan.productName,
     imageFileNames = scan.imageFileNames,
+    imageCrops = scan.imageCrops,
     usedAi = scan.usedAi,
   } = edit;
   const isNamedByLabel = productName === getScanAnalysis(scan).productName;
@@ -22,6 +23,7 @@ export function editScan(scan: Scan, edit: ScanEdit): Scan {
     editedText,
     productName: isNamedByLabel ? null : productName,
     imageFileNames,
+    imageCrops,
     usedAi,
   });
 }

@@ -1,4 +1,5 @@
 import type { Purpose } from '@/domain/dictionary/purpose';
+import type { Rect } from '@/domain/image/geometry';
 
 export const SCAN_SOURCES = ['camera', 'photo', 'manual'] as const;
 
@@ -20,6 +21,8 @@ export interface Scan extends ScanSummary {
   createdAt: string;
   /** File names, not URIs: the app's directory can move when iOS updates the app. */
   imageFileNames: string[];
+  /** The area that was read in each image, in its pixels. An image without one was read whole. */
+  imageCrops: Rect[];
   rawText: string;
   editedText: string | null;
   /** The user's name for the product, otherwise the name on the label. */

@@ -1,3 +1,60 @@
 import type { history as japanese } from '../ja/history';
 
-export const history: typeof japanese = {};
+export const history: typeof japanese = {
+  title: 'History',
+  openDictionary: 'Open the dictionary',
+  compare: 'Compare',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  row: {
+    counts: 'Allergens\u00a0{{allergenCount}} · Additives\u00a0{{additiveCount}}',
+    hitCount_one: '{{count}} on the avoid list',
+    hitCount_other: '{{count}} on the avoid list',
+    notSaved: 'Not saved',
+  },
+  profileMenu: {
+    label: "{{name}}'s avoid list",
+    label_me: 'My avoid list',
+    title: 'Whose avoid list should we count?',
+  },
+  search: {
+    placeholder: 'Product, ingredient, additive',
+    resultCount_one: '{{count}} result',
+    resultCount_other: '{{count}} results',
+    partialResultCount_one: '{{count}} so far…',
+    partialResultCount_other: '{{count}} so far…',
+    noResults: 'No scans match “{{query}}”',
+    noResultsHint: 'Try a shorter word, or a purpose such as “colourings”.',
+  },
+  empty: {
+    title: 'No scans yet',
+    message: 'Labels you check are saved here,\nso you can search them later.',
+  },
+  scan: 'Scan a label',
+  deletion: {
+    deleted: 'Scan deleted',
+    undo: 'Undo',
+    failed: "Couldn't delete the scan. Try again.",
+  },
+  loadFailed: {
+    title: "Couldn't load your history",
+    message: 'Your saved scans are still there.',
+    partialMessage: 'This is only part of it. Your saved scans are still there.',
+  },
+  unreadable: {
+    title_one: "{{count}} scan can't be opened",
+    title_other: "{{count}} scans can't be opened",
+    message: "The data and photos haven't been deleted. Your other scans aren't affected.",
+  },
+  saveFailed: {
+    title_one: "{{count}} scan isn't saved",
+    title_other: "{{count}} scans aren't saved",
+    message: "Anything unsaved is lost when the app closes. Check your phone's free space.",
+    retry: 'Save again',
+  },
+  selection: {
+    title: 'Choose two',
+    confirm: 'Compare these two',
+    needsAnotherScan: 'You need one more scan to compare',
+  },
+};

@@ -10,6 +10,8 @@ import {
 /** The temporary URI of each image that is not in permanent storage yet, by file name. */
 export type UnsavedImageUris = ReadonlyMap<string, string>;
 
+type StoredImages = Pick<Scan, 'imageFileNames' | 'imageCrops'>;
+
 /**
  * Keeps records and image files consistent. No transaction spans both, so each file that could be
  * left without a record is first listed in an `ImageCleanup`. Callers run one method at a time.
@@ -32,12 +34,13 @@ export function createScanWriter({
   const cleanups = createImageCleanupRepository(keyValueStorage);
 
   /** Rejects for an unreadable record, which may refer to any file and must not be overwritten. */
-  async function readReferencedFileNames(scan: CollectionItem): Promise<string[]> {
+  async function readStoredImages(scan: CollectionItem): Promise<StoredImages> {
     const { records, unreadableCount } = await scans.readRecords([scans.getKey(scan)]);
     if (unreadableCount > 0) {
       throw new Error(`The record of scanId=${scan.id} is unreadable`);
     }
-    return records[0]?.imageFileNames ?? [];
+    const { imageFileNames = [], imageCrops = [] } = records[0] ?? {};
+    return { imageFileNames, imageCrops };
   }
 
   async function readListedFileNames(scan: CollectionItem): Promise<string[]> {
@@ -53,10 +56,10 @@ export function createScanWriter({
   }
 
   async function deleteUnreferencedImages(scan: ImageCleanup): Promise<void> {
-    const referencedFileNames = await readReferencedFileNames(scan);
+    const storedImages = await readStoredImages(scan);
     const listedFileNames = await readListedFileNames(scan);
     for (const fileName of new Set([...listedFileNames, ...scan.imageFileNames])) {
-      if (!referencedFileNames.includes(fileName)) {
+      if (!storedImages.imageFileNames.includes(fileName)) {
         await imageStore.deleteImage(fileName);
       }
     }
@@ -71,13 +74,15 @@ export function createScanWriter({
 
   return {
     async writeScan(scan, unsavedImageUris) {
-      const previousFileNames = await readReferencedFileNames(scan);
+      const storedImages = await readStoredImages(scan);
       const addedImages = [...unsavedImageUris].filter(([fileName]) =>
         scan.imageFileNames.includes(fileName),
       );
       await listForCleanup(scan, [
         ...addedImages.map(([fileName]) => fileName),
-        ...previousFileNames.filter((fileName) => !scan.imageFileNames.includes(fileName)),
+        ...storedImages.imageFileNames.filter(
+          (fileName) => !scan.imageFileNames.includes(fileName),
+        ),
       ]);
 
       try {
@@ -86,7 +91,7 @@ export function createScanWriter({
         }
       } catch (error) {
         // A disk that has no room for a photo can still have room for the text.
-        await scans.writeRecords([{ ...scan, imageFileNames: previousFileNames }]);
+        await scans.writeRecords([{ ...scan, ...storedImages }]);
         throw error;
       }
       await scans.writeRecords([scan]);
@@ -94,9 +99,9 @@ export function createScanWriter({
     },
 
     async deleteRecord(scan) {
-      const fileNames = await readReferencedFileNames(scan);
+      const { imageFileNames } = await readStoredImages(scan);
       // Deleting is how a user frees a full disk, so it cannot depend on this write.
-      await listForCleanup(scan, fileNames).catch(() => undefined);
+      await listForCleanup(scan, imageFileNames).catch(() => undefined);
       await scans.deleteRecord(scan);
     },
 

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { indexScan } from '@/domain/history/searchScans';
 import { editScan } from '@/domain/scan/editScan';
 import type { Scan } from '@/domain/scan/scan';
 import { hasCurrentSummary, summarizeScan } from '@/domain/scan/scanAnalysis';
@@ -34,7 +35,10 @@ export function createScansStore(
 
   return createStore<ScansState>((set, get) => {
     function putScans(scans: Scan[]): void {
-      scans.forEach((scan) => scansById.set(scan.id, scan));
+      for (const scan of scans) {
+        scansById.set(scan.id, scan);
+        indexScan(scan);
+      }
       set({ scans: upsertScans(get().scans, scans) });
     }
 

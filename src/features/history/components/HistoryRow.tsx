@@ -1,0 +1,168 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { AvoidFlag } from '@/components/AvoidFlag';
+import { getCardStyle } from '@/components/Card';
+import { RadioMark } from '@/components/RadioMark';
+import { ScanThumbnail } from '@/components/ScanThumbnail';
+import { Touchable } from '@/components/Touchable';
+import { findAvoidHits } from '@/domain/avoidList/findAvoidHits';
+import { findSearchExcerpt } from '@/domain/history/findSearchExcerpt';
+import type { SearchTerm } from '@/domain/history/searchTerms';
+import type { AvoidList } from '@/domain/profile/profile';
+import type { Scan } from '@/domain/scan/scan';
+import { getScanAnalysis } from '@/domain/scan/scanAnalysis';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { createUseStyles } from '@/theme/createUseStyles';
+import { useTheme } from '@/theme/theme';
+import { corners, spacing } from '@/theme/tokens';
+
+import { historyRowLayout } from './historyRowLayout';
+
+const ICON_SIZE = 13;
+
+interface HistoryRowProps {
+  scan: Scan;
+  timeLabel: string;
+  avoidList: AvoidList;
+  searchTerms: SearchTerm[];
+  hasSaveFailed: boolean;
+  /** While choosing two scans: the index in the selection, or -1. */
+  selectionIndex: number | undefined;
+  onPress: (scanId: string) => void;
+  onDelete: (scanId: string) => void;
+}
+
+export const HistoryRow = memo(function HistoryRow({
+  scan,
+  timeLabel,
+  avoidList,
+  searchTerms,
+  hasSaveFailed,
+  selectionIndex,
+  onPress,
+  onDelete,
+}: HistoryRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
+
+  const analysis = getScanAnalysis(scan);
+  const hitCount = findAvoidHits(analysis, avoidList).length;
+  const excerpt = findSearchExcerpt(analysis, searchTerms);
+  const name = scan.productName ?? t('common.unnamedLabel');
+  const counts = t('history.row.counts', {
+    allergenCount: analysis.allergens.length,
+    additiveCount: analysis.additives.length,
+  });
+  const spokenParts = [
+    name,
+    hitCount > 0 && t('history.row.hitCount', { count: hitCount }),
+    excerpt?.match ?? counts,
+    timeLabel,
+    hasSaveFailed && t('history.row.notSaved'),
+  ];
+  const isSelecting = selectionIndex !== undefined;
+  const isSelected = isSelecting && selectionIndex >= 0;
+
+  return (
+    <Touchable
+      role={isSelecting ? 'checkbox' : 'button'}
+      aria-checked={isSelecting ? isSelected : undefined}
+      aria-label={spokenParts.filter(Boolean).join(t('common.listSeparator'))}
+      accessibilityActions={isSelecting ? [] : [{ name: 'delete', label: t('common.delete') }]}
+      onAccessibilityAction={({ nativeEvent }) =>
+        nativeEvent.actionName === 'delete' && onDelete(scan.id)
+      }
+      onPress={() => onPress(scan.id)}
+      style={[styles.row, isSelected && styles.selectedRow]}
+    >
+      {isSelecting && <RadioMark isSelected={isSelected} ordinal={selectionIndex + 1} />}
+      {!isLargeText && <ScanThumbnail imageFileName={scan.imageFileNames[0]} />}
+      <View style={styles.texts}>
+        <View style={!isLargeText && styles.line}>
+          <AppText
+            variant="bodyBold"
+            numberOfLines={isLargeText ? undefined : 2}
+            style={styles.lineText}
+          >
+            {name}
+          </AppText>
+          {!isSelecting && (
+            <AppText variant="footnote" color="textSecondary">
+              {timeLabel}
+            </AppText>
+          )}
+        </View>
+        <View style={styles.line}>
+          {excerpt ? (
+            <AppText
+              variant="label"
+              color="textSecondary"
+              numberOfLines={isLargeText ? 2 : 1}
+              style={styles.lineText}
+            >
+              {excerpt.before}
+              <AppText variant="labelBold" style={styles.match}>
+                {excerpt.match}
+              </AppText>
+              {excerpt.after}
+            </AppText>
+          ) : (
+            <AppText variant="label" color="textSecondary" style={styles.lineText}>
+              {counts}
+            </AppText>
+          )}
+          {hitCount > 0 && (
+            <View style={styles.hitCount}>
+              <AvoidFlag color={colors.onHighlight} size={ICON_SIZE} />
+              <AppText variant="labelBold" color="onHighlight">
+                {hitCount}
+              </AppText>
+            </View>
+          )}
+        </View>
+        {hasSaveFailed && (
+          <View style={styles.saveFailure}>
+            <CircleAlert color={colors.error} size={ICON_SIZE} />
+            <AppText variant="labelBold" color="error" style={styles.lineText}>
+              {t('history.row.notSaved')}
+            </AppText>
+          </View>
+        )}
+      </View>
+    </Touchable>
+  );
+});
+
+const useStyles = createUseStyles((theme) => ({
+  row: { ...getCardStyle(theme), ...historyRowLayout },
+  selectedRow: {
+    borderColor: theme.colors.primary,
+    boxShadow: `0 0 0 1px ${theme.colors.primary}`,
+  },
+  texts: { flex: 1, gap: 2 },
+  line: {
+    minHeight: 24,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  lineText: { flexShrink: 1 },
+  match: { backgroundColor: theme.colors.primaryContainer },
+  hitCount: {
+    ...corners.full,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 3,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 2,
+    backgroundColor: theme.colors.highlight,
+  },
+  saveFailure: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+}));

@@ -1,0 +1,65 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Avatar } from '@/components/Avatar';
+import { AvoidFlag } from '@/components/AvoidFlag';
+import { OptionSheet } from '@/components/sheet/OptionSheet';
+import { Touchable } from '@/components/Touchable';
+import { useProfileNameOptions } from '@/hooks/useProfileNameOptions';
+import { useProfiles } from '@/hooks/useProfiles';
+import { useTheme } from '@/theme/theme';
+import { iconSizes, MIN_TOUCH_TARGET, spacing } from '@/theme/tokens';
+
+/** Chooses whose avoid list the rows count. */
+export function ProfileMenu(): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { profiles, selectedProfile, selectProfile, getProfileName } = useProfiles();
+  const nameOptions = useProfileNameOptions(selectedProfile);
+  const [isOpen, setIsOpen] = useState(false);
+  if (profiles.length === 1) {
+    return null;
+  }
+
+  return (
+    <>
+      <Touchable onPress={() => setIsOpen(true)} style={styles.button}>
+        <View>
+          <AvoidFlag color={colors.primary} size={13} />
+        </View>
+        <AppText variant="labelBold" color="primary" style={styles.label}>
+          {t('history.profileMenu.label', nameOptions)}
+        </AppText>
+        <View>
+          <ChevronDown color={colors.primary} size={iconSizes.small} />
+        </View>
+      </Touchable>
+      <OptionSheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={t('history.profileMenu.title')}
+        options={profiles.map((profile) => ({
+          value: profile.id,
+          label: getProfileName(profile),
+          leading: <Avatar profile={profile} size={36} />,
+        }))}
+        selectedValue={selectedProfile.id}
+        onSelect={selectProfile}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: MIN_TOUCH_TARGET,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,2 @@
+export { useScanMaintenance } from './hooks/useScanMaintenance';
+export { HistoryScreen } from './screens/HistoryScreen';

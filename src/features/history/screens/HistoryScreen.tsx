@@ -1,0 +1,114 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Columns2 from 'lucide-react-native/icons/columns-2';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { HeaderButton } from '@/components/HeaderButton';
+import { IconButton } from '@/components/IconButton';
+import { InlineNotice } from '@/components/InlineNotice';
+import { Screen } from '@/components/Screen';
+import { TabHeader } from '@/components/TabHeader';
+import { contentColumn } from '@/theme/tokens';
+
+import { HistoryList } from '../components/HistoryList';
+import { HistoryNotices } from '../components/HistoryNotices';
+import { HistoryPlaceholder } from '../components/HistoryPlaceholder';
+import { HistorySearchField } from '../components/HistorySearchField';
+import { SelectionFooter } from '../components/SelectionFooter';
+import { useHistoryScreen } from '../hooks/useHistoryScreen';
+
+export function HistoryScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { status, scans, retryLoad, search, selection, openScan, openScanTab, openDictionary } =
+    useHistoryScreen();
+  const { selectedScanIds } = selection;
+  const isSelecting = selectedScanIds !== null;
+
+  const headerActions = isSelecting ? (
+    <HeaderButton icon={X} label={t('common.cancel')} onPress={selection.cancelSelection} />
+  ) : (
+    <>
+      {scans.length >= 2 && (
+        <HeaderButton
+          icon={Columns2}
+          label={t('history.compare')}
+          onPress={selection.startSelection}
+        />
+      )}
+      <IconButton icon={BookOpen} label={t('history.openDictionary')} onPress={openDictionary} />
+    </>
+  );
+
+  const listNotices = (
+    <HistoryNotices>
+      {status === 'failed' && (
+        <InlineNotice
+          tone="error"
+          title={t('history.loadFailed.title')}
+          detail={t('history.loadFailed.partialMessage')}
+          action={{ label: t('common.retry'), onPress: retryLoad }}
+        />
+      )}
+      {isSelecting && status === 'loaded' && scans.length < 2 && (
+        <InlineNotice
+          title={t('history.selection.needsAnotherScan')}
+          action={{ label: t('history.scan'), onPress: openScanTab }}
+        />
+      )}
+    </HistoryNotices>
+  );
+
+  return (
+    <Screen>
+      <TabHeader
+        title={t(isSelecting ? 'history.selection.title' : 'history.title')}
+        actions={headerActions}
+      />
+      {search.isAvailable && (
+        <HistorySearchField key={search.fieldKey} onQueryChange={search.setQuery} />
+      )}
+      {search.matchingScans.length > 0 ? (
+        // The key starts each query at the top of its first page.
+        <HistoryList
+          key={`query:${search.query}`}
+          scans={search.matchingScans}
+          searchTerms={search.terms}
+          isLoading={status === 'loading'}
+          selectedScanIds={selectedScanIds}
+          notices={listNotices}
+          onPressScan={isSelecting ? selection.toggleScan : openScan}
+        />
+      ) : (
+        <ScrollView
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.body}
+        >
+          <HistoryNotices />
+          <View style={styles.placeholder}>
+            <HistoryPlaceholder
+              status={status}
+              query={search.query.trim()}
+              onRetry={retryLoad}
+              onClearSearch={search.clearSearch}
+              onScan={openScanTab}
+            />
+          </View>
+        </ScrollView>
+      )}
+      {isSelecting && (
+        <SelectionFooter
+          canCompare={selectedScanIds.length === 2}
+          onCompare={selection.openComparison}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flexGrow: 1 },
+  placeholder: { ...contentColumn, flexGrow: 1 },
+});
