@@ -1,5 +1,3 @@
-import { format } from 'date-fns/format';
-
 export const LIFETIME_FREE_SCANS = 3;
 export const DAILY_FREE_SCANS = 1;
 
@@ -12,8 +10,15 @@ export interface Quota {
 
 export const INITIAL_QUOTA: Quota = { lifetimeFreeUsed: 0, lastDailyDate: null, dailyUsed: 0 };
 
+/**
+ * Formats through `Intl`, which reads the device's time zone on each call. Hermes caches the zone
+ * behind `Date`'s getters, and so behind date-fns, until the app restarts (facebook/hermes#1751).
+ */
 export function getLocalDate(time: Date): string {
-  return format(time, 'yyyy-MM-dd');
+  const [month, day, year] = time
+    .toLocaleDateString('en-US', { year: 'numeric', month: '2-digit', day: '2-digit' })
+    .split('/');
+  return `${year}-${month}-${day}`;
 }
 
 function getDailyUsed(quota: Quota, localDate: string): number {

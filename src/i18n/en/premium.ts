@@ -4,6 +4,7 @@ export const premium: typeof japanese = {
   title: 'Premium',
   viewPremium: 'See Premium',
   restore: 'Restore purchases',
+  restoreShort: 'Restore',
   quota: {
     remainingToday_one: '{{count}} left today',
     remainingToday_other: '{{count}} left today',
@@ -95,10 +96,9 @@ export const premium: typeof japanese = {
   active: {
     title: 'You have Premium',
     message: 'Scan as many labels as you like.',
-    periodEnds: { trial: 'Free trial ends', paid: 'Next renewal' },
-    periodNote: 'If you have cancelled, Premium lasts until this date.',
+    trialEnd: 'Trial ends',
+    nextRenewal: 'Renewal date',
     manage: 'Manage or cancel',
     manageDetail: 'Opens {{storeName}}',
-    scan: 'Scan a label',
   },
 };

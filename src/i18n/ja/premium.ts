@@ -2,6 +2,7 @@ export const premium = {
   title: 'プレミアム',
   viewPremium: 'プレミアムを見る',
   restore: '購入を復元',
+  restoreShort: '購入を復元',
   quota: {
     remainingToday_one: '今日はあと{{count}}回',
     remainingToday_other: '今日はあと{{count}}回',
@@ -35,7 +36,7 @@ export const premium = {
   timeline: {
     today: '今日',
     trialStarts: '無料体験を開始',
-    deadline: '{{time}}までに解約すれば無料',
+    deadline: '{{time}}までに\n解約すれば無料',
     firstPayment: '初回のお支払い',
   },
   freeTierNote: '無料のままでも、毎日1回スキャンできます。',
@@ -98,10 +99,9 @@ export const premium = {
   active: {
     title: 'プレミアムをご利用中です',
     message: '気になるラベルを、何回でもスキャンできます。',
-    periodEnds: { trial: '無料体験の終了日', paid: '次の更新日' },
-    periodNote: '解約済みの場合は、この日まで使えます。',
+    trialEnd: '無料体験の終了',
+    nextRenewal: '次の更新日',
     manage: 'プランの確認・解約',
     manageDetail: '{{storeName}}が開きます',
-    scan: 'スキャンする',
   },
 };

@@ -18,13 +18,18 @@ const APPEARANCES: Record<BillingNoticeType, { icon?: IconComponent; tone?: 'err
   restoreFailed: { tone: 'error' },
 };
 
-export function BillingNotice({ type }: { type: BillingNoticeType }): ReactElement {
+interface BillingNoticeProps {
+  type: BillingNoticeType;
+  hasDetail?: boolean;
+}
+
+export function BillingNotice({ type, hasDetail = true }: BillingNoticeProps): ReactElement {
   const { t } = useTranslation();
   return (
     <InlineNotice
       {...APPEARANCES[type]}
       title={t(`premium.notices.${type}.title`)}
-      detail={t(`premium.notices.${type}.detail`)}
+      detail={hasDetail ? t(`premium.notices.${type}.detail`) : undefined}
     />
   );
 }

@@ -1,12 +1,21 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { type ReactElement, useEffect } from 'react';
+import { useStore } from 'zustand';
 
-import { NavigationHeader } from '@/components/NavigationHeader';
-import { ScrollScreen } from '@/components/ScrollScreen';
+import { useStores } from '@/stores/storesContext';
+
+import { ActiveSubscription } from '../components/ActiveSubscription';
+import { PremiumOffer } from '../components/PremiumOffer';
+import { useEntitlementRefreshOnMount } from '../hooks/useEntitlementRefresh';
 
 export function PremiumScreen(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <ScrollScreen header={<NavigationHeader title={t('premium.title')} dismissal="close" />} />
+  const stores = useStores();
+  const entitlement = useStore(stores.entitlement, (state) => state.entitlement);
+  useEntitlementRefreshOnMount();
+  useEffect(() => stores.trackEvent({ name: 'premiumOpened' }), [stores]);
+
+  return entitlement.isPremium ? (
+    <ActiveSubscription entitlement={entitlement} />
+  ) : (
+    <PremiumOffer />
   );
 }

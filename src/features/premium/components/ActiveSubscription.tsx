@@ -1,0 +1,59 @@
+import InfinityIcon from 'lucide-react-native/icons/infinity';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { ListCard } from '@/components/ListCard';
+import { ListRow } from '@/components/ListRow';
+import { NavigationHeader } from '@/components/NavigationHeader';
+import { ScrollScreen } from '@/components/ScrollScreen';
+import type { Entitlement } from '@/domain/billing/entitlement';
+import { getSubscriptionStatus } from '@/domain/billing/subscriptionStatus';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useGoBack } from '@/hooks/useGoBack';
+import { useFormatDate } from '@/i18n/useFormatDate';
+
+import { ManageSubscriptionRow } from './ManageSubscriptionRow';
+import { RenewalTerms } from './RenewalTerms';
+import { useCurrentMinute } from '../hooks/useClock';
+
+export function ActiveSubscription({ entitlement }: { entitlement: Entitlement }): ReactElement {
+  const { t } = useTranslation();
+  const formatDate = useFormatDate();
+  const goBack = useGoBack();
+  const { phase, periodEndsAt } = getSubscriptionStatus(entitlement, useCurrentMinute());
+  useAnnouncement(t('premium.active.title'));
+
+  return (
+    <ScrollScreen
+      header={<NavigationHeader title={t('premium.title')} dismissal="close" />}
+      footer={<Button label={t('common.done')} onPress={goBack} />}
+    >
+      <EmptyState
+        icon={InfinityIcon}
+        title={t('premium.active.title')}
+        message={t('premium.active.message')}
+      >
+        <ListCard>
+          {entitlement.plan !== null && (
+            <ListRow
+              title={t('premium.planGroup')}
+              value={t(`premium.plans.${entitlement.plan}.name`)}
+            />
+          )}
+          {periodEndsAt !== null && (
+            <ListRow
+              title={t(
+                phase === 'trial' ? 'premium.active.trialEnd' : 'premium.active.nextRenewal',
+              )}
+              value={formatDate(periodEndsAt, phase === 'trial' ? 'fullDateTime' : 'fullDate')}
+            />
+          )}
+          <ManageSubscriptionRow />
+        </ListCard>
+        <RenewalTerms />
+      </EmptyState>
+    </ScrollScreen>
+  );
+}

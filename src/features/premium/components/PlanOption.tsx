@@ -1,0 +1,75 @@
+import { monthsInYear } from 'date-fns/constants';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { getCardStyle } from '@/components/Card';
+import { RadioMark } from '@/components/RadioMark';
+import { Touchable } from '@/components/Touchable';
+import type { Plan } from '@/domain/billing/plan';
+import type { Language } from '@/domain/language';
+import { useLanguage } from '@/i18n/useLanguage';
+import { createUseStyles } from '@/theme/createUseStyles';
+import { spacing } from '@/theme/tokens';
+
+interface PlanOptionProps {
+  plan: Plan;
+  isSelected: boolean;
+  isDisabled: boolean;
+  onSelect: () => void;
+}
+
+function formatMonthlyEquivalent({ priceAmount, currencyCode }: Plan, language: Language): string {
+  const formatter = new Intl.NumberFormat(language, { style: 'currency', currency: currencyCode });
+  return formatter.format(priceAmount / monthsInYear);
+}
+
+export function PlanOption({
+  plan,
+  isSelected,
+  isDisabled,
+  onSelect,
+}: PlanOptionProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const styles = useStyles();
+  const price = t(`premium.plans.${plan.id}.price`, { price: plan.displayPrice });
+  const detail =
+    plan.id === 'yearly'
+      ? t('premium.monthlyEquivalent', { price: formatMonthlyEquivalent(plan, language) })
+      : t('premium.renewsMonthly');
+
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={[price, detail].join(t('common.listSeparator'))}
+      disabled={isDisabled}
+      onPress={() => onSelect()}
+      style={[styles.option, isSelected && styles.selected]}
+    >
+      <View style={styles.header}>
+        <AppText variant="bodyBold">{t(`premium.plans.${plan.id}.name`)}</AppText>
+        <RadioMark isSelected={isSelected} />
+      </View>
+      <View style={styles.price}>
+        <AppText variant="title">{plan.displayPrice}</AppText>
+        <AppText variant="footnote" color="textSecondary">
+          {t(`premium.plans.${plan.id}.unit`)}
+        </AppText>
+      </View>
+      <AppText variant="footnote" color="textSecondary">
+        {detail}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createUseStyles((theme) => ({
+  option: { ...getCardStyle(theme), flexGrow: 1, padding: spacing.md },
+  // A shadow doubles the outline without moving the content, as a wider border would.
+  selected: { borderColor: theme.colors.primary, boxShadow: `0 0 0 1px ${theme.colors.primary}` },
+  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  price: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.xs },
+}));
