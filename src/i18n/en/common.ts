@@ -64,6 +64,12 @@ export const common: typeof japanese = {
     },
   },
   addPhoto: 'Add another photo',
+  discard: {
+    title: 'Discard your changes?',
+    message: "What you entered hasn't been saved yet.",
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
   unexpectedError: {
     title: "Couldn't show this screen",
     message: 'Your saved history and family profiles are still here.',

@@ -60,6 +60,12 @@ export const common = {
     },
   },
   addPhoto: '写真を追加',
+  discard: {
+    title: '変更を破棄しますか？',
+    message: '入力した内容は、まだ保存されていません。',
+    confirm: '破棄する',
+    cancel: '編集をつづける',
+  },
   unexpectedError: {
     title: '画面を表示できませんでした',
     message: '保存した履歴と家族の情報は、そのまま残っています。',

@@ -1,0 +1,37 @@
+import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { DiscardChangesSheet } from './sheet/DiscardChangesSheet';
+
+interface DiscardGuardProps {
+  hasChanges: boolean;
+  /** Called at each attempt to leave with changes. `block` holds the screen without a question. */
+  decideRemoval: () => 'ask' | 'allow' | 'block';
+}
+
+/** Asks before a header button, Android's back or iOS's swipe removes a screen with unsaved changes. */
+export function DiscardGuard({ hasChanges, decideRemoval }: DiscardGuardProps): ReactElement {
+  const navigation = useNavigation();
+  const [isOpen, setIsOpen] = useState(false);
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(hasChanges, ({ data: { action } }) => {
+    const decision = decideRemoval();
+    if (decision === 'allow') {
+      navigation.dispatch(action);
+    } else if (decision === 'ask') {
+      Keyboard.dismiss();
+      setBlockedAction(action);
+      setIsOpen(true);
+    }
+  });
+
+  return (
+    <DiscardChangesSheet
+      isOpen={isOpen}
+      onClose={() => setIsOpen(false)}
+      onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
+    />
+  );
+}
