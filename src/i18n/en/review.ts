@@ -3,6 +3,7 @@ import type { review as japanese } from '../ja/review';
 export const review: typeof japanese = {
   title: 'Check the text',
   rotate: 'Rotate the photo',
+  rotateFailed: "Couldn't rotate the photo",
   reread: 'Re-read area',
   analyze: 'Analyse',
   readText: 'Text we read',
@@ -14,6 +15,7 @@ export const review: typeof japanese = {
   uploadPreview: 'The image to be sent',
   crop: {
     label: 'Area to read',
+    compactLabel: 'Photo of the label',
     hint: 'Use the actions to move or resize the area',
     position: '{{left}} to {{right}}% from the left, {{top}} to {{bottom}}% from the top',
     actions: {
@@ -59,12 +61,6 @@ export const review: typeof japanese = {
     title: 'Replace your corrections?',
     message: 'The newly read text will replace the text you corrected by hand.',
     confirm: 'Replace',
-  },
-  discard: {
-    title: 'Discard your changes?',
-    message: "What you typed or corrected hasn't been saved yet.",
-    confirm: 'Discard',
-    cancel: 'Keep editing',
   },
   typed: {
     editTitle: 'Correct the text',

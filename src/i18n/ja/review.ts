@@ -1,6 +1,7 @@
 export const review = {
   title: '読み取りの確認',
   rotate: '写真を回転',
+  rotateFailed: '写真を回転できませんでした',
   reread: '範囲を再読み取り',
   analyze: 'この内容で調べる',
   readText: '読み取った文字',
@@ -12,6 +13,7 @@ export const review = {
   uploadPreview: '送信する画像',
   crop: {
     label: '読み取る範囲',
+    compactLabel: 'ラベルの写真',
     hint: 'アクションで範囲を動かしたり、大きさを変えたりできます',
     position: '左から{{left}}〜{{right}}%、上から{{top}}〜{{bottom}}%',
     actions: {
@@ -57,12 +59,6 @@ export const review = {
     title: '修正した文字を置きかえますか？',
     message: '手で直した文字は、新しく読み取った文字に置きかわります。',
     confirm: '置きかえる',
-  },
-  discard: {
-    title: '変更を破棄しますか？',
-    message: '入力や修正した内容は、まだ保存されていません。',
-    confirm: '破棄する',
-    cancel: '編集をつづける',
   },
   typed: {
     editTitle: '文字の修正',

@@ -1,0 +1,38 @@
+import { analyzeLabel } from '@/domain/label/analyzeLabel';
+
+import { changePart, getDraftText, getPart, type PartText, type ScanDraft } from './scanDraft';
+
+function findAllergenIds(text: string): string[] {
+  return analyzeLabel(text).allergens.map(({ allergenId }) => allergenId);
+}
+
+export function findLostAllergenIds(earlierText: string, currentText: string): string[] {
+  const currentIds = findAllergenIds(currentText);
+  return findAllergenIds(earlierText).filter((allergenId) => !currentIds.includes(allergenId));
+}
+
+/**
+ * Replaces one part's text with newly read text. Of the replaced text and one kept from an earlier
+ * read, the part keeps whichever has more allergens that the draft now lacks.
+ */
+export function applyReadText(draft: ScanDraft, partId: string, readText: string): ScanDraft {
+  const { rawText, text, earlierText } = getPart(draft, partId);
+  const newDraft = changePart(draft, partId, {
+    rawText: readText,
+    text: readText,
+    readStatus: 'idle',
+  });
+
+  let keptText: PartText | null = null;
+  let maxLostCount = 0;
+  for (const candidate of [{ rawText, text }, earlierText]) {
+    const lostCount = candidate
+      ? findLostAllergenIds(candidate.text, getDraftText(newDraft)).length
+      : 0;
+    if (lostCount > maxLostCount) {
+      keptText = candidate;
+      maxLostCount = lostCount;
+    }
+  }
+  return changePart(newDraft, partId, { earlierText: keptText });
+}

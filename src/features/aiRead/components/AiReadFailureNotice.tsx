@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { UploadFailureNotice } from '@/components/UploadFailureNotice';
+import type { UploadFailure } from '@/hooks/useCropUpload';
+
+export function AiReadFailureNotice({ failure }: { failure: UploadFailure }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <UploadFailureNotice
+      failure={failure}
+      failedTitle={t('aiRead.failedTitle')}
+      detail={t(`aiRead.failureDetails.${failure}`)}
+    />
+  );
+}

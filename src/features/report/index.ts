@@ -1,0 +1,2 @@
+export { ReportSheet } from './components/ReportSheet';
+export { type ReportUpload, useReport } from './hooks/useReport';

@@ -1,0 +1,59 @@
+import { type ReactElement, type Ref, useImperativeHandle, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, type TextInput } from 'react-native';
+
+import { TextField } from '@/components/TextField';
+import { getSelectedPart } from '@/domain/scanDraft/scanDraft';
+import type { TextRange } from '@/domain/text/textRange';
+import { useScanDraft, useScanDraftActions } from '@/hooks/useScanDraft';
+
+export interface IngredientsFieldHandle {
+  /** Replaces the selection, or appends when the field has not had one. */
+  insertText: (insertedText: string) => void;
+}
+
+export function IngredientsField({ ref }: { ref: Ref<IngredientsFieldHandle> }): ReactElement {
+  const { t } = useTranslation();
+  const { editText, settleText } = useScanDraftActions();
+  const { id: partId, text } = useScanDraft(getSelectedPart);
+  const inputRef = useRef<TextInput>(null);
+  const selectionRef = useRef<TextRange | null>(null);
+  // Set only after an insertion: a selection that is always controlled breaks IME composition.
+  const [forcedSelection, setForcedSelection] = useState<TextRange>();
+
+  useImperativeHandle(ref, () => ({
+    insertText(insertedText) {
+      const { start, end } = selectionRef.current ?? { start: text.length, end: text.length };
+      const caretIndex = start + insertedText.length;
+      selectionRef.current = { start: caretIndex, end: caretIndex };
+      setForcedSelection(selectionRef.current);
+      editText(partId, text.slice(0, start) + insertedText + text.slice(end));
+      inputRef.current?.focus();
+    },
+  }));
+
+  return (
+    <TextField
+      ref={inputRef}
+      multiline
+      scrollEnabled={false}
+      autoCapitalize="none"
+      label={t('review.typed.ingredients')}
+      placeholder={t('review.typed.placeholder')}
+      value={text}
+      selection={forcedSelection}
+      onChangeText={(newText) => {
+        setForcedSelection(undefined);
+        editText(partId, newText);
+      }}
+      onSelectionChange={({ nativeEvent }) => {
+        setForcedSelection(undefined);
+        selectionRef.current = nativeEvent.selection;
+      }}
+      onBlur={settleText}
+      style={styles.input}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ input: { minHeight: 200 } });

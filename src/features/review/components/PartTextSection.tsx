@@ -1,0 +1,112 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, type DimensionValue, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { InputBox } from '@/components/InputBox';
+import { Skeleton } from '@/components/Skeleton';
+import { getPart, getPhotoPartIds, isBlankAfterRead } from '@/domain/scanDraft/scanDraft';
+import { useScanDraft, useScanDraftActions } from '@/hooks/useScanDraft';
+import { useTheme } from '@/theme/theme';
+import { spacing } from '@/theme/tokens';
+
+const SKELETON_LINE_WIDTHS: DimensionValue[] = ['100%', '92%', '97%', '84%', '54%'];
+
+/** One part's heading and editable text. The unreadable panel takes its place after a failed read. */
+export function PartTextSection({ partId }: { partId: string }): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { isOnlyPart, photoNumber, isReading, isHidden } = useScanDraft((draft) => {
+    const part = getPart(draft, partId);
+    return {
+      isOnlyPart: draft.parts.length === 1,
+      photoNumber: getPhotoPartIds(draft).indexOf(partId) + 1,
+      isReading: part.readStatus === 'reading',
+      isHidden: isBlankAfterRead(part) && draft.selectedPartId === partId,
+    };
+  });
+  if (isHidden) {
+    return null;
+  }
+
+  const partTitle =
+    photoNumber === 0
+      ? t('review.photos.typedText')
+      : t('review.photos.text', { number: photoNumber });
+  const title = isOnlyPart ? t('review.readText') : partTitle;
+  return (
+    <View style={styles.section}>
+      <View style={styles.header}>
+        <AppText variant="heading" role="heading">
+          {title}
+        </AppText>
+        <View style={styles.caption}>
+          {isReading ? (
+            <ActivityIndicator color={colors.textSecondary} style={styles.spinner} />
+          ) : (
+            <Pencil color={colors.textSecondary} size={14} />
+          )}
+          <AppText variant="label" color="textSecondary">
+            {t(isReading ? 'review.reading' : 'review.tapToEdit')}
+          </AppText>
+        </View>
+      </View>
+      {isReading ? (
+        <Card style={styles.skeleton}>
+          {SKELETON_LINE_WIDTHS.map((width, index) => (
+            <Skeleton key={index} width={width} />
+          ))}
+        </Card>
+      ) : (
+        <PartTextInput partId={partId} label={title} minHeight={isOnlyPart ? 144 : 72} />
+      )}
+    </View>
+  );
+}
+
+interface PartTextInputProps {
+  partId: string;
+  label: string;
+  minHeight: number;
+}
+
+function PartTextInput({ partId, label, minHeight }: PartTextInputProps): ReactElement {
+  const { t } = useTranslation();
+  const { editText, selectPart, settleText } = useScanDraftActions();
+  const text = useScanDraft((draft) => getPart(draft, partId).text);
+  const isSelected = useScanDraft((draft) => draft.selectedPartId === partId);
+
+  return (
+    <InputBox
+      multiline
+      scrollEnabled={false}
+      autoCapitalize="none"
+      // The selected part's field mounts empty only after the user has chosen to type.
+      autoFocus={isSelected && text === ''}
+      aria-label={label}
+      placeholder={t('review.typed.placeholder')}
+      value={text}
+      onChangeText={(newText) => editText(partId, newText)}
+      onFocus={() => selectPart(partId)}
+      onBlur={settleText}
+      style={{ minHeight }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.sm },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    paddingHorizontal: 2,
+  },
+  caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  spinner: { transform: [{ scale: 0.75 }] },
+  skeleton: { gap: 10, paddingVertical: 17 },
+});

@@ -1,0 +1,61 @@
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import type { IconComponent } from '@/components/iconComponent';
+import { Touchable } from '@/components/Touchable';
+import { useTheme } from '@/theme/theme';
+import { iconSizes, MIN_TOUCH_TARGET, spacing } from '@/theme/tokens';
+
+interface ReviewLinksProps {
+  onAddPhoto: () => void;
+  /** Undefined when there is no photo to report. */
+  onReport: (() => void) | undefined;
+}
+
+export function ReviewLinks({ onAddPhoto, onReport }: ReviewLinksProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.container}>
+      <View style={styles.row}>
+        <Link icon={ImagePlus} label={t('common.addPhoto')} onPress={onAddPhoto} />
+        {onReport && <Link icon={MessageSquareText} label={t('report.title')} onPress={onReport} />}
+      </View>
+      <AppText variant="footnote" color="textSecondary" align="center">
+        {t('review.freeNote')}
+      </AppText>
+    </View>
+  );
+}
+
+interface LinkProps {
+  icon: IconComponent;
+  label: string;
+  onPress: () => void;
+}
+
+function Link({ icon: Icon, label, onPress }: LinkProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Touchable aria-label={label} onPress={() => onPress()} style={styles.link}>
+      <Icon color={colors.primary} size={iconSizes.small} />
+      <AppText variant="labelBold" color="primary">
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { marginTop: -spacing.sm, paddingHorizontal: 2 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  link: {
+    minHeight: MIN_TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+});

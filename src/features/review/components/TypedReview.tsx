@@ -1,0 +1,67 @@
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import { type ReactElement, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { InlineNotice } from '@/components/InlineNotice';
+import { ScrollScreen } from '@/components/ScrollScreen';
+import { TextField } from '@/components/TextField';
+import { useScanDraft, useScanDraftActions } from '@/hooks/useScanDraft';
+import { spacing } from '@/theme/tokens';
+
+import { AnalyzeButton } from './AnalyzeButton';
+import { DraftWarnings } from './DraftWarnings';
+import { IngredientsField, type IngredientsFieldHandle } from './IngredientsField';
+import { ReviewHeader } from './ReviewHeader';
+import { SeparatorKeys } from './SeparatorKeys';
+
+/** Review for a draft without photos. */
+export function TypedReview(): ReactElement {
+  const { t } = useTranslation();
+  const isNewScan = useScanDraft((draft) => draft.savedScan === null);
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const fieldRef = useRef<IngredientsFieldHandle>(null);
+  const separatorKeys = (
+    <SeparatorKeys onInsert={(character) => fieldRef.current?.insertText(character)} />
+  );
+
+  return (
+    <ScrollScreen
+      gap={spacing.lg}
+      header={<ReviewHeader title={t(isNewScan ? 'scan.typeText' : 'review.typed.editTitle')} />}
+      footer={
+        <>
+          {/* Below the field, the keyboard would cover them. */}
+          {isKeyboardVisible && separatorKeys}
+          <AnalyzeButton />
+        </>
+      }
+    >
+      <ProductNameField />
+      <IngredientsField ref={fieldRef} />
+      {!isKeyboardVisible && separatorKeys}
+      <DraftWarnings />
+      <InlineNotice
+        icon={Lightbulb}
+        isAnnounced={false}
+        title={t('review.typed.hintTitle')}
+        detail={t('review.typed.hintDetail')}
+      />
+    </ScrollScreen>
+  );
+}
+
+function ProductNameField(): ReactElement {
+  const { t } = useTranslation();
+  const { setProductName } = useScanDraftActions();
+  const productName = useScanDraft((draft) => draft.productName);
+
+  return (
+    <TextField
+      label={t('review.typed.productName')}
+      returnKeyType="done"
+      value={productName}
+      onChangeText={setProductName}
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import Camera from 'lucide-react-native/icons/camera';
+import CameraOff from 'lucide-react-native/icons/camera-off';
+import ImageIcon from 'lucide-react-native/icons/image';
+import KeyboardIcon from 'lucide-react-native/icons/keyboard';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+
+import type { CameraProblem } from '../hooks/useCameraAccess';
+
+interface CameraUnavailableProps {
+  problem: CameraProblem;
+  isChoosingPhoto: boolean;
+  onResolve: () => void;
+  onChoosePhoto: () => void;
+  onTypeText: (() => void) | undefined;
+}
+
+export function CameraUnavailable({
+  problem,
+  isChoosingPhoto,
+  onResolve,
+  onChoosePhoto,
+  onTypeText,
+}: CameraUnavailableProps): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <EmptyState
+      icon={problem === 'notAsked' ? Camera : CameraOff}
+      title={t(`scan.camera.${problem}.title`)}
+      message={t(`scan.camera.${problem}.message`)}
+    >
+      <Button label={t(`scan.camera.${problem}.action`)} onPress={onResolve} />
+      <Button
+        variant="secondary"
+        icon={ImageIcon}
+        label={t('scan.fromPhoto')}
+        isBusy={isChoosingPhoto}
+        onPress={onChoosePhoto}
+      />
+      {onTypeText && (
+        <Button
+          variant="text"
+          size="small"
+          icon={KeyboardIcon}
+          label={t('scan.typeText')}
+          onPress={onTypeText}
+        />
+      )}
+    </EmptyState>
+  );
+}

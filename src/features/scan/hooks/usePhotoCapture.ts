@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import type { CameraView } from 'expo-camera';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useShowSnackbar } from '@/components/snackbar/snackbarContext';
+import { playHaptic } from '@/device/haptics';
+import { getFullCrop } from '@/domain/image/crop';
+import { getFrameGuideCrop } from '@/domain/image/frameGuide';
+import type { Size } from '@/domain/image/geometry';
+import type { ScanSource } from '@/domain/scan/scan';
+import type { DraftPhoto } from '@/domain/scanDraft/scanDraft';
+import type { ImageFile } from '@/services/images/imageFile';
+import { useServices } from '@/services/servicesContext';
+
+/** Leaves about 1,300 pixels across the frame guide: over 30 for each character of a 40-character line. */
+const MAX_PHOTO_EDGE_LENGTH = 2400;
+
+export type OnPhoto = (source: ScanSource, photo: DraftPhoto) => void;
+
+interface PhotoCapture {
+  isBusy: boolean;
+  capturePhoto: (camera: CameraView, previewSize: Size) => void;
+  choosePhoto: () => void;
+}
+
+/** Obtains one upright, downsized photo at a time, from the camera or the photo library. */
+export function usePhotoCapture(onPhoto: OnPhoto): PhotoCapture {
+  const { t } = useTranslation();
+  const { imageEditor, imageStore, pickPhoto } = useServices();
+  const navigation = useNavigation();
+  const showSnackbar = useShowSnackbar();
+  const [isBusy, setIsBusy] = useState(false);
+  // The second press of a double tap can arrive before `isBusy` has rendered.
+  const isBusyRef = useRef(false);
+
+  async function runExclusively(task: () => Promise<void>, failureMessage: string): Promise<void> {
+    if (isBusyRef.current || !navigation.isFocused()) {
+      return;
+    }
+    isBusyRef.current = true;
+    setIsBusy(true);
+    try {
+      await task();
+    } catch {
+      playHaptic('error');
+      showSnackbar({ message: failureMessage });
+    }
+    isBusyRef.current = false;
+    setIsBusy(false);
+  }
+
+  /** The original can carry a location, so only the re-encoded copy is kept. */
+  function importImage(originalUri: string): Promise<ImageFile> {
+    return imageEditor
+      .transformImage(originalUri, { maxEdgeLength: MAX_PHOTO_EDGE_LENGTH })
+      .finally(() => imageStore.deleteTemporaryImage(originalUri));
+  }
+
+  function deliverPhoto(source: ScanSource, photo: DraftPhoto): void {
+    if (navigation.isFocused()) {
+      onPhoto(source, photo);
+    } else {
+      imageStore.deleteTemporaryImage(photo.image.uri);
+    }
+  }
+
+  async function takePicture(camera: CameraView, previewSize: Size): Promise<void> {
+    playHaptic('shutter');
+    const { uri } = await camera.takePictureAsync();
+    // Not before the capture: on Android, pausing unbinds the camera and would cancel it.
+    camera.pausePreview().catch(() => undefined);
+    try {
+      const image = await importImage(uri);
+      deliverPhoto('camera', { image, crop: getFrameGuideCrop(previewSize, image) });
+    } catch (error) {
+      await camera.resumePreview();
+      throw error;
+    }
+  }
+
+  async function pickFromLibrary(): Promise<void> {
+    const uri = await pickPhoto();
+    if (uri !== null) {
+      const image = await importImage(uri);
+      deliverPhoto('photo', { image, crop: getFullCrop(image) });
+    }
+  }
+
+  return {
+    isBusy,
+    capturePhoto: (camera, previewSize) =>
+      void runExclusively(() => takePicture(camera, previewSize), t('scan.captureFailed')),
+    choosePhoto: () => void runExclusively(pickFromLibrary, t('scan.photoUnreadable')),
+  };
+}

@@ -1,0 +1,2 @@
+export { AddPhotoScreen } from './screens/AddPhotoScreen';
+export { ScanScreen } from './screens/ScanScreen';
