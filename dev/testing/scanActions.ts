@@ -1,5 +1,5 @@
 import type { TestServices } from './createTestServices';
-import { pressButton } from './userActions';
+import { openTab, pressButton } from './userActions';
 
 /** From a camera screen to Review, with a photo that reads as `text`. */
 export async function photographLabel(services: TestServices, text: string): Promise<void> {
@@ -11,4 +11,11 @@ export async function photographLabel(services: TestServices, text: string): Pro
 export async function scanLabel(services: TestServices, text: string): Promise<void> {
   await photographLabel(services, text);
   await pressButton('この内容で調べる');
+}
+
+/** From any tab to Review of the saved scan with this name. */
+export async function editSavedScan(productName: RegExp): Promise<void> {
+  await openTab('履歴');
+  await pressButton(productName);
+  await pressButton('文字を修正');
 }

@@ -21,3 +21,12 @@ export async function enterText(label: AccessibleName, text: string): Promise<vo
   const field = await screen.findByLabelText(label);
   await act(async () => fireEvent.changeText(field, text));
 }
+
+/** Both presses arrive before the app re-renders. */
+export async function doubleTapButton(name: AccessibleName): Promise<void> {
+  const button = await screen.findByRole('button', { name, disabled: false });
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+}
