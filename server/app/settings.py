@@ -1,5 +1,6 @@
 """Settings, each read from the environment variable of the same name in upper case."""
 
+import logging
 from typing import Annotated, Literal, TypeVar
 
 from pydantic import (
@@ -15,7 +16,11 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import URL, make_url
 from sqlalchemy.exc import ArgumentError
 
+logger = logging.getLogger(__name__)
+
 APP_REQUEST_TIMEOUT_SECONDS = 20
+# On any other exit code, uvicorn restarts the worker indefinitely.
+STARTUP_FAILURE_EXIT_CODE = 3
 
 
 def parse_database_url(value: str) -> URL:
@@ -85,5 +90,7 @@ def load_settings(settings_class: type[SettingsT]) -> SettingsT:
     try:
         return settings_class()
     except ValidationError as error:
-        lines = [f"  {str(detail['loc'][0]).upper()}: {detail['msg']}" for detail in error.errors()]
-        raise SystemExit("\n".join(["Missing or invalid environment variables:", *lines])) from None
+        for detail in error.errors():
+            variable_name = str(detail["loc"][0]).upper()
+            logger.error("Environment variable %s: %s", variable_name, detail["msg"])
+        raise SystemExit(STARTUP_FAILURE_EXIT_CODE) from None

@@ -1,11 +1,14 @@
 """The production entry point, run by uvicorn's own command line."""
 
 import re
+import subprocess
+import sys
 from contextlib import asynccontextmanager
 
 import httpx
 import pytest
 
+from dev.database import SERVER_DIRECTORY
 from dev.server_process import run_server_process
 from tests.support.api import post_ai_read, post_report
 from tests.support.database import read_reports, reject_inserts
@@ -50,6 +53,18 @@ async def test_serves_both_features_with_several_workers(run_uvicorn, engine):
         await post_report(client, text=transcription)
 
     assert [report.text for report in read_reports(engine)] == ["米、乳糖/ビタミンC"]
+
+
+def test_missing_settings_stop_the_server_instead_of_restarting_workers():
+    process = subprocess.run(
+        [sys.executable, "-m", "uvicorn", "app.main:app", "--workers", "2", "--port", "0"],
+        cwd=SERVER_DIRECTORY,
+        capture_output=True,
+        text=True,
+        timeout=60,
+    )
+
+    assert "DATABASE_URL: Field required" in process.stderr
 
 
 async def test_logs_no_successful_or_invalid_request_even_at_trace_level(run_uvicorn, log_path):

@@ -16,17 +16,17 @@ def set_required_variables(clear_settings_variables, monkeypatch):
         monkeypatch.setenv(name, value)
 
 
-def get_error_lines():
-    with pytest.raises(SystemExit) as exit_info:
+def get_error_lines(caplog):
+    with pytest.raises(SystemExit):
         load_settings(ProductionSettings)
-    return [line.strip() for line in str(exit_info.value).splitlines()[1:]]
+    return [message.removeprefix("Environment variable ") for message in caplog.messages]
 
 
-def test_names_every_missing_variable(monkeypatch):
+def test_names_every_missing_variable(monkeypatch, caplog):
     for name in REQUIRED_VARIABLES:
         monkeypatch.delenv(name)
 
-    assert get_error_lines() == [
+    assert get_error_lines(caplog) == [
         "DATABASE_URL: Field required",
         "AI_BASE_URL: Field required",
         "AI_MODEL: Field required",
@@ -47,16 +47,16 @@ def test_names_every_missing_variable(monkeypatch):
         ("FORWARDED_ALLOW_IPS", "*"),
     ],
 )
-def test_names_only_the_invalid_variable(monkeypatch, name, value):
+def test_names_only_the_invalid_variable(monkeypatch, caplog, name, value):
     monkeypatch.setenv(name, value)
 
-    assert [line.split(":")[0] for line in get_error_lines()] == [name]
+    assert [line.split(":")[0] for line in get_error_lines(caplog)] == [name]
 
 
-def test_does_not_print_the_password_of_a_malformed_database_url(monkeypatch):
+def test_does_not_print_the_password_of_a_malformed_database_url(monkeypatch, caplog):
     monkeypatch.setenv("DATABASE_URL", "postgresql://mikke:password/mikke")
 
-    assert get_error_lines() == ["DATABASE_URL: Value error, expected a postgresql:// URL"]
+    assert get_error_lines(caplog) == ["DATABASE_URL: Value error, expected a postgresql:// URL"]
 
 
 @pytest.mark.parametrize("scheme", ["postgresql", "postgres", "postgresql+psycopg"])
