@@ -25,6 +25,10 @@
       textarea {
         outline: none;
       }
+      /* A phone's multiline field grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
       .photo-picker {
         width: 420px;
         border: 0;

@@ -14,6 +14,7 @@ import { ResultScreen } from '@/features/result';
 import { ReviewScreen } from '@/features/review';
 import { AddPhotoScreen } from '@/features/scan';
 import { SettingsScreen } from '@/features/settings';
+import { useStackScreenOptions } from '@/hooks/useStackScreenOptions';
 import { useStores } from '@/stores/storesContext';
 import { useTheme } from '@/theme/theme';
 
@@ -24,6 +25,7 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootNavigator(): ReactElement {
   const { colors, colorScheme } = useTheme();
+  const screenOptions = useStackScreenOptions();
   const isMotionReduced = useReducedMotion();
   const hasCompletedOnboarding = useStore(
     useStores().settings,
@@ -35,9 +37,7 @@ export function RootNavigator(): ReactElement {
     <NavigationContainer
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
     >
-      <Stack.Navigator
-        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
-      >
+      <Stack.Navigator screenOptions={screenOptions}>
         {hasCompletedOnboarding ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />

@@ -4,7 +4,7 @@ import ScanText from 'lucide-react-native/icons/scan-text';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Animated, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Touchable';
@@ -19,15 +19,25 @@ const TABS = [
   { name: 'Profiles', Icon: UsersRound },
 ] as const;
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+export function TabBar({
+  state,
+  descriptors,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
+  const activeRoute = state.routes[state.index];
+  const screenStyle = activeRoute && descriptors[activeRoute.key]?.options.tabBarStyle;
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <Animated.View
+      role="tablist"
+      style={[styles.bar, { paddingBottom: insets.bottom }, screenStyle]}
+    >
       {TABS.map(({ name, Icon }) => {
-        const isActive = state.routes[state.index]?.name === name;
+        const isActive = activeRoute?.name === name;
         const color = isActive ? 'primary' : 'textSecondary';
         return (
           <Touchable
@@ -52,7 +62,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           </Touchable>
         );
       })}
-    </View>
+    </Animated.View>
   );
 }
 
