@@ -86,7 +86,7 @@ const useStyles = createUseStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: 6,
+    paddingHorizontal: spacing.sm,
   },
   selection: { ...StyleSheet.absoluteFill, ...corners.full, backgroundColor: colors.primary },
   name: { flexShrink: 1 },

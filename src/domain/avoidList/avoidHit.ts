@@ -24,10 +24,12 @@ export interface AdditiveAvoidHit extends BaseHit {
 
 export interface WordAvoidHit extends BaseHit {
   type: 'word';
-  /** `word:` and the word's search key, so that it equals no allergen's or entry's id. */
+  /** `word:` and `key`, so that it equals no allergen's or entry's id. */
   id: string;
   /** As the user typed it. */
   word: string;
+  /** The word in the form in which it is compared. */
+  key: string;
   /** The ingredients that contain the word. */
   ingredients: LabelToken[];
 }

@@ -1,7 +1,9 @@
 import type { DictionaryEntry } from '@/domain/dictionary/dictionaryEntry';
-import { findEntry, getEntry } from '@/domain/dictionary/entries';
+import { findEntry, getEntry, getEntryName } from '@/domain/dictionary/entries';
 import type { Purpose } from '@/domain/dictionary/purpose';
+import { PURPOSE_NAMES } from '@/domain/dictionary/purposeNames';
 import type { AdditiveMatch } from '@/domain/label/labelAnalysis';
+import type { Language } from '@/domain/language';
 import type { AvoidList } from '@/domain/profile/profile';
 
 import { memoizeByIdentity } from './memoizeByIdentity';
@@ -9,38 +11,48 @@ import { memoizeByIdentity } from './memoizeByIdentity';
 /** `possible`: the name stands for several substances, of which only some are avoided. */
 export type AdditiveAvoidance = 'certain' | 'possible' | 'none';
 
+export type AdditiveUsage = Pick<AdditiveMatch, 'entryId' | 'purpose' | 'useEntryIds'>;
+
 /** Tests for a name that says what a substance is for and not which it is: 乳化剤, 保存料. */
 export function isNameOfUse({ kind }: DictionaryEntry): boolean {
   return kind === 'collective' || kind === 'useName';
 }
 
+/** `covers` of 着色料 holds only examples, so avoiding that name avoids its whole purpose. */
+function namesPurpose(entry: DictionaryEntry): boolean {
+  return isNameOfUse(entry) && entry.purpose !== 'other';
+}
+
 /** Skips an id that this version of the dictionary lacks. */
-export function getAvoidedEntries(avoidList: AvoidList): DictionaryEntry[] {
+function getAvoidedEntries(avoidList: AvoidList): DictionaryEntry[] {
   return avoidList.avoidAdditiveIds.flatMap((entryId) => findEntry(entryId) ?? []);
 }
 
 const getAdditiveIndex = memoizeByIdentity((avoidList: AvoidList) => {
   const entries = getAvoidedEntries(avoidList);
-  // `covers` of 着色料 holds only examples, so avoiding that name avoids its whole purpose.
-  const namedPurposes = entries
-    .filter((entry) => isNameOfUse(entry) && entry.purpose !== 'other')
-    .map((entry) => entry.purpose);
+  const namedPurposes = entries.filter(namesPurpose).map((entry) => entry.purpose);
   return {
     entryIds: new Set(entries.flatMap((entry) => [entry.id, ...entry.covers])),
     purposes: new Set([...avoidList.avoidPurposes, ...namedPurposes]),
   };
 });
 
-export function isPurposeAvoided(purpose: Purpose, avoidList: AvoidList): boolean {
-  return getAdditiveIndex(avoidList).purposes.has(purpose);
+/** An additive that is printed twice can have two purposes: 酸化防止剤(V.C) and 酸味料(V.C). */
+function listPurposes({ purpose, useEntryIds }: AdditiveUsage): Purpose[] {
+  return [purpose, ...useEntryIds.map((useEntryId) => getEntry(useEntryId).purpose)];
 }
 
 export function getAdditiveAvoidance(
-  { entryId, purpose }: Pick<AdditiveMatch, 'entryId' | 'purpose'>,
+  usage: AdditiveUsage,
   avoidList: AvoidList,
 ): AdditiveAvoidance {
   const { entryIds, purposes } = getAdditiveIndex(avoidList);
-  if (entryIds.has(entryId) || purposes.has(purpose)) {
+  const { entryId, useEntryIds } = usage;
+  if (
+    entryIds.has(entryId) ||
+    useEntryIds.some((useEntryId) => entryIds.has(useEntryId)) ||
+    listPurposes(usage).some((purpose) => purposes.has(purpose))
+  ) {
     return 'certain';
   }
   const entry = getEntry(entryId);
@@ -63,4 +75,28 @@ export function findOverlappingEntries(
   return getAvoidedEntries(avoidList).filter(
     (other) => other !== entry && [other.id, ...other.covers].some((id) => substanceIds.has(id)),
   );
+}
+
+/** Returns the names of the purposes and other entries of `avoidList` that make `usage` a hit. */
+export function listAvoidanceReasons(
+  usage: AdditiveUsage,
+  avoidList: AvoidList,
+  language: Language,
+): string[] {
+  const entry = getEntry(usage.entryId);
+  const purposes = listPurposes(usage);
+  const overlappingEntries = isNameOfUse(entry) ? [] : findOverlappingEntries(entry, avoidList);
+  const entries = getAvoidedEntries(avoidList).filter(
+    (other) =>
+      overlappingEntries.includes(other) ||
+      usage.useEntryIds.includes(other.id) ||
+      (namesPurpose(other) && purposes.includes(other.purpose)),
+  );
+  const names = [
+    ...avoidList.avoidPurposes
+      .filter((purpose) => purposes.includes(purpose))
+      .map((purpose) => PURPOSE_NAMES[purpose][language]),
+    ...entries.map((other) => getEntryName(other, language)),
+  ];
+  return [...new Set(names)];
 }

@@ -1,21 +1,27 @@
 import { getAllergen } from '@/domain/dictionary/allergens';
 import { getEntry } from '@/domain/dictionary/entries';
-import type { LabelAnalysis } from '@/domain/label/labelAnalysis';
+import type { AdditiveMatch, AllergenMatch, LabelAnalysis } from '@/domain/label/labelAnalysis';
+import { foldCharacter } from '@/domain/label/text/characterFolding';
 import { toSearchKey } from '@/domain/text/searchKey';
 
 import type { AdditiveAvoidHit, AllergenAvoidHit, WordAvoidHit } from './avoidHit';
 import { memoizeByIdentity } from './memoizeByIdentity';
 
+/** Also folds look-alike characters, so that ヘーゼルナッツ is found when its ー is read as the kanji 一. */
+function toWordKey(text: string): string {
+  return toSearchKey(text).replace(/./g, foldCharacter);
+}
+
 /** Keeps one of the words that share a key. An empty key would match every ingredient. */
 const getWordKeys = memoizeByIdentity((words: string[]) => {
-  const wordsByKey = new Map(words.map((word) => [toSearchKey(word), word]));
+  const wordsByKey = new Map(words.map((word) => [toWordKey(word), word]));
   wordsByKey.delete('');
   return Array.from(wordsByKey, ([key, word]) => ({ key, word }));
 });
 
 const getIngredientKeys = memoizeByIdentity(({ ingredients }: LabelAnalysis) => {
-  const keys = ingredients.map(({ text }) => toSearchKey(text));
-  // A search key has no whitespace, so no word matches across two ingredients.
+  const keys = ingredients.map(({ text }) => toWordKey(text));
+  // A key has no whitespace, so no word matches across two ingredients.
   return { keys, joinedKeys: keys.join('\n') };
 });
 
@@ -29,38 +35,34 @@ export function findWordHits(analysis: LabelAnalysis, words: string[]): WordAvoi
     .map(({ key, word }) => {
       const ingredients = analysis.ingredients.filter((_, index) => keys[index]?.includes(key));
       const ranges = ingredients.map(({ range }) => range);
-      return { type: 'word', id: `word:${key}`, word, ingredients, ranges };
+      return { type: 'word', id: `word:${key}`, word, key, ingredients, ranges };
     });
 }
 
-function listNames(hit: AllergenAvoidHit | AdditiveAvoidHit): string[] {
-  if (hit.type === 'additive') {
-    const { names, spellingVariants } = getEntry(hit.id);
-    return [...names, ...spellingVariants, hit.match.matchedText];
+function listNames(match: AllergenMatch | AdditiveMatch): string[] {
+  if ('entryId' in match) {
+    const entries = [match.entryId, ...match.useEntryIds].map(getEntry);
+    const names = entries.flatMap((entry) => [...entry.names, ...entry.spellingVariants]);
+    return [...names, match.matchedText];
   }
-  const { names, spellingVariants } = getAllergen(hit.id);
-  const declarations = hit.match.occurrences.filter(({ matchType }) => matchType === 'declared');
+  const { names, spellingVariants } = getAllergen(match.allergenId);
+  const declarations = match.occurrences.filter(({ matchType }) => matchType === 'declared');
   return [...names, ...spellingVariants, ...declarations.map(({ text }) => text)];
 }
 
-/** Tests whether the word is a name of the item, or occurs only within the additive's name. */
-export function isSameItem(
-  wordHit: WordAvoidHit,
-  itemHit: AllergenAvoidHit | AdditiveAvoidHit,
+const getNameKeys = memoizeByIdentity((match: AllergenMatch | AdditiveMatch) =>
+  listNames(match).map(toWordKey),
+);
+
+export function namesItem(
+  { key }: WordAvoidHit,
+  { match }: AllergenAvoidHit | AdditiveAvoidHit,
 ): boolean {
-  const itemRanges =
-    itemHit.type === 'additive'
-      ? itemHit.match.ranges
-      : itemHit.match.occurrences.map(({ range }) => range);
-  const sharedRanges = wordHit.ranges.filter((wordRange) =>
-    itemRanges.some(({ start, end }) => start < wordRange.end && wordRange.start < end),
-  );
-  if (sharedRanges.length === 0) {
-    return false;
-  }
-  const wordKey = toSearchKey(wordHit.word);
-  return (
-    (itemHit.type === 'additive' && sharedRanges.length === wordHit.ranges.length) ||
-    listNames(itemHit).some((name) => toSearchKey(name) === wordKey)
+  return getNameKeys(match).includes(key);
+}
+
+export function occursOnlyIn(wordHit: WordAvoidHit, additiveHits: AdditiveAvoidHit[]): boolean {
+  return wordHit.ranges.every(({ start }) =>
+    additiveHits.some(({ match }) => match.ranges.some((range) => range.start === start)),
   );
 }

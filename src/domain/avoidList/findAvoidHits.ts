@@ -2,7 +2,7 @@ import type { LabelAnalysis } from '@/domain/label/labelAnalysis';
 import type { AvoidList } from '@/domain/profile/profile';
 
 import { getAdditiveAvoidance } from './avoidedAdditives';
-import { findWordHits, isSameItem } from './avoidedWords';
+import { findWordHits, namesItem, occursOnlyIn } from './avoidedWords';
 import type { AdditiveAvoidHit, AllergenAvoidHit, AvoidHit } from './avoidHit';
 
 function findAllergenHits(analysis: LabelAnalysis, avoidList: AvoidList): AllergenAvoidHit[] {
@@ -32,16 +32,14 @@ function findAdditiveHits(analysis: LabelAnalysis, avoidList: AvoidList): Additi
  * arguments, so neither may be mutated.
  */
 export function findAvoidHits(analysis: LabelAnalysis, avoidList: AvoidList): AvoidHit[] {
-  const itemHits = [
-    ...findAllergenHits(analysis, avoidList),
-    ...findAdditiveHits(analysis, avoidList),
-  ];
+  const additiveHits = findAdditiveHits(analysis, avoidList);
+  const itemHits = [...findAllergenHits(analysis, avoidList), ...additiveHits];
   const hits: AvoidHit[] = [...itemHits];
   for (const wordHit of findWordHits(analysis, avoidList.avoidWords)) {
-    const sameHit = itemHits.find((itemHit) => isSameItem(wordHit, itemHit));
-    if (sameHit) {
-      sameHit.ranges = [...sameHit.ranges, ...wordHit.ranges];
-    } else {
+    const namedHit = itemHits.find((itemHit) => namesItem(wordHit, itemHit));
+    if (namedHit) {
+      namedHit.ranges = [...namedHit.ranges, ...wordHit.ranges];
+    } else if (!occursOnlyIn(wordHit, additiveHits)) {
       hits.push(wordHit);
     }
   }

@@ -1,4 +1,4 @@
-import { getEntry } from '@/domain/dictionary/entries';
+import { getEntry, getEntryName } from '@/domain/dictionary/entries';
 import type { LabelAnalysis } from '@/domain/label/labelAnalysis';
 import type { AvoidList } from '@/domain/profile/profile';
 
@@ -41,14 +41,15 @@ function findCollectiveNameNotes(
 ): CollectiveNameNote[] {
   const hitIds = new Set(findAvoidHits(analysis, avoidList).map(({ id }) => id));
   return analysis.additives
-    .filter(({ entryId }) => isNameOfUse(getEntry(entryId)) && !hitIds.has(entryId))
-    .flatMap(({ entryId, matchedText }) => {
-      const entryIds = findOverlappingEntries(getEntry(entryId), avoidList)
-        .filter((entry) => !isNameOfUse(entry))
+    .map(({ entryId }) => getEntry(entryId))
+    .filter((entry) => isNameOfUse(entry) && !hitIds.has(entry.id))
+    .flatMap((entry) => {
+      const entryIds = findOverlappingEntries(entry, avoidList)
+        .filter((avoidedEntry) => !isNameOfUse(avoidedEntry))
         .map(({ id }) => id);
       return entryIds.length === 0
         ? []
-        : { type: 'collectiveName', printedText: matchedText, entryIds };
+        : { type: 'collectiveName', printedText: getEntryName(entry, 'ja'), entryIds };
     });
 }
 

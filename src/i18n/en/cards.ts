@@ -1,6 +1,7 @@
 import type { cards as japanese } from '../ja/cards';
 
 export const cards: typeof japanese = {
+  sentenceSeparator: ' ',
   backToCard: 'Back to {{name}}',
   allergen: 'Allergen',
   collectiveName: 'Collective name',
@@ -23,7 +24,7 @@ export const cards: typeof japanese = {
     title: "Guide for {{name}}'s weight",
     title_me: 'Guide for my weight',
     subtitle: 'A reference from the ADI',
-    perMemberSubtitle: "A reference from each substance's ADI",
+    perMemberSubtitle: 'A reference for each substance is listed below',
     needsWeight: 'Add weight to see a guide',
     addWeight: 'Add weight',
     infantTitle: 'No guide under 16 weeks of age',
@@ -38,16 +39,19 @@ export const cards: typeof japanese = {
     infantNote: 'It does not apply as it stands under 16 weeks of age.',
     notInDictionary: 'This dictionary has no ADI for it',
     conclusions: {
-      notSpecified: 'ADI “not specified”',
+      notSpecified: 'No numerical limit considered necessary',
       notAllocated: 'No ADI allocated',
       notAnAdi: 'Has a measure other than an ADI',
       otherConclusion: 'No numerical ADI',
     },
-    evaluator: '{{body}}, {{year}}',
+    origin: '{{body}} {{year}}',
+    basis: ', as {{substance}}',
+    evaluatedIn: 'Evaluated in {{year}}.',
     expressedAs: 'The amount is expressed as {{substance}}.',
     group: 'The amount is the total for a group of substances.',
     groupWithNames: 'The amount is the total for a group that also includes {{names}}.',
     counterpart: "The closest material was evaluated; Japan's specification can differ.",
+    foreignMemberValues: "Japan's own evaluation can differ from a foreign body's.",
     foreignBody: "Japan's own evaluation can differ.",
   },
   tierMeanings: {

@@ -48,12 +48,12 @@ export const result: typeof japanese = {
   honey: {
     title: 'Honey is for after the first birthday',
     infants: 'Under 12 months: {{names}}',
-    found: 'This label lists honey as “{{printedText}}”.',
+    found: 'The ingredients or the name mention honey: {{printedText}}',
     guidance:
       "To prevent infant botulism, Japan's health ministry advises giving babies under 12 months no honey, and no food or drink that contains it. Ordinary cooking does not remove the risk.",
   },
   nothingFound: 'None found in the text we read',
-  words: { title: 'Your own words' },
+  words: { title: 'Words to avoid' },
   allergens: {
     title: 'Allergens',
     count_one: '{{count}} found',

@@ -46,12 +46,12 @@ export const result = {
   honey: {
     title: 'はちみつは1歳を過ぎてから',
     infants: '1歳未満のご家族：{{names}}',
-    found: 'このラベルに「{{printedText}}」とあります。',
+    found: '原材料名か商品名に「{{printedText}}」とあります。',
     guidance:
       '厚生労働省は、乳児ボツリヌス症を防ぐため、1歳未満の赤ちゃんには、はちみつやはちみつ入りの食品・飲料を与えないよう案内しています。通常の加熱や調理では防げません。',
   },
   nothingFound: '読み取った文字からは見つかりませんでした',
-  words: { title: '登録したことば' },
+  words: { title: '避けたい言葉' },
   allergens: {
     title: 'アレルゲン',
     count_one: '{{count}}品目',

@@ -3,13 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AvoidFlag } from '@/components/AvoidFlag';
 import { InlineNotice } from '@/components/InlineNotice';
-import {
-  findOverlappingEntries,
-  getAdditiveAvoidance,
-  isPurposeAvoided,
-} from '@/domain/avoidList/avoidedAdditives';
-import { getEntryName } from '@/domain/dictionary/entries';
-import { PURPOSE_NAMES } from '@/domain/dictionary/purposeNames';
+import { getAdditiveAvoidance, listAvoidanceReasons } from '@/domain/avoidList/avoidedAdditives';
 import { useProfiles } from '@/hooks/useProfiles';
 import { useLanguage } from '@/i18n/useLanguage';
 import { useTheme } from '@/theme/theme';
@@ -22,14 +16,12 @@ export function AvoidanceReason({ subject }: { subject: EntrySubject }): ReactEl
   const language = useLanguage();
   const { colors } = useTheme();
   const { selectedProfile } = useProfiles();
-  const { entry, purpose } = subject;
-  const avoidance = getAdditiveAvoidance({ entryId: entry.id, purpose }, selectedProfile);
-  if (avoidance === 'none' || selectedProfile.avoidAdditiveIds.includes(entry.id)) {
+  const usage = subject.match ?? { entryId: subject.id, purpose: subject.purpose, useEntryIds: [] };
+  const avoidance = getAdditiveAvoidance(usage, selectedProfile);
+  if (avoidance === 'none' || selectedProfile.avoidAdditiveIds.includes(subject.id)) {
     return null;
   }
-  const names = isPurposeAvoided(purpose, selectedProfile)
-    ? [PURPOSE_NAMES[purpose][language]]
-    : findOverlappingEntries(entry, selectedProfile).map((other) => getEntryName(other, language));
+  const names = listAvoidanceReasons(usage, selectedProfile, language);
 
   return (
     <InlineNotice

@@ -69,7 +69,7 @@ export function DictionaryCardSheet({
           onAddWeight={card.editWeight}
         />
       )}
-      <OwnScans subject={subject} excludedScanId={origin?.scanId} onOpenScan={card.openScan} />
+      <OwnScans itemId={subject.id} excludedScanId={origin?.scanId} onOpenScan={card.openScan} />
     </BottomSheet>
   );
 }

@@ -10,11 +10,13 @@ import { useLanguage } from '@/i18n/useLanguage';
 import { spacing } from '@/theme/tokens';
 import { fontFamilies } from '@/theme/typography';
 
+import { Footnote } from './Footnote';
+
 const MAX_GROUP_NAME_COUNT = 3;
 
 interface BodyNoteProps {
   evaluation: AdiEvaluation;
-  sentences: string[];
+  sentences: (string | false)[];
 }
 
 function BodyNote({ evaluation, sentences }: BodyNoteProps): ReactElement {
@@ -23,13 +25,11 @@ function BodyNote({ evaluation, sentences }: BodyNoteProps): ReactElement {
   return (
     <View>
       <AppText variant="footnote" color="textSecondary" style={styles.body}>
-        {t('cards.guide.evaluator', { body: evaluation.bodyName[language], year: evaluation.year })}
+        {evaluation.bodyName[language]}
       </AppText>
-      {sentences.map((sentence) => (
-        <AppText key={sentence} variant="footnote" color="textSecondary">
-          {sentence}
-        </AppText>
-      ))}
+      <Footnote
+        sentences={[t('cards.guide.evaluatedIn', { year: evaluation.year }), ...sentences]}
+      />
     </View>
   );
 }
@@ -59,7 +59,7 @@ export function EvaluationNotes({
     guide.type === 'numeric' && guide.isGroupAdi && describeGroup(guide),
     evaluation.isCounterpart && t('cards.guide.counterpart'),
     evaluation.isForeignBody && t('cards.guide.foreignBody'),
-  ].filter((condition) => condition !== false);
+  ];
 
   return (
     <View style={styles.notes}>

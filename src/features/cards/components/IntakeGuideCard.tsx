@@ -5,13 +5,14 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
-import type { IntakeGuide } from '@/domain/intakeGuide/intakeGuide';
+import type { IntakeGuide, NumericGuide } from '@/domain/intakeGuide/intakeGuide';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useLanguage } from '@/i18n/useLanguage';
 import { createUseStyles } from '@/theme/createUseStyles';
 import { corners, spacing } from '@/theme/tokens';
 
 import { EvaluationNotes } from './EvaluationNotes';
+import { Footnote } from './Footnote';
 import { GuideHeader } from './GuideHeader';
 import { Quantity } from './Quantity';
 import { useGuideProfile } from '../hooks/useGuideProfile';
@@ -21,6 +22,13 @@ const MULTIPLICATION_SIGN = '×';
 interface IntakeGuideCardProps {
   guide: Exclude<IntakeGuide, { type: 'collective' }>;
   onAddWeight: (profileId: string) => void;
+}
+
+function listNumericMemberGuides(guide: IntakeGuide): NumericGuide[] {
+  const members = guide.type === 'perMember' ? guide.members : [];
+  return members
+    .map((member) => member.guide)
+    .filter((memberGuide) => memberGuide.type === 'numeric');
 }
 
 function Formula({ adiMgPerKg }: { adiMgPerKg: number }): ReactElement {
@@ -59,6 +67,9 @@ function Calculation({ guide, onAddWeight }: IntakeGuideCardProps): ReactElement
   const { t } = useTranslation();
   const { isTooYoung } = useGuideProfile();
   const isSingleValue = guide.type === 'numeric';
+  const hasForeignMemberValue = listNumericMemberGuides(guide).some(
+    ({ evaluation }) => evaluation.isForeignBody,
+  );
   return (
     <>
       <GuideHeader
@@ -67,16 +78,13 @@ function Calculation({ guide, onAddWeight }: IntakeGuideCardProps): ReactElement
         onAddWeight={onAddWeight}
       />
       {isSingleValue && <Formula adiMgPerKg={guide.adiMgPerKg} />}
-      <View>
-        <AppText variant="footnote" color="textSecondary">
-          {t('cards.guide.adiNote')}
-        </AppText>
-        {!isTooYoung && (
-          <AppText variant="footnote" color="textSecondary">
-            {t('cards.guide.infantNote')}
-          </AppText>
-        )}
-      </View>
+      <Footnote
+        sentences={[
+          t('cards.guide.adiNote'),
+          !isTooYoung && t('cards.guide.infantNote'),
+          hasForeignMemberValue && t('cards.guide.foreignMemberValues'),
+        ]}
+      />
     </>
   );
 }
@@ -98,9 +106,7 @@ function Conclusion({ guide }: Pick<IntakeGuideCardProps, 'guide'>): ReactElemen
 
 export function IntakeGuideCard({ guide, onAddWeight }: IntakeGuideCardProps): ReactElement {
   const styles = useStyles();
-  const hasNumericAdi =
-    guide.type === 'numeric' ||
-    (guide.type === 'perMember' && guide.members.some((member) => member.guide.type === 'numeric'));
+  const hasNumericAdi = guide.type === 'numeric' || listNumericMemberGuides(guide).length > 0;
 
   return (
     <Card style={styles.card}>

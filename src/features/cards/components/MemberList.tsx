@@ -37,7 +37,12 @@ function MemberRow({ member, onOpenMember }: MemberRowProps): ReactElement {
       return t('cards.guide.notInDictionary');
     }
     if (memberGuide.type === 'numeric') {
-      return t('cards.guide.adiValue', { value: memberGuide.adiMgPerKg });
+      const { body, year, expressedAs } = memberGuide.evaluation;
+      const adi = t('cards.guide.adiValue', { value: memberGuide.adiMgPerKg });
+      const origin = t('cards.guide.origin', { body: body.toUpperCase(), year });
+      const basis = expressedAs && t('cards.guide.basis', { substance: expressedAs[language] });
+      // A component's row has the whole evaluation below it.
+      return entryId === null ? adi : `${adi}\n${origin}${basis ?? ''}`;
     }
     return entryId === null
       ? memberGuide.evaluation.note[language]

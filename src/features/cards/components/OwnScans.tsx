@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { InlineNotice } from '@/components/InlineNotice';
@@ -10,18 +10,18 @@ import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useScans } from '@/hooks/useScans';
 import { useFormatDate } from '@/i18n/useFormatDate';
 
-import type { CardSubject } from '../cardSubject';
+import { getCardSubject } from '../cardSubject';
 import { ExpandableList } from './ExpandableList';
 
 interface OwnScansProps {
-  subject: CardSubject;
+  itemId: string;
   /** The scan that is already on the screen. */
   excludedScanId: string | undefined;
   onOpenScan: (scanId: string) => void;
 }
 
 export function OwnScans({
-  subject,
+  itemId,
   excludedScanId,
   onOpenScan,
 }: OwnScansProps): ReactElement | null {
@@ -29,8 +29,15 @@ export function OwnScans({
   const formatDate = useFormatDate();
   const isLargeText = useIsLargeText();
   const { status, scans, retryLoad } = useScans();
-  const matchingScans = findScansContaining(subject, scans).filter(
-    ({ id }) => id !== excludedScanId,
+  const matchingScans = useMemo(
+    // `scans` changes with every batch that loads, so the search waits for the last one.
+    () =>
+      status === 'loading'
+        ? []
+        : findScansContaining(getCardSubject(itemId), scans).filter(
+            ({ id }) => id !== excludedScanId,
+          ),
+    [status, itemId, scans, excludedScanId],
   );
   if (matchingScans.length === 0 && status !== 'failed') {
     return null;

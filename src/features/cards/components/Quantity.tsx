@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/components/AppText';
 
 const NO_VALUE = '—';
+/** A longer number is set smaller, so that it stays beside the guide's title. */
+const MAX_METRIC_LENGTH = 2;
 
 interface QuantityProps {
   value: number | null;
@@ -12,9 +14,10 @@ interface QuantityProps {
 
 /** A number and its unit as one text, which a screen reader speaks together. */
 export function Quantity({ value, unit, isProminent = false }: QuantityProps): ReactElement {
+  const prominentVariant = String(value).length > MAX_METRIC_LENGTH ? 'display' : 'metric';
   return (
     <AppText
-      variant={isProminent ? 'metric' : 'heading'}
+      variant={isProminent ? prominentVariant : 'heading'}
       color={isProminent ? 'primary' : 'textPrimary'}
     >
       {value ?? NO_VALUE}

@@ -1,13 +1,11 @@
-import Flag from 'lucide-react-native/icons/flag';
 import TextSearch from 'lucide-react-native/icons/text-search';
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import type { IconComponent } from '@/components/iconComponent';
 import { countAvoidedItems } from '@/domain/profile/profile';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useProfileNameOptions } from '@/hooks/useProfileNameOptions';
@@ -22,29 +20,42 @@ const FADE_IN = {
   animationDuration: durationsMs.selection,
 } as const;
 
-interface NeutralBannerProps extends PropsWithChildren {
-  icon: IconComponent;
-  title: string;
-  detail?: string;
-}
-
-function NeutralBanner({ icon: Icon, title, detail, children }: NeutralBannerProps): ReactElement {
+function NoHitsBanner({ profile }: Pick<HitBannerProps, 'profile'>): ReactElement {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
-  useAnnouncement([title, detail].join('\n'));
+  const title = t('result.banner.noHits', useProfileNameOptions(profile));
+  const detail = t('result.banner.noHitsDetail');
+  useAnnouncement(`${title}\n${detail}`);
 
   return (
     <View style={styles.banner}>
-      <Icon color={colors.textPrimary} size={iconSizes.bar} />
+      <TextSearch color={colors.textPrimary} size={iconSizes.bar} />
       <View style={styles.texts}>
         <AppText variant="bodyBold">{title}</AppText>
-        {detail !== undefined && (
-          <AppText variant="label" color="textSecondary">
-            {detail}
-          </AppText>
-        )}
-        {children}
+        <AppText variant="label" color="textSecondary">
+          {detail}
+        </AppText>
       </View>
+    </View>
+  );
+}
+
+function EmptyListBanner({ onEditAvoidList }: { onEditAvoidList: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={[styles.banner, styles.prompt]}>
+      <AppText variant="bodyBold" style={styles.promptText}>
+        {t('result.banner.emptyList')}
+      </AppText>
+      <Button
+        size="small"
+        variant="text"
+        label={t('result.banner.register')}
+        onPress={onEditAvoidList}
+        style={styles.button}
+      />
     </View>
   );
 }
@@ -57,37 +68,14 @@ export function AvoidBanner({
   onEditAvoidList,
   ...hitBannerProps
 }: AvoidBannerProps): ReactElement {
-  const { t } = useTranslation();
-  const styles = useStyles();
   const { profile, hits } = hitBannerProps;
-  const nameOptions = useProfileNameOptions(profile);
-
-  function renderBanner(): ReactElement {
-    if (hits.length > 0) {
-      return <HitBanner {...hitBannerProps} />;
-    }
-    return countAvoidedItems(profile) > 0 ? (
-      <NeutralBanner
-        icon={TextSearch}
-        title={t('result.banner.noHits', nameOptions)}
-        detail={t('result.banner.noHitsDetail')}
-      />
-    ) : (
-      <NeutralBanner icon={Flag} title={t('result.banner.emptyList')}>
-        <Button
-          size="small"
-          variant="text"
-          label={t('result.banner.register')}
-          onPress={onEditAvoidList}
-          style={styles.button}
-        />
-      </NeutralBanner>
-    );
-  }
+  const isListEmpty = countAvoidedItems(profile) === 0;
 
   return (
     <Animated.View key={profile.id} style={FADE_IN}>
-      {renderBanner()}
+      {isListEmpty && <EmptyListBanner onEditAvoidList={onEditAvoidList} />}
+      {!isListEmpty && hits.length === 0 && <NoHitsBanner profile={profile} />}
+      {hits.length > 0 && <HitBanner {...hitBannerProps} />}
     </Animated.View>
   );
 }
@@ -101,10 +89,7 @@ const useStyles = createUseStyles(({ colors }) => ({
     backgroundColor: colors.surfaceSecondary,
   },
   texts: { flex: 1, gap: spacing.xs },
-  button: {
-    alignSelf: 'flex-start',
-    marginTop: spacing.xs,
-    paddingHorizontal: spacing.screen,
-    backgroundColor: colors.surface,
-  },
+  prompt: { flexWrap: 'wrap', alignItems: 'center' },
+  promptText: { flexGrow: 1, flexBasis: 170 },
+  button: { backgroundColor: colors.surface },
 }));
