@@ -5,7 +5,8 @@ type AccessibleName = string | RegExp;
 /** Waits for an enabled control, presses it, and lets the promises that it starts settle. */
 export async function pressControl(role: string, name: AccessibleName): Promise<void> {
   const control = await screen.findByRole(role, { name, disabled: false });
-  await act(async () => fireEvent.press(control));
+  // `fireEvent` returns the handler's promise, which is not awaited: a test may keep it pending.
+  await act(async () => void fireEvent.press(control));
 }
 
 export function pressButton(name: AccessibleName): Promise<void> {
