@@ -40,12 +40,13 @@ export function createEntitlementStore({
 }: Pick<Services, 'keyValueStorage' | 'billing'>): StoreApi<EntitlementState> {
   const repository = createEntitlementRepository(keyValueStorage);
   const enqueueWrite = createTaskQueue();
-  /** Incremented to invalidate every refresh in flight, whose answer may be out of date. */
-  let generation = 0;
+  let startedRefreshCount = 0;
+  /** The refreshes numbered up to this one started before the cached answer, so theirs is ignored. */
+  let supersededRefreshCount = 0;
 
   return createStore<EntitlementState>((set, get) => {
-    function cacheEntitlement(reported: Entitlement): void {
-      generation += 1;
+    function cacheEntitlement(reported: Entitlement, refreshNumber = startedRefreshCount): void {
+      supersededRefreshCount = refreshNumber;
       const entitlement = {
         ...mergeEntitlement(get().entitlement, reported),
         checkedAt: new Date().toISOString(),
@@ -67,16 +68,16 @@ export function createEntitlementStore({
       },
 
       async refreshEntitlement() {
-        generation += 1;
-        const requestGeneration = generation;
+        startedRefreshCount += 1;
+        const refreshNumber = startedRefreshCount;
         const reported = await billing.getEntitlement().catch(() => null);
-        if (requestGeneration !== generation) {
+        if (refreshNumber <= supersededRefreshCount) {
           return;
         }
         if (reported === null) {
           get().markEntitlementStale();
         } else {
-          cacheEntitlement(reported);
+          cacheEntitlement(reported, refreshNumber);
         }
       },
 

@@ -25,8 +25,7 @@ export const premium: typeof japanese = {
   example: {
     caption: 'Example result',
     sampleProductName: 'Strawberry cream biscuits',
-    omitted_one: '+{{count}} more',
-    omitted_other: '+{{count}} more',
+    excerptCaption: 'Example: {{shownCount}} of {{totalCount}} findings',
   },
   planGroup: 'Plan',
   plans: {

@@ -14,7 +14,7 @@ export const premium = {
     dailyTitle: '毎日{{scanCount}}回',
     dailyDetail: '日付が変わると、また使えます',
     countingTitle: '新しいラベルを調べたときだけ数えます',
-    countingDetail: '撮り直し、再読み取り、文字の修正は数えません。履歴と辞書はいつでも使えます。',
+    countingDetail: '再読み取りや文字の修正は数えません。\n履歴と辞書はいつでも使えます。',
     exhaustedTitle: '今日の無料スキャンは使いきりました',
     exhaustedDetail: '明日また1回使えます。履歴の修正はいつでも。',
   },
@@ -23,8 +23,7 @@ export const premium = {
   example: {
     caption: '結果の例',
     sampleProductName: 'いちごクリームビスケット',
-    omitted_one: 'ほか{{count}}件',
-    omitted_other: 'ほか{{count}}件',
+    excerptCaption: '結果の例（{{totalCount}}件のうち{{shownCount}}件）',
   },
   planGroup: 'プラン',
   plans: {
@@ -49,7 +48,7 @@ export const premium = {
     month_other: '{{count}}か月無料ではじめる',
   },
   subscribe: 'プレミアムをはじめる',
-  renewalTerms: '更新の{{hourCount}}時間前までにストアで解約しないと自動更新されます。',
+  renewalTerms: '更新の{{hourCount}}時間前までにストアで解約しないと自動更新します',
   terms: '利用規約',
   privacy: 'プライバシー',
   reloadPlans: 'もう一度読み込む',
@@ -64,7 +63,7 @@ export const premium = {
     },
     storeUnavailable: {
       title: 'この端末ではストアを利用できません',
-      detail: 'ストアへのサインインと、購入の制限をご確認ください。',
+      detail: 'サインインと購入制限の設定をご確認ください。',
     },
   },
   notices: {
@@ -74,7 +73,7 @@ export const premium = {
     },
     pending: {
       title: '購入の承認を待っています',
-      detail: '承認やお支払いが済むと、自動で切りかわります。',
+      detail: '承認やお支払いが済むと、使えます。',
     },
     purchaseFailed: {
       title: '購入を完了できませんでした',

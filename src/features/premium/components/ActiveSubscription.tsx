@@ -11,12 +11,12 @@ import { ScrollScreen } from '@/components/ScrollScreen';
 import type { Entitlement } from '@/domain/billing/entitlement';
 import { getSubscriptionStatus } from '@/domain/billing/subscriptionStatus';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useCurrentMinute } from '@/hooks/useClock';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useFormatDate } from '@/i18n/useFormatDate';
 
 import { ManageSubscriptionRow } from './ManageSubscriptionRow';
 import { RenewalTerms } from './RenewalTerms';
-import { useCurrentMinute } from '../hooks/useClock';
 
 export function ActiveSubscription({ entitlement }: { entitlement: Entitlement }): ReactElement {
   const { t } = useTranslation();

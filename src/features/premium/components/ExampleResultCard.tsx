@@ -30,7 +30,8 @@ export function ExampleResultCard(): ReactElement {
     return <Skeleton height={SKELETON_HEIGHT} />;
   }
 
-  const { scan, findings, omittedCount } = example;
+  const { scan, findings, totalCount } = example;
+  const shownCount = findings.length;
   const productName = scan ? scan.productName : t('premium.example.sampleProductName');
   const thumbnail = scan ? (
     <ScanThumbnail imageFileName={scan.imageFileNames[0]} size={THUMBNAIL_SIZE} />
@@ -45,7 +46,9 @@ export function ExampleResultCard(): ReactElement {
           {!isLargeText && thumbnail}
           <View style={styles.texts}>
             <AppText variant="footnote" color="textSecondary">
-              {t('premium.example.caption')}
+              {shownCount < totalCount
+                ? t('premium.example.excerptCaption', { shownCount, totalCount })
+                : t('premium.example.caption')}
             </AppText>
             <AppText variant="bodyBold" numberOfLines={2}>
               {productName ?? t('common.unnamedLabel')}
@@ -63,11 +66,6 @@ export function ExampleResultCard(): ReactElement {
               isAvoided={isAvoided}
             />
           ))}
-          {omittedCount > 0 && (
-            <AppText variant="footnote" color="textSecondary">
-              {t('premium.example.omitted', { count: omittedCount })}
-            </AppText>
-          )}
         </ChipList>
       </Card>
     </View>

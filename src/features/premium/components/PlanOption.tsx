@@ -8,8 +8,6 @@ import { getCardStyle } from '@/components/Card';
 import { RadioMark } from '@/components/RadioMark';
 import { Touchable } from '@/components/Touchable';
 import type { Plan } from '@/domain/billing/plan';
-import type { Language } from '@/domain/language';
-import { useLanguage } from '@/i18n/useLanguage';
 import { createUseStyles } from '@/theme/createUseStyles';
 import { spacing } from '@/theme/tokens';
 
@@ -20,8 +18,14 @@ interface PlanOptionProps {
   onSelect: () => void;
 }
 
-function formatMonthlyEquivalent({ priceAmount, currencyCode }: Plan, language: Language): string {
-  const formatter = new Intl.NumberFormat(language, { style: 'currency', currency: currencyCode });
+/** In both languages, since the Japanese locale's full-width ￥ would not match the store's ¥. */
+const PRICE_LOCALE = 'en';
+
+function formatMonthlyEquivalent({ priceAmount, currencyCode }: Plan): string {
+  const formatter = new Intl.NumberFormat(PRICE_LOCALE, {
+    style: 'currency',
+    currency: currencyCode,
+  });
   return formatter.format(priceAmount / monthsInYear);
 }
 
@@ -32,12 +36,11 @@ export function PlanOption({
   onSelect,
 }: PlanOptionProps): ReactElement {
   const { t } = useTranslation();
-  const language = useLanguage();
   const styles = useStyles();
   const price = t(`premium.plans.${plan.id}.price`, { price: plan.displayPrice });
   const detail =
     plan.id === 'yearly'
-      ? t('premium.monthlyEquivalent', { price: formatMonthlyEquivalent(plan, language) })
+      ? t('premium.monthlyEquivalent', { price: formatMonthlyEquivalent(plan) })
       : t('premium.renewsMonthly');
 
   return (

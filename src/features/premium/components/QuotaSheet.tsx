@@ -17,10 +17,9 @@ import {
   getRemainingLifetimeCount,
   LIFETIME_FREE_SCANS,
 } from '@/domain/quota/quota';
+import { useLocalDate } from '@/hooks/useClock';
 import type { RootNavigation } from '@/navigation/routes';
 import { useStores } from '@/stores/storesContext';
-
-import { useLocalDate } from '../hooks/useClock';
 
 export function QuotaSheet({
   isOpen,

@@ -9,13 +9,13 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { AppMark } from '@/components/illustrations/AppMark';
 import { getSubscriptionStatus } from '@/domain/billing/subscriptionStatus';
+import { useCurrentMinute } from '@/hooks/useClock';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useFormatDate } from '@/i18n/useFormatDate';
 import type { RootNavigation } from '@/navigation/routes';
 import { useStores } from '@/stores/storesContext';
 import { spacing } from '@/theme/tokens';
 
-import { useCurrentMinute } from '../hooks/useClock';
 import { useScanAllowance } from '../hooks/useScanAllowance';
 
 export function SubscriptionStatusCard(): ReactElement {

@@ -2,6 +2,7 @@ import { findAvoidHits } from '@/domain/avoidList/findAvoidHits';
 import { getAllergen, getAllergenName } from '@/domain/dictionary/allergens';
 import { getEntry, getEntryName } from '@/domain/dictionary/entries';
 import type { Purpose } from '@/domain/dictionary/purpose';
+import type { AllergenMatch } from '@/domain/label/labelAnalysis';
 import type { Scan } from '@/domain/scan/scan';
 import { getScanAnalysis } from '@/domain/scan/scanAnalysis';
 import { useProfiles } from '@/hooks/useProfiles';
@@ -27,11 +28,20 @@ interface ExampleResult {
   /** Undefined for the sample label. */
   scan: Scan | undefined;
   findings: ExampleFinding[];
-  omittedCount: number;
+  /** Includes the findings that the excerpt omits. */
+  totalCount: number;
+}
+
+/** The other match types need their reason beside them, for which the excerpt has no room. */
+function isDeclared({ matchType }: AllergenMatch): boolean {
+  return matchType === 'declared';
 }
 
 function hasFindings(scan: Scan): boolean {
-  return scan.allergenIds.length > 0 || scan.matchedAdditiveIds.length > 0;
+  return (
+    scan.matchedAdditiveIds.length > 0 ||
+    (scan.allergenIds.length > 0 && getScanAnalysis(scan).allergens.some(isDeclared))
+  );
 }
 
 function selectFindings(findings: ExampleFinding[]): ExampleFinding[] {
@@ -52,14 +62,11 @@ export function useExampleResult(): ExampleResult | null {
   const scan = scans.find(hasFindings);
   const analysis = getScanAnalysis(scan ?? SAMPLE_LABEL);
   const avoidedIds = new Set(findAvoidHits(analysis, selectedProfile).map(({ id }) => id));
-  const allergens = analysis.allergens
-    // The other match types need their reason beside them, for which the excerpt has no room.
-    .filter(({ matchType }) => matchType === 'declared')
-    .map(({ allergenId }) => ({
-      id: allergenId,
-      name: getAllergenName(getAllergen(allergenId), language),
-      isAvoided: avoidedIds.has(allergenId),
-    }));
+  const allergens = analysis.allergens.filter(isDeclared).map(({ allergenId }) => ({
+    id: allergenId,
+    name: getAllergenName(getAllergen(allergenId), language),
+    isAvoided: avoidedIds.has(allergenId),
+  }));
   const additives = analysis.additives.map(({ entryId, purpose }) => ({
     id: entryId,
     name: getEntryName(getEntry(entryId), language),
@@ -67,7 +74,9 @@ export function useExampleResult(): ExampleResult | null {
     isAvoided: avoidedIds.has(entryId),
   }));
 
-  const findings = [...selectFindings(allergens), ...selectFindings(additives)];
-  const omittedCount = analysis.allergens.length + analysis.additives.length - findings.length;
-  return { scan, findings, omittedCount };
+  return {
+    scan,
+    findings: [...selectFindings(allergens), ...selectFindings(additives)],
+    totalCount: analysis.allergens.length + analysis.additives.length,
+  };
 }

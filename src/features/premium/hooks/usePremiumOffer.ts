@@ -4,9 +4,9 @@ import { playHaptic } from '@/device/haptics';
 import type { PlanId } from '@/domain/billing/entitlement';
 import type { Plan } from '@/domain/billing/plan';
 import { getFirstBillingDate } from '@/domain/billing/trial';
+import { useCurrentMinute } from '@/hooks/useClock';
 
 import { type BillingActions, useBillingActions } from './useBillingActions';
-import { useCurrentMinute } from './useClock';
 import { type PlansState, usePlans } from './usePlans';
 
 interface PremiumOfferState extends BillingActions {

@@ -1,9 +1,8 @@
 import { useStore } from 'zustand';
 
 import { getRemainingScanCount } from '@/domain/quota/quota';
+import { useLocalDate } from '@/hooks/useClock';
 import { useStores } from '@/stores/storesContext';
-
-import { useLocalDate } from './useClock';
 
 interface ScanAllowance {
   /** The scans possible today, or null with Premium. */

@@ -1,0 +1,241 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Linking, Platform } from 'react-native';
+
+import { PREMIUM_ENTITLEMENT } from '@dev/seed/seedBilling';
+import { setIsConnected } from '@dev/testing/deviceState';
+import { relaunchApp, renderApp } from '@dev/testing/renderApp';
+import { pressButton, pressControl } from '@dev/testing/userActions';
+
+import { openPremium, START_TRIAL } from './openPremium';
+
+const ACTIVE_TITLE = 'プレミアムをご利用中です';
+const PENDING_NOTICE = '購入の承認を待っています';
+
+beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-09T09:41') }));
+afterEach(() => jest.useRealTimers());
+
+describe('Subscribe', () => {
+  it('starts the trial of the selected plan', async () => {
+    await openPremium();
+
+    await pressControl('radio', /^月額/);
+    await pressButton(START_TRIAL);
+
+    expect(screen.getByText(ACTIVE_TITLE)).toBeOnTheScreen();
+    expect(screen.getByText('月額')).toBeOnTheScreen();
+    expect(screen.getByText('2027年1月16日 9:41')).toBeOnTheScreen();
+  });
+
+  it('starts one purchase on a double tap', async () => {
+    const { billing } = await openPremium();
+    const purchaseSpy = jest.spyOn(billing, 'purchase');
+    const button = screen.getByRole('button', { name: START_TRIAL });
+
+    await act(async () => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+
+    expect(purchaseSpy).toHaveBeenCalledTimes(1);
+  });
+
+  it('is busy until the store answers, also after reopening the screen', async () => {
+    const { billing } = await openPremium();
+    jest.spyOn(billing, 'purchase').mockReturnValue(new Promise(() => undefined));
+    await pressButton(START_TRIAL);
+
+    await pressButton('閉じる');
+    await pressButton('プレミアム');
+
+    expect(screen.getByRole('button', { name: START_TRIAL })).toBeBusy();
+  });
+
+  it('completes after the user leaves the screen', async () => {
+    const { billing } = await openPremium();
+    billing.state.setState({ mode: 'paused' });
+    await pressButton(START_TRIAL);
+    await pressButton('閉じる');
+
+    await act(async () => billing.state.setState({ mode: 'working' }));
+
+    expect(screen.getByText('無料体験中')).toBeOnTheScreen();
+  });
+
+  it('shows no message when the user cancels', async () => {
+    await openPremium({ purchaseOutcome: 'canceled' });
+
+    await pressButton(START_TRIAL);
+
+    expect(screen.getByRole('button', { name: START_TRIAL })).toBeEnabled();
+    expect(screen.queryByText(/できませんでした|待っています/)).toBeNull();
+  });
+
+  it('reports a failure', async () => {
+    await openPremium({ purchaseOutcome: 'failed' });
+
+    await pressButton(START_TRIAL);
+
+    expect(screen.getByText('購入を完了できませんでした')).toBeOnTheScreen();
+  });
+
+  it('can be retried after a failure', async () => {
+    const { billing } = await openPremium({ purchaseOutcome: 'failed' });
+    await pressButton(START_TRIAL);
+
+    billing.state.setState({ purchaseOutcome: 'purchased' });
+    await pressButton(START_TRIAL);
+
+    expect(screen.getByText(ACTIVE_TITLE)).toBeOnTheScreen();
+  });
+
+  it('tracks the plan and the outcome', async () => {
+    const { analyticsSink } = await openPremium();
+
+    await pressButton(START_TRIAL);
+
+    expect(analyticsSink.queuedEvents).toEqual([
+      { name: 'premiumOpened' },
+      { name: 'purchaseFinished', plan: 'yearly', outcome: 'purchased' },
+    ]);
+  });
+});
+
+describe('a pending purchase', () => {
+  async function startPendingPurchase() {
+    const services = await openPremium({ purchaseOutcome: 'pending' });
+    await pressButton(START_TRIAL);
+    return services;
+  }
+
+  it('grants nothing while it waits', async () => {
+    await startPendingPurchase();
+
+    await act(() => jest.advanceTimersByTimeAsync(5000));
+
+    expect(screen.getByText(PENDING_NOTICE)).toBeOnTheScreen();
+    expect(screen.queryByText(ACTIVE_TITLE)).toBeNull();
+  });
+
+  it('activates Premium when it is approved while the app is open', async () => {
+    const { billing } = await startPendingPurchase();
+    await pressButton('閉じる');
+
+    billing.approvePendingPurchase();
+    await act(() => jest.advanceTimersByTimeAsync(5000));
+
+    expect(screen.getByText('無料体験中')).toBeOnTheScreen();
+    expect(screen.queryByText(PENDING_NOTICE)).toBeNull();
+  });
+
+  it('activates Premium when it is approved while the app is closed', async () => {
+    const services = await startPendingPurchase();
+
+    services.billing.approvePendingPurchase();
+    await relaunchApp(services);
+
+    expect(screen.queryByText(/^今日はあと/)).toBeNull();
+  });
+});
+
+describe('Restore', () => {
+  it('says when there is nothing to restore', async () => {
+    await openPremium();
+
+    await pressButton('購入を復元');
+
+    expect(screen.getByText('復元できる購入が見つかりませんでした')).toBeOnTheScreen();
+  });
+
+  it.each(['failing', 'unavailable'])('reports a failure when the store is %s', async (mode) => {
+    await openPremium({ mode });
+
+    await pressButton('購入を復元');
+
+    expect(screen.getByText('購入を復元できませんでした')).toBeOnTheScreen();
+  });
+});
+
+it.each([START_TRIAL, '購入を復元'])('%s needs a connection', async (buttonName) => {
+  await openPremium();
+  setIsConnected(false);
+
+  await pressButton(buttonName);
+
+  expect(screen.getByText('インターネット接続が必要です')).toBeOnTheScreen();
+});
+
+describe('an active subscription', () => {
+  async function openSubscriptionsPage() {
+    await renderApp({ entitlement: PREMIUM_ENTITLEMENT });
+    await pressButton('設定');
+    await pressButton('詳細');
+    await pressControl('link', /^プランの確認・解約/);
+  }
+
+  it('shows its renewal date', async () => {
+    await openPremium({ trial: 'none' });
+
+    await pressButton('プレミアムをはじめる');
+
+    expect(screen.getByText('2028年1月9日')).toBeOnTheScreen();
+  });
+
+  it("links to the subscriptions page of the platform's store", async () => {
+    const expectedUrls = {
+      ios: 'https://apps.apple.com/account/subscriptions',
+      android: 'https://play.google.com/store/account/subscriptions',
+    };
+    jest.mocked(Linking.openURL).mockResolvedValueOnce(undefined);
+
+    await openSubscriptionsPage();
+
+    expect(Linking.openURL).toHaveBeenCalledWith(expectedUrls[Platform.OS]);
+  });
+
+  it('says when that page cannot be opened', async () => {
+    jest.mocked(Linking.openURL).mockRejectedValueOnce(new Error('No handler for the URL'));
+
+    await openSubscriptionsPage();
+
+    expect(screen.getByText('リンクを開けませんでした')).toBeOnTheScreen();
+  });
+});
+
+describe('Settings', () => {
+  const periodEnd = new Date('2027-01-16T09:41').toISOString();
+
+  it.each([
+    ['無料プラン', '今日はあと4回', undefined],
+    ['無料体験中', '2027年1月16日まで', { ...PREMIUM_ENTITLEMENT, trialEndsAt: periodEnd }],
+    ['プレミアム', '2027年1月16日まで', { ...PREMIUM_ENTITLEMENT, expiresAt: periodEnd }],
+    ['プレミアム', '年額プラン', PREMIUM_ENTITLEMENT],
+  ])('shows %s with %s', async (expectedTitle, expectedDetail, entitlement) => {
+    await renderApp({ entitlement });
+
+    await pressButton('設定');
+
+    expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+    expect(screen.getByText(expectedDetail)).toBeOnTheScreen();
+  });
+
+  it('adds the time of the last check when offline', async () => {
+    const checkedAt = new Date('2027-01-07T18:05').toISOString();
+    setIsConnected(false);
+    await renderApp({ entitlement: { ...PREMIUM_ENTITLEMENT, checkedAt } });
+
+    await pressButton('設定');
+
+    expect(screen.getByText('最終確認 1月7日 18:05')).toBeOnTheScreen();
+  });
+
+  it('restores a purchase', async () => {
+    const { billing } = await renderApp();
+    billing.purchaseOnAnotherDevice('monthly');
+    await pressButton('設定');
+
+    await pressButton('購入を復元');
+
+    expect(screen.getByText('購入を復元しました')).toBeOnTheScreen();
+    expect(screen.getByText('月額プラン')).toBeOnTheScreen();
+  });
+});
