@@ -1,6 +1,18 @@
-import { type PropsWithChildren, type ReactElement, type ReactNode, useState } from 'react';
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardEvents,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createUseStyles } from '@/theme/createUseStyles';
@@ -29,11 +41,21 @@ export function ScrollScreen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+
+  // The scroll view measures the field before the keyboard opens, and a screen can rearrange after that.
+  useEffect(() => {
+    const subscription = KeyboardEvents.addListener('keyboardDidShow', () =>
+      scrollViewRef.current?.assureFocusedInputVisible(),
+    );
+    return () => subscription.remove();
+  }, []);
 
   return (
     <Screen>
       {header}
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
         bottomOffset={(footer ? footerHeight : 0) + spacing.xl}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
