@@ -1,12 +1,16 @@
-import { expect } from '@playwright/test';
+import { expect, type Locator } from '@playwright/test';
 
 import type { AppDriver } from './appFixture';
 
 /** In a browser, expo-camera reports that it is ready before the video has its first frame. */
-export async function pressShutter(app: AppDriver): Promise<void> {
+export async function waitForPreview(app: AppDriver): Promise<void> {
   await app.page.waitForFunction(
     () => document.querySelector('video')?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA,
   );
+}
+
+export async function pressShutter(app: AppDriver): Promise<void> {
+  await waitForPreview(app);
   await app.pressButton(app.t('scan.shutter'));
 }
 
@@ -14,6 +18,21 @@ export async function pressShutter(app: AppDriver): Promise<void> {
 export async function pickSample(app: AppDriver, fileName: string): Promise<void> {
   await app.pressButton(app.t('scan.fromPhoto'));
   await app.pressButton(fileName);
+}
+
+export async function pickCorruptPhoto(app: AppDriver): Promise<void> {
+  await app.pressButton(app.t('scan.fromPhoto'));
+  await app.page
+    .locator('input[type=file]')
+    .setInputFiles({
+      name: 'corrupt.jpg',
+      mimeType: 'image/jpeg',
+      buffer: Buffer.from('not a JPEG'),
+    });
+}
+
+export function getTextField(app: AppDriver, name: string = app.t('review.readText')): Locator {
+  return app.page.getByRole('textbox', { name, exact: true });
 }
 
 /** From Review to Result. */
@@ -24,7 +43,7 @@ export async function analyzeDraft(app: AppDriver): Promise<void> {
 
 export async function analyzeTypedText(app: AppDriver, text: string): Promise<void> {
   await app.pressButton(app.t('scan.typeText'));
-  await app.page.getByRole('textbox', { name: app.t('review.typed.ingredients') }).fill(text);
+  await getTextField(app, app.t('review.typed.ingredients')).fill(text);
   await analyzeDraft(app);
 }
 

@@ -59,6 +59,20 @@ export function createDraftPart(id: string, photo: DraftPhoto | null): DraftPart
   };
 }
 
+export function createDraft(scanId: string, source: ScanSource, firstPart: DraftPart): ScanDraft {
+  return {
+    scanId,
+    savedScan: null,
+    source,
+    productName: '',
+    usedAi: false,
+    parts: [firstPart],
+    selectedPartId: firstPart.id,
+    settledText: '',
+    isSubmitted: false,
+  };
+}
+
 export function getPart(draft: ScanDraft, partId: string): DraftPart {
   const part = draft.parts.find(({ id }) => id === partId);
   if (part === undefined) {

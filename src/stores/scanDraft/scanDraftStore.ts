@@ -4,6 +4,7 @@ import { rotateCropClockwise, roundCrop } from '@/domain/image/crop';
 import { applyReadText } from '@/domain/scanDraft/applyReadText';
 import {
   changePart,
+  createDraft,
   createDraftPart,
   type DraftPart,
   getDraftText,
@@ -73,19 +74,7 @@ export function createScanDraftStore(
       startDraft(source, photo) {
         get().discardDraft();
         const part = createDraftPart(generateId(), photo);
-        set({
-          draft: {
-            scanId: generateId(),
-            savedScan: null,
-            source,
-            productName: '',
-            usedAi: false,
-            parts: [part],
-            selectedPartId: part.id,
-            settledText: '',
-            isSubmitted: false,
-          },
-        });
+        set({ draft: createDraft(generateId(), source, part) });
         void get().readPart(part.id);
       },
 

@@ -39,6 +39,8 @@ export function PhotoReview(): ReactElement {
   return (
     <>
       <ScrollScreen
+        // Returns to the top when a photo is added or deleted.
+        key={partIds.length}
         gap={spacing.md}
         header={
           <>

@@ -6,6 +6,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { InlineNotice } from '@/components/InlineNotice';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { TextField } from '@/components/TextField';
+import { MAX_PRODUCT_NAME_LENGTH } from '@/domain/scan/productNameLimit';
 import { useScanDraft, useScanDraftActions } from '@/hooks/useScanDraft';
 import { spacing } from '@/theme/tokens';
 
@@ -60,6 +61,7 @@ function ProductNameField(): ReactElement {
     <TextField
       label={t('review.typed.productName')}
       returnKeyType="done"
+      maxLength={MAX_PRODUCT_NAME_LENGTH}
       value={productName}
       onChangeText={setProductName}
     />

@@ -1,0 +1,1 @@
+export const MAX_PRODUCT_NAME_LENGTH = 100;
