@@ -15,7 +15,7 @@ export const premium: typeof japanese = {
     lifetimeDetail: 'Used first, never expire',
     dailyTitle: '{{scanCount}} every day',
     dailyDetail: 'Resets at midnight',
-    countingTitle: 'Only analysing a new label counts',
+    countingTitle: 'Only a new result counts',
     countingDetail: 'Retakes, re-reads and edits are free, as are your history and the dictionary.',
     exhaustedTitle: "You've used today's free scans",
     exhaustedDetail: 'You get one more tomorrow.',
@@ -24,7 +24,7 @@ export const premium: typeof japanese = {
   benefit: 'Unlimited scans',
   example: {
     caption: 'Example result',
-    sampleProductName: 'Strawberry cream biscuits',
+    sampleProductName: 'Strawberry biscuits',
     excerptCaption: 'Example: {{shownCount}} of {{totalCount}} findings',
   },
   planGroup: 'Plan',
@@ -37,10 +37,10 @@ export const premium: typeof japanese = {
   timeline: {
     today: 'Today',
     trialStarts: 'Free trial starts',
-    deadline: 'Cancel by {{time}} to pay nothing',
+    deadline: 'Cancel by {{time}}\nto pay nothing',
     firstPayment: 'First payment',
   },
-  freeTierNote: 'Without Premium you still get one scan a day.',
+  freeTierNote: 'The free plan includes one scan a day.',
   billedFrom: '{{price}} from {{date}}',
   billedFromToday: '{{price}} from today',
   startTrial: {

@@ -29,6 +29,7 @@ export function ActiveSubscription({ entitlement }: { entitlement: Entitlement }
     <ScrollScreen
       header={<NavigationHeader title={t('premium.title')} dismissal="close" />}
       footer={<Button label={t('common.done')} onPress={goBack} />}
+      footerVariant="bar"
     >
       <EmptyState
         icon={InfinityIcon}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Touchable';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { fixedColors } from '@/theme/colors';
 import { useTheme } from '@/theme/theme';
 import { corners, iconSizes, LARGE_FONT_SCALE, MIN_TOUCH_TARGET, spacing } from '@/theme/tokens';
@@ -21,6 +22,7 @@ interface QuotaPillProps {
 export function QuotaPill({ variant }: QuotaPillProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isNarrowWindow = useIsNarrowWindow();
   const { remainingScanCount } = useScanAllowance();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { foreground, container } =
@@ -35,9 +37,11 @@ export function QuotaPill({ variant }: QuotaPillProps): ReactElement {
           onPress={() => setIsSheetOpen(true)}
           style={[styles.pill, { backgroundColor: container }]}
         >
-          <View>
-            <Ticket color={foreground} size={iconSizes.small} />
-          </View>
+          {!isNarrowWindow && (
+            <View>
+              <Ticket color={foreground} size={iconSizes.small} />
+            </View>
+          )}
           <AppText
             variant="labelBold"
             maxFontSizeMultiplier={LARGE_FONT_SCALE}

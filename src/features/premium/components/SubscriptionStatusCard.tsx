@@ -11,6 +11,7 @@ import { AppMark } from '@/components/illustrations/AppMark';
 import { getSubscriptionStatus } from '@/domain/billing/subscriptionStatus';
 import { useCurrentMinute } from '@/hooks/useClock';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useFormatDate } from '@/i18n/useFormatDate';
 import type { RootNavigation } from '@/navigation/routes';
 import { useStores } from '@/stores/storesContext';
@@ -23,6 +24,7 @@ export function SubscriptionStatusCard(): ReactElement {
   const formatDate = useFormatDate();
   const navigation = useNavigation<RootNavigation>();
   const isLargeText = useIsLargeText();
+  const isNarrowWindow = useIsNarrowWindow();
   const { entitlement, isStale } = useStore(useStores().entitlement);
   const { remainingScanCount } = useScanAllowance();
   const { phase, periodEndsAt } = getSubscriptionStatus(entitlement, useCurrentMinute());
@@ -40,7 +42,7 @@ export function SubscriptionStatusCard(): ReactElement {
 
   return (
     <Card style={[styles.card, !isLargeText && styles.row]}>
-      {!isLargeText && <AppMark size={48} />}
+      {!isLargeText && !isNarrowWindow && <AppMark size={48} />}
       <View style={!isLargeText && styles.texts}>
         <AppText variant="heading">{t(`premium.status.phases.${phase}`)}</AppText>
         {detailLines.map((line) => (

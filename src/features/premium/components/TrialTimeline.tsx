@@ -3,7 +3,7 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
@@ -12,13 +12,11 @@ import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { getCancellationDeadline } from '@/domain/billing/trial';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useFormatDate } from '@/i18n/useFormatDate';
 import { createUseStyles } from '@/theme/createUseStyles';
 import { useTheme } from '@/theme/theme';
 import { corners, iconSizes, spacing } from '@/theme/tokens';
-
-/** In a narrower window, three columns would break their captions inside words. */
-const MIN_HORIZONTAL_WIDTH = 360;
 
 interface StepMarkerProps {
   icon: IconComponent;
@@ -40,7 +38,7 @@ export function TrialTimeline({ firstBillingDate }: { firstBillingDate: Date }):
   const formatDate = useFormatDate();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
-  const { width } = useWindowDimensions();
+  const isNarrowWindow = useIsNarrowWindow();
   const deadline = getCancellationDeadline(firstBillingDate);
 
   const steps = [
@@ -61,7 +59,7 @@ export function TrialTimeline({ firstBillingDate }: { firstBillingDate: Date }):
     },
   ];
 
-  if (isLargeText || width < MIN_HORIZONTAL_WIDTH) {
+  if (isLargeText || isNarrowWindow) {
     return (
       <ListCard>
         {steps.map(({ marker, date, caption }) => (
