@@ -5,11 +5,9 @@ import { findAllergen } from '@/domain/dictionary/allergens';
 import { labelRowSchema } from '../cli/labelRow';
 
 const allergenIdsSchema = z.array(
-  z
-    .string()
-    .refine((id) => findAllergen(id) !== undefined, {
-      error: ({ input }) => `${String(input)} is not an allergen id`,
-    }),
+  z.string().refine((id) => findAllergen(id) !== undefined, {
+    error: ({ input }) => `${String(input)} is not an allergen id`,
+  }),
 );
 
 const expectedSchema = z.object({

@@ -1,3 +1,4 @@
+import { getEntry } from '@/domain/dictionary/entries';
 import { analyzeLabel } from '@/domain/label/analyzeLabel';
 import type { LabelAnalysis } from '@/domain/label/labelAnalysis';
 
@@ -62,6 +63,16 @@ function scoreAdditives(
   ];
 }
 
+/** An unknown substance in 着色料(…) is quoted by the match for its use, and is also unmatched. */
+function omitUnknownSubstances(analysis: LabelAnalysis): LabelAnalysis {
+  const additives = analysis.additives.filter(
+    ({ entryId, matchedText }) =>
+      getEntry(entryId).kind !== 'useName' ||
+      !analysis.unmatchedTokens.some(({ text }) => text === matchedText),
+  );
+  return { ...analysis, additives };
+}
+
 /** Applies the last suggestion first, which keeps the ranges of the others valid. */
 export function acceptAllSuggestions({ text, suggestions }: LabelAnalysis): string {
   return suggestions.reduceRight(
@@ -86,6 +97,9 @@ export function scoreAccuracy(
   return [
     ...outcomes,
     { measure: 'Exact labels', subject: `errorCount=${errorCount}`, isCorrect: errorCount === 0 },
+    ...scoreAdditives(omitUnknownSubstances(analysis), expected.additive_terms, corrections)
+      .filter(({ measure }) => measure === 'Additive recall')
+      .map((outcome) => ({ ...outcome, measure: 'Additive recall, substance identified' })),
     ...scoreAdditives(correctedAnalysis, expected.additive_terms, corrections).map((outcome) => ({
       ...outcome,
       measure: `${outcome.measure}, suggestions accepted`,

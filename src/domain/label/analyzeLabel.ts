@@ -12,7 +12,7 @@ import type { LabelAnalysis, LabelWarning } from './labelAnalysis';
 import { scanWords, type ScannedText } from './lexicon/scanWords';
 import { findSections } from './sections/findSections';
 import { collectSuggestions } from './suggestions/collectSuggestions';
-import { findNearMisses, toUncertainHits } from './suggestions/findNearMisses';
+import { applyNearMisses, findNearMisses } from './suggestions/findNearMisses';
 import { joinSpans, type PrefixedSpan } from './text/joinSpans';
 import { getPrintedText, toLabelToken } from './text/labelToken';
 import { createMask, type NormalizedText } from './text/normalizedText';
@@ -25,26 +25,12 @@ function extractList(panel: ScannedText, listSpans: PrefixedSpan[]): ScannedText
   return isWholePanel ? panel : scanWords(joinSpans(panel, listSpans));
 }
 
-/** Returns the first occurrence of each name that is no additive and shows no allergen. */
-function findUnmatched(
-  list: NormalizedText,
-  ingredients: Ingredient[],
-  hits: ItemHit[],
-): Ingredient[] {
-  const hitMask = createMask(
-    list,
-    hits.filter(({ matchType }) => matchType !== 'related'),
+/** Returns the first occurrence of each name that is not an additive. */
+function findOtherNames(ingredients: Ingredient[]): Ingredient[] {
+  const seenKeys = new Set<string>();
+  return ingredients.filter(
+    ({ entry, key }) => entry === null && !seenKeys.has(key) && seenKeys.add(key),
   );
-  const ingredientsByKey = new Map<string, Ingredient>();
-  for (const ingredient of ingredients) {
-    const { key } = ingredient;
-    const isMatched =
-      ingredient.entry !== null || hitMask.subarray(ingredient.start, ingredient.end).includes(1);
-    if (!isMatched && !ingredientsByKey.has(key)) {
-      ingredientsByKey.set(key, ingredient);
-    }
-  }
-  return [...ingredientsByKey.values()];
 }
 
 /** Finds the additives and allergens in the text of a Japanese food label. It accepts any string. */
@@ -58,9 +44,17 @@ export function analyzeLabel(text: string): LabelAnalysis {
 
   const ingredients = classifyItems(list, tree);
   const listAllergens = matchListAllergens(list, tree.items);
-  const unmatched = findUnmatched(list, ingredients, listAllergens.hits);
-  const nearMisses = unmatched.flatMap((ingredient) => findNearMisses(list, ingredient));
-  const hits = [...listAllergens.hits, ...nearMisses.flatMap(toUncertainHits)];
+  const hitMask = createMask(
+    list,
+    listAllergens.hits.filter(({ matchType }) => matchType !== 'related'),
+  );
+  const isUnmatched = ({ start, end }: Ingredient): boolean =>
+    !hitMask.subarray(start, end).includes(1);
+  const otherNames = findOtherNames(ingredients);
+  const nearMisses = otherNames
+    .filter((name) => name.isAdditiveExpected || isUnmatched(name))
+    .flatMap((name) => findNearMisses(list, name));
+  const hits = applyNearMisses(listAllergens.hits, nearMisses);
 
   const warnings: (LabelWarning | false)[] = [
     isTruncated(list, declarations, tree.unclosedBracketIndexes) && 'truncated',
@@ -76,7 +70,7 @@ export function analyzeLabel(text: string): LabelAnalysis {
     allergens: collectAllergens(list, hits, panel, matchPanelAllergens(panel, sections)),
     relatedFoods: collectRelatedFoods(list, hits),
     ingredients: ingredients.map((ingredient) => toLabelToken(list, ingredient)),
-    unmatchedTokens: unmatched.map((ingredient) => toLabelToken(list, ingredient)),
+    unmatchedTokens: otherNames.filter(isUnmatched).map((name) => toLabelToken(list, name)),
     suggestions: collectSuggestions(list, nearMisses, listAllergens.hits),
     warnings: warnings.filter((warning) => warning !== false),
   };

@@ -120,10 +120,10 @@ function classifySiblings(
   return siblings;
 }
 
-function isFoodOrAdditive({ entry, item, key, position }: Ingredient): boolean {
+function isFoodOrAdditive({ entry, item, key, isAdditiveExpected }: Ingredient): boolean {
   return (
     entry !== null ||
-    !(item.isPartHeading || item.isNote || (position !== 'beforeSlash' && isQualifier(key)))
+    !(item.isPartHeading || item.isNote || (isAdditiveExpected && isQualifier(key)))
   );
 }
 

@@ -31,11 +31,20 @@ export function collectAdditives(list: NormalizedText, ingredients: Ingredient[]
       .filter(({ entry, parent }) => entry && isUse(parent?.entry))
       .map(({ parent }) => parent),
   );
+  // A use that one photo cuts off before its substance is whole in the other.
+  const useNamesWithSubstance = new Set(
+    [...usesWithSubstance].map((use) => use?.entry).filter((entry) => entry?.kind === 'useName'),
+  );
   const matchesByEntryId = new Map<string, AdditiveMatch>();
 
   ingredients.forEach((ingredient, index) => {
     const { entry, parent } = ingredient;
-    if (entry === null || usesWithSubstance.has(ingredient) || describesParent(ingredient)) {
+    if (
+      entry === null ||
+      usesWithSubstance.has(ingredient) ||
+      useNamesWithSubstance.has(entry) ||
+      describesParent(ingredient)
+    ) {
       return;
     }
     const match = matchesByEntryId.get(entry.id) ?? {

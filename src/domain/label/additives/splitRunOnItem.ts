@@ -7,7 +7,7 @@ import { isQualifier } from './qualifiers';
 
 const SELF_DELIMITING_PATTERN = toKeyPattern(/^加工|(?:色素|多糖類)$/);
 /** How the names of foods and uses end. No chemical name continues after one of these. */
-const NAME_ENDING_PATTERN = toKeyPattern(/(?:[粉油糖塩汁品物液料剤酢脂節類等]|ダー|キス|スト)$/);
+const NAME_ENDING_PATTERN = toKeyPattern(/(?:[粉末油糖塩汁品物液料剤酢脂節類等]|ダー|キス|スト)$/);
 const NAME_ENDING_LENGTH = 2;
 const MIN_DISTINCTIVE_LENGTH = 4;
 
@@ -37,7 +37,9 @@ function hasCertainStart(
 ): boolean {
   const { start, word } = name;
   const preceding = list.key.slice(Math.max(item.start, start - NAME_ENDING_LENGTH), start);
-  const isDistinctive = word.ambiguity === 'none' && word.key.length >= MIN_DISTINCTIVE_LENGTH;
+  const isDistinctive =
+    word.ambiguity === 'usuallyAdditive' ||
+    (word.ambiguity === 'none' && word.key.length >= MIN_DISTINCTIVE_LENGTH);
   return (
     start === item.start ||
     hasGapBefore(list, start) ||

@@ -14,7 +14,7 @@ export interface ListAllergens {
 
 /** Enough to get past the origins at the start of a bracket. */
 const MAX_INSPECTED_CHILD_COUNT = 8;
-const MEAT_PATTERN = toKeyPattern(/(?:(?<!果)肉|鶏|豚|牛|どり|チキン|ポーク|ビーフ)$/);
+const MEAT_PATTERN = toKeyPattern(/(?:[^果]肉|鶏|豚|牛|どり|チキン|ポーク|ビーフ)$/);
 
 /** Tests for the もも of 鶏肉(もも), which is a cut of meat. */
 function isMeatCut({ term, item }: ItemHit): boolean {
@@ -45,30 +45,39 @@ function findTermHits(list: ScannedText, items: Item[]): ItemHit[] {
   return hits.filter((hit) => !isMeatCut(hit));
 }
 
+function needsSegmentation({ declaration, word }: Item): boolean {
+  return declaration !== null && !word?.allergenTerms.some(isLegalName);
+}
+
+/** 由来 follows any source (紅藻由来), and 魚介類 marks a food from an unsorted catch. */
+function mustNameAllergen({ declaration, children }: Item): boolean {
+  return declaration?.form !== 'derived' && children[0]?.key !== '魚介類';
+}
+
+/** A collective declaration has only allergens, so even a known food is unexpected there. */
+function isUnexpectedFood({ declaration, word }: Item): boolean {
+  return declaration?.form === 'collective' && declaration.isComplete && word !== undefined;
+}
+
 /** Reads the names in the declarations, where text that is near a legal name is a probable misread. */
 function matchDeclarations(list: ScannedText, items: Item[], termHits: ItemHit[]): ListAllergens {
   const itemsWithTerm = new Set(
-    termHits.filter(({ matchType }) => matchType !== 'uncertain').map(({ item }) => item),
+    termHits
+      .filter(({ term }) => term.kind !== 'misread' && term.kind !== 'outOfScope')
+      .map(({ item }) => item),
   );
   const declared: ListAllergens = { hits: [], hasUnknownDeclaredName: false };
   for (const item of items.filter(needsSegmentation)) {
     const { hits, unknownSpans } = readDeclaredNames(list, item);
     const nearHits = unknownSpans.flatMap((span) => findNearLegalNames(list, span));
     hits.concat(nearHits).forEach((hit) => declared.hits.push(toItemHit(hit, item)));
-    // 由来 follows any source (紅藻由来), so an unknown name there is a warning only if it is near one.
-    const expectsAllergen =
-      item.declaration?.form !== 'derived' && (hits.length > 0 || !itemsWithTerm.has(item));
+    const isExplained = itemsWithTerm.has(item) && hits.length === 0;
+    const isUnknown =
+      !isExplained && (unknownSpans.length > 0 || (hits.length === 0 && isUnexpectedFood(item)));
     declared.hasUnknownDeclaredName ||=
-      nearHits.length > 0 || (expectsAllergen && unknownSpans.length > 0);
+      nearHits.length > 0 || (isUnknown && mustNameAllergen(item));
   }
   return declared;
-}
-
-/** A declared name with a bracket of its own is a food from an unsorted catch: 魚醤(魚介類). */
-function needsSegmentation({ declaration, children, word }: Item): boolean {
-  return (
-    declaration !== null && children[0]?.key !== '魚介類' && !word?.allergenTerms.some(isLegalName)
-  );
 }
 
 /** A collective declaration is about the whole product, even in the bracket after an item. */

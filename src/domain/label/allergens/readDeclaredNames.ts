@@ -2,7 +2,7 @@ import { createLazyGetter } from '@/domain/dictionary/createLazyGetter';
 
 import { isNote } from '../items/isNote';
 import type { AllergenTerm } from '../lexicon/allergenTerms';
-import { getEditDistance } from '../lexicon/editDistance';
+import { CONFUSABLE_COST, getEditDistance } from '../lexicon/editDistance';
 import { getLexicon } from '../lexicon/lexicon';
 import type { ScannedText } from '../lexicon/scanWords';
 import { isPunctuation } from '../text/characterFolding';
@@ -34,68 +34,72 @@ const getLegalNames = createLazyGetter((): LegalName[] => {
   return names.sort((first, second) => second.key.length - first.key.length);
 });
 
-function findLegalNameAt(key: string, index: number): LegalName | undefined {
-  return getLegalNames().find((name) => key.startsWith(name.key, index));
+function findLegalName(text: ScannedText, start: number): AllergenHit | undefined {
+  const name =
+    text.wordByStart[start] && getLegalNames().find(({ key }) => text.key.startsWith(key, start));
+  return name && { start, end: start + name.key.length, term: name.term, matchType: 'declared' };
+}
+
+function addUnknownCharacter(unknownSpans: Span[], index: number): void {
+  const lastSpan = unknownSpans.at(-1);
+  if (lastSpan?.end === index) {
+    lastSpan.end += 1;
+  } else {
+    unknownSpans.push({ start: index, end: index + 1 });
+  }
 }
 
 /**
- * Segments text that can only be names into legal names first. This recovers ごまさば and 大豆乳,
- * which read as a fish and as soy milk once the ・ is lost.
+ * Segments text that can only be names, preferring legal names to longer words. This recovers
+ * ごまさば and 大豆乳, which read as a fish and as soy milk once the ・ is lost.
  */
 export function readDeclaredNames(text: ScannedText, span: Span): DeclaredNames {
-  const names: DeclaredNames = { hits: [], unknownSpans: [] };
-  let start = span.start;
-  while (start < span.end) {
-    const longestWord = text.wordByStart[start];
-    const name = longestWord && findLegalNameAt(text.key, start);
-    const nameEnd = start + (name?.key.length ?? 0);
-    if (
-      name &&
-      (nameEnd === longestWord.end || nameEnd === span.end || findLegalNameAt(text.key, nameEnd))
-    ) {
-      names.hits.push({ start, end: nameEnd, term: name.term, matchType: 'declared' });
-      start = nameEnd;
+  const hits: AllergenHit[] = [];
+  const unknownSpans: Span[] = [];
+  const canEndName = (index: number): boolean =>
+    index >= span.end || findLegalName(text, index) !== undefined;
+
+  let index = span.start;
+  while (index < span.end) {
+    const name = findLegalName(text, index);
+    const longestWord = text.wordByStart[index];
+    const continuesUnknownText = unknownSpans.at(-1)?.end === index;
+    if (name && (name.end === longestWord?.end || canEndName(name.end))) {
+      hits.push(name);
+      index = name.end;
     } else if (
       longestWord?.word.isIngredient &&
-      (start === span.start || names.hits.at(-1)?.end === start) &&
-      (longestWord.end >= span.end || findLegalNameAt(text.key, longestWord.end) || name)
+      (name || (!continuesUnknownText && canEndName(longestWord.end)))
     ) {
-      start = longestWord.end;
+      // Term matching reads the other known words: 小麦粉, 乳化剤.
+      index = longestWord.end;
     } else {
-      const unknownSpan = names.unknownSpans.at(-1);
-      if (unknownSpan?.end === start) {
-        unknownSpan.end += 1;
-      } else if (!isPunctuation(text.key.charAt(start))) {
-        names.unknownSpans.push({ start, end: start + 1 });
+      if (!isPunctuation(text.key.charAt(index))) {
+        addUnknownCharacter(unknownSpans, index);
       }
-      start += 1;
+      index += 1;
     }
   }
-  return {
-    ...names,
-    unknownSpans: names.unknownSpans.filter((unknown) => !isNote(getKey(text, unknown))),
-  };
+  return { hits, unknownSpans: unknownSpans.filter((unknown) => !isNote(getKey(text, unknown))) };
 }
 
 function getMaxDistance({ key }: LegalName): number {
   // Every character is one edit from 卵, so only a confusable one counts.
   if (key.length === 1) {
-    return 0.5;
+    return CONFUSABLE_COST;
   }
   return key.length >= LONG_NAME_LENGTH ? 2 : 1;
 }
 
 /** Returns an uncertain hit for each legal name that is nearest to the unknown text in `span`. */
-export function findNearLegalNames(text: ScannedText, span: Span): AllergenHit[] {
-  const key = getKey(text, span);
-  const nearNames = getLegalNames()
-    .filter(
-      (name) => name.key.length === 1 || [...name.key].some((character) => key.includes(character)),
-    )
-    .map((name) => ({ ...name, distance: getEditDistance(key, name.key, getMaxDistance(name)) }))
-    .filter((name) => name.distance <= getMaxDistance(name));
+export function findNearLegalNames(text: ScannedText, { start, end }: Span): AllergenHit[] {
+  const key = text.key.slice(start, end);
+  const nearNames = getLegalNames().flatMap((name) => {
+    const distance = getEditDistance(key, name.key, getMaxDistance(name));
+    return distance <= getMaxDistance(name) ? { term: name.term, distance } : [];
+  });
   const minDistance = Math.min(...nearNames.map(({ distance }) => distance));
   return nearNames
     .filter(({ distance }) => distance === minDistance)
-    .map(({ term }) => ({ ...span, term, matchType: 'uncertain' }));
+    .map(({ term }) => ({ start, end, term, matchType: 'uncertain' }));
 }

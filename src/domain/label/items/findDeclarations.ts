@@ -29,7 +29,6 @@ function findCollectiveLimit(text: NormalizedText, start: number, maxEnd: number
   return maxEnd;
 }
 
-/** An incomplete declaration does not continue into another photo or another row. */
 function findParagraphEnd(text: NormalizedText, { start, end }: Span): number {
   const gapOffset = text.gaps.slice(start, end).findIndex((gap) => gap === 'blankLine');
   return gapOffset === -1 ? end : start + gapOffset;
@@ -41,9 +40,14 @@ function readCollective(
   nextCue: RegExpExecArray | undefined,
 ): Declaration {
   const limit = findCollectiveLimit(text, opener.end, nextCue?.index ?? text.key.length);
-  const closer =
-    nextCue?.index === limit && nextCue[1] === undefined ? getMatchSpan(nextCue) : null;
-  const namesEnd = closer ? limit : findParagraphEnd(text, { start: opener.end, end: limit });
+  const paragraphEnd = findParagraphEnd(text, { start: opener.end, end: limit });
+  // The next photo can finish the declaration, but not with the closer of another bracket.
+  const isClosed =
+    nextCue?.index === limit &&
+    nextCue[1] === undefined &&
+    !text.key.slice(paragraphEnd, limit).includes('(');
+  const closer = isClosed ? getMatchSpan(nextCue) : null;
+  const namesEnd = isClosed ? limit : paragraphEnd;
   return {
     start: opener.start,
     end: closer?.end ?? namesEnd,

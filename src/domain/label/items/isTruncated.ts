@@ -2,26 +2,33 @@ import { isClosingBracket, isListSeparator } from '../text/characterFolding';
 import type { NormalizedText } from '../text/normalizedText';
 import type { Declaration } from './findDeclarations';
 
-/** Tests whether the list stops before its end. Only the text of the last photo can show that. */
+const ONLY_PUNCTUATION_PATTERN = /^[)\],。]*$/;
+
+/** Tests for text that begins among the names of a declaration: 卵・大豆を含む). */
+function startsInsideDeclaration(key: string, [declaration]: Declaration[]): boolean {
+  return (
+    declaration?.start === 0 &&
+    declaration.form !== 'collective' &&
+    isClosingBracket(key.charAt(declaration.end))
+  );
+}
+
+/** Tests whether a part of the list is missing. A later photo can complete an earlier one. */
 export function isTruncated(
-  list: NormalizedText,
+  { key, gaps }: NormalizedText,
   declarations: Declaration[],
   unclosedBracketIndexes: number[],
 ): boolean {
-  const { key } = list;
-  const lastDeclaration = declarations.at(-1);
-  if (lastDeclaration?.isComplete === false) {
+  const collective = declarations.filter(({ form }) => form === 'collective').at(-1);
+  if (collective ? !collective.isComplete : startsInsideDeclaration(key, declarations)) {
     return true;
   }
   // A closed collective declaration ends a list, so a bracket left open before it is a misprint.
-  const closedEnd =
-    declarations
-      .filter(({ form, end }) => form === 'collective' && isClosingBracket(key.charAt(end)))
-      .at(-1)?.end ?? -1;
-  if (closedEnd !== -1 && /^[)\],。]*$/.test(key.slice(closedEnd))) {
+  const closedEnd = collective && isClosingBracket(key.charAt(collective.end)) ? collective.end : 0;
+  if (closedEnd > 0 && ONLY_PUNCTUATION_PATTERN.test(key.slice(closedEnd))) {
     return false;
   }
-  const tailStart = Math.max(closedEnd, list.gaps.lastIndexOf('blankLine'));
+  const tailStart = Math.max(closedEnd, gaps.lastIndexOf('blankLine'));
   return (
     isListSeparator(key.charAt(key.length - 1)) ||
     unclosedBracketIndexes.some((index) => index >= tailStart)

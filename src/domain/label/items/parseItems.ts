@@ -52,6 +52,28 @@ function isPartHeading(delimiters: Delimiter[], delimiterIndex: number): boolean
   );
 }
 
+/** The colon of 着色料:カラメル acts as a bracket that is never closed. */
+function endsUseName(item: Item | null, index: number): boolean {
+  return item?.end === index && item.word?.entry?.kind === 'useName';
+}
+
+/** In a list with no slash, additives can start on a new line that no comma leads to. */
+function getGapSeparator(
+  list: ScannedText,
+  start: number,
+  word: Word | undefined,
+  needsImpliedSlash: boolean,
+): Separator {
+  if (list.gaps[start] === 'blankLine') {
+    return 'blankLine';
+  }
+  const startsLine =
+    needsImpliedSlash &&
+    list.gaps[start] === 'lineBreak' &&
+    !/[,・:([]/.test(list.key.charAt(start - 1));
+  return startsLine && word?.entry && word.ambiguity === 'none' ? 'slash' : 'comma';
+}
+
 /** Parses with an explicit stack, so that the depth of brackets has no limit. */
 export function parseItems(list: ScannedText, declarations: Declaration[]): ItemTree {
   const delimiters = findDelimiters(list, declarations).concat({
@@ -61,6 +83,7 @@ export function parseItems(list: ScannedText, declarations: Declaration[]): Item
   const { endByStart, unclosedIndexes } = pairBrackets(delimiters);
   const hasNestedCommas = list.key.includes(',');
   const hasRootCommas = list.key.replace(/\([^()]*\)/g, '').includes(',');
+  const needsImpliedSlash = hasRootCommas && !list.key.includes('/');
   const tree: ItemTree = { roots: [], items: [], unclosedBracketIndexes: unclosedIndexes };
   const brackets: Bracket[] = [];
   let previousItem: Item | null = null;
@@ -91,7 +114,9 @@ export function parseItems(list: ScannedText, declarations: Declaration[]): Item
       word,
       isNote: word === undefined && isNote(key),
       separator:
-        separator === 'comma' && list.gaps[span.start] === 'blankLine' ? 'blankLine' : separator,
+        separator === 'comma'
+          ? getGapSeparator(list, span.start, word, needsImpliedSlash)
+          : separator,
       parent: bracket?.owner ?? null,
       children: [],
       declaration,
@@ -131,7 +156,7 @@ export function parseItems(list: ScannedText, declarations: Declaration[]): Item
       splitAtGaps(list, { start: textStart, end: index }, hasCommas).forEach(addItem);
     }
     textStart = index + 1;
-    if (isOpeningBracket(mark)) {
+    if (isOpeningBracket(mark) || (mark === ':' && endsUseName(previousItem, index))) {
       openBracket(index, isPartHeading(delimiters, delimiterIndex));
     } else if (brackets.at(-1)?.end === index) {
       previousItem = brackets.pop()?.owner ?? null;

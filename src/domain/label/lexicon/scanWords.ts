@@ -15,6 +15,8 @@ export interface ScannedText extends NormalizedText {
   wordByEnd: (WordMatch | undefined)[];
 }
 
+const MAX_JOINED_LENGTH = 10;
+
 export function scanWords(text: NormalizedText): ScannedText {
   const { branchByFirstCode } = getLexicon();
   const { key } = text;
@@ -55,4 +57,27 @@ export function getLongestWords({ wordByStart }: ScannedText, { start, end }: Sp
     }
   }
   return matches;
+}
+
+/** Tests whether an ingredient's name would run across the join if `omitted` were removed. */
+export function joinsWord({ key }: NormalizedText, omitted: Span): boolean {
+  const left = key.slice(Math.max(0, omitted.start - MAX_JOINED_LENGTH), omitted.start);
+  const joined = left + key.slice(omitted.end, omitted.end + MAX_JOINED_LENGTH);
+  const { branchByFirstCode } = getLexicon();
+  for (let start = 0; start < left.length; start += 1) {
+    const words = branchByFirstCode
+      .get(joined.charCodeAt(start))
+      ?.wordsBySecondCode.get(joined.charCodeAt(start + 1));
+    if (
+      words?.some(
+        (word) =>
+          word.isIngredient &&
+          start + word.key.length > left.length &&
+          joined.startsWith(word.key, start),
+      )
+    ) {
+      return true;
+    }
+  }
+  return false;
 }

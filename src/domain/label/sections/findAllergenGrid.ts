@@ -3,8 +3,9 @@ import { getAllergen } from '@/domain/dictionary/allergens';
 import { isLegalName } from '../lexicon/allergenTerms';
 import { getLongestWords, type ScannedText, type WordMatch } from '../lexicon/scanWords';
 import { toKeyPattern } from '../text/characterFolding';
-import { hasGapBefore, isClauseBoundary, type Span } from '../text/normalizedText';
+import { createMask, hasGapBefore, isClauseBoundary, type Span } from '../text/normalizedText';
 import { isListField, type Field } from './findFields';
+import type { Statement } from './findStatements';
 
 /** Few products contain this many, and every grid prints at least the 7 oldest mandatory names. */
 const MIN_MANDATORY_COUNT = 6;
@@ -23,7 +24,7 @@ const MIN_RARE_COUNT = 3;
 /** Room between two cells for marks and for a cell that OCR misread. */
 const MAX_CELL_DISTANCE = 8;
 
-const STATEMENT_END_PATTERN = toKeyPattern(/^(?:\)?(?:等|など)?[をがはと不]|含|由来)/);
+const DECLARATION_END_PATTERN = toKeyPattern(/^(?:を?含|由来)/);
 const DECLARATION_START_PATTERN = toKeyPattern(/部に$/);
 
 function getNamedAllergenId({ word }: WordMatch): string | undefined {
@@ -31,7 +32,7 @@ function getNamedAllergenId({ word }: WordMatch): string | undefined {
     ?.allergenId;
 }
 
-function findCellRuns(text: ScannedText, field: Field): WordMatch[][] {
+function findCellRuns(text: ScannedText, field: Field, statementMask: Uint8Array): WordMatch[][] {
   // Outside an allergen field, a name beside a comma is an item of the list.
   const isCell = ({ start, end }: Span): boolean =>
     field.kind === 'allergens' ||
@@ -39,7 +40,11 @@ function findCellRuns(text: ScannedText, field: Field): WordMatch[][] {
   const runs: WordMatch[][] = [];
   let run: WordMatch[] = [];
   for (const match of getLongestWords(text, field)) {
-    if (getNamedAllergenId(match) !== undefined && isCell(match)) {
+    if (
+      statementMask[match.start] === 0 &&
+      getNamedAllergenId(match) !== undefined &&
+      isCell(match)
+    ) {
       const between = text.key.slice(run.at(-1)?.end ?? match.start, match.start);
       if (run.length === 0 || between.length > MAX_CELL_DISTANCE || /含|由来/.test(between)) {
         run = [];
@@ -68,7 +73,7 @@ function isGrid(text: ScannedText, field: Field, cells: WordMatch[]): boolean {
       isPartialGrid) &&
     !(isListField(field) && start === field.start) &&
     !DECLARATION_START_PATTERN.test(text.key.slice(Math.max(0, start - 2), start)) &&
-    !STATEMENT_END_PATTERN.test(text.key.slice(end, end + MAX_CELL_DISTANCE))
+    !DECLARATION_END_PATTERN.test(text.key.slice(end, end + MAX_CELL_DISTANCE))
   );
 }
 
@@ -88,9 +93,14 @@ function isDetached(text: ScannedText, cells: WordMatch[]): boolean {
  * Finds the cells of a table that prints every allergen and colors the present ones. The text has
  * lost the colors, so a cell means neither "contains" nor "absent".
  */
-export function findAllergenGridCells(text: ScannedText, fields: Field[]): Span[] {
+export function findAllergenGridCells(
+  text: ScannedText,
+  fields: Field[],
+  statements: Statement[],
+): Span[] {
+  const statementMask = createMask(text, statements);
   const runs = fields.flatMap((field) =>
-    findCellRuns(text, field).map((cells) => ({ field, cells })),
+    findCellRuns(text, field, statementMask).map((cells) => ({ field, cells })),
   );
   const gridRuns = runs.filter(
     ({ field, cells }) => cells.length >= MIN_RARE_COUNT && isGrid(text, field, cells),

@@ -2,10 +2,13 @@ import fieldHeadings from '../data/fieldHeadings.json';
 import { toKeyPattern } from '../text/characterFolding';
 import {
   findMatches,
+  getMatchSpan,
+  hasGapBefore,
   isClauseBoundary,
   type NormalizedText,
   type Span,
 } from '../text/normalizedText';
+import { isParticle } from './wordContext';
 
 /** `preamble` is the text before the first heading. */
 export type FieldKind = 'preamble' | 'name' | 'ingredients' | 'additives' | 'allergens' | 'other';
@@ -20,6 +23,8 @@ interface HeadingRule {
   pattern: RegExp;
   /** Set for a word that also ends other words: 漬け原材料, 主要原料. */
   needsBoundary?: boolean;
+  /** Set for a word that also occurs in sentences, where a particle follows it: 添加物は. */
+  occursInProse?: boolean;
 }
 
 const HEADING_RULES: HeadingRule[] = [
@@ -28,12 +33,14 @@ const HEADING_RULES: HeadingRule[] = [
   { kind: 'ingredients', pattern: toKeyPattern(/原?材料名|原材.名|原.?料名/g) },
   {
     kind: 'ingredients',
-    pattern: toKeyPattern(/原材料(?![のにはを(中[]|として|配合)|(?:原料|材料)(?=[:\]])/g),
+    pattern: toKeyPattern(/原材料(?!の一部|[(中[]|配合)|(?:原料|材料)(?=[:\]])/g),
     needsBoundary: true,
+    occursInProse: true,
   },
   {
     kind: 'additives',
-    pattern: toKeyPattern(/(?<!無)(?:食品)?添加物名?(?![のはをも不無等]|など)/g),
+    pattern: toKeyPattern(/(?<!無)(?:食品)?添加物名?(?![不無等]|など|[はを]使)/g),
+    occursInProse: true,
   },
   {
     kind: 'allergens',
@@ -57,23 +64,30 @@ interface Heading extends Span {
 function includeDecoration(key: string, { kind, start, end }: Heading): Heading {
   const isBracketed = /^[([][)\]]$/.test(key.charAt(start - 1) + key.charAt(end));
   const padding = isBracketed ? 1 : 0;
-  const hasSeparator = /[:/・,]/.test(key.charAt(end + padding));
+  const hasSeparator = /[:/・]/.test(key.charAt(end + padding));
   return { kind, start: start - padding, end: end + padding + (hasSeparator ? 1 : 0) };
 }
 
+function isHeading(
+  text: NormalizedText,
+  { start, end }: Span,
+  { kind, needsBoundary, occursInProse }: HeadingRule,
+): boolean {
+  const isInWord = needsBoundary && !isClauseBoundary(text, start);
+  const isInSentence =
+    occursInProse && !hasGapBefore(text, end) && isParticle(text.plain.charAt(end));
+  // 小麦(原産国:カナダ)
+  const isInNote =
+    kind === 'other' && text.key.charAt(start - 1) === '(' && text.key.charAt(end) !== ')';
+  return !isInWord && !isInSentence && !isInNote;
+}
+
 function findHeadings(text: NormalizedText): Heading[] {
-  return HEADING_RULES.flatMap(({ kind, pattern, needsBoundary }) =>
-    findMatches(text.key, pattern)
-      .filter(({ index }) => !needsBoundary || isClauseBoundary(text, index))
-      .map((match) =>
-        includeDecoration(text.key, {
-          kind,
-          start: match.index,
-          end: match.index + match[0].length,
-        }),
-      )
-      // In 小麦(原産国:カナダ) the heading is part of a note.
-      .filter(({ start }) => kind !== 'other' || text.key.charAt(start - 1) !== '('),
+  return HEADING_RULES.flatMap((rule) =>
+    findMatches(text.key, rule.pattern)
+      .map(getMatchSpan)
+      .filter((span) => isHeading(text, span, rule))
+      .map(({ start, end }) => includeDecoration(text.key, { kind: rule.kind, start, end })),
   ).sort((first, second) => first.start - second.start || second.end - first.end);
 }
 

@@ -10,14 +10,19 @@ function endsUnfinished(text: ScannedText, span: Span | undefined): boolean {
   return isListSeparator(lastCharacter) || isOpeningBracket(lastCharacter);
 }
 
+function startsUnfinished(text: ScannedText, listStart: number | undefined): boolean {
+  return listStart !== undefined && /[,/()]/.test(text.key.charAt(listStart));
+}
+
+function followsWeight(key: string, index: number): boolean {
+  return key[index - 1] === 'g' && /\d[mμk]?g$/.test(key.slice(Math.max(0, index - 3), index));
+}
+
 /** A blank line can start another photo, and the g of a weight ends a row of a nutrition table. */
 function splitIntoPassages(text: ScannedText, span: Span): Span[] {
   return splitSpan(
     span,
-    (index) =>
-      text.gaps[index] === 'blankLine' ||
-      (text.key.charAt(index - 1) === 'g' &&
-        /\d[mμk]?g$/.test(text.key.slice(Math.max(0, index - 3), index))),
+    (index) => text.gaps[index] === 'blankLine' || followsWeight(text.key, index),
   );
 }
 
@@ -50,7 +55,7 @@ export function findListSpans(
   // OCR can return the column of headings before the column of values.
   let isListFieldEmpty = false;
 
-  for (const field of fields) {
+  for (const [fieldIndex, field] of fields.entries()) {
     const spans = findUnmaskedSpans(field, mask);
     const isList = isListField(field) || (field.kind === 'preamble' && !hasIngredientsHeading);
     if (isList) {
@@ -64,6 +69,8 @@ export function findListSpans(
       }
     }
     const valueEnd = findValueEnd(text, field);
+    const nextField = fields[fieldIndex + 1];
+    const nextListStart = nextField && isListField(nextField) ? nextField.start : undefined;
     for (const passage of spans.flatMap((span) =>
       isList ? span : splitIntoPassages(text, span),
     )) {
@@ -72,8 +79,14 @@ export function findListSpans(
         isListFieldEmpty ||
         field.kind === 'allergens' ||
         text.gaps[passage.start] === 'blankLine' ||
-        endsUnfinished(text, listSpans.at(-1));
-      const strayList = findStrayList(text, passage, { valueEnd, isListExpected });
+        endsUnfinished(text, listSpans.at(-1)) ||
+        startsUnfinished(text, nextListStart);
+      const strayList = findStrayList(text, passage, {
+        valueEnd,
+        isListExpected,
+        previousListEnd: listSpans.at(-1)?.end,
+        nextListStart,
+      });
       if (strayList) {
         listSpans.push(strayList);
         isListFieldEmpty = false;

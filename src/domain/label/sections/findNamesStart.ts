@@ -1,7 +1,7 @@
 import { isUse } from '../lexicon/lexicon';
 import type { ScannedText } from '../lexicon/scanWords';
 import { isListSeparator } from '../text/characterFolding';
-import { isClauseBoundary } from '../text/normalizedText';
+import { isClauseBoundary, isLineStart } from '../text/normalizedText';
 import { isAllergenName, type RunName } from './findNameRuns';
 
 const TOPIC_LENGTH = 5;
@@ -24,10 +24,14 @@ function findChainStart(
   return start;
 }
 
-/** In 小麦粉・保存料不使用 the claim is about the additive alone. */
+function isLegalAllergenName({ word }: RunName): boolean {
+  return word.allergenTerms.some(({ kind }) => kind === 'name');
+}
+
+/** In バター・保存料不使用, a list typed with ・ runs into a claim about the additive alone. */
 function isConjoined(previous: RunName, name: RunName): boolean {
   const isFoodBeforeUse =
-    isUse(name.word.entry) && !isUse(previous.word.entry) && !isAllergenName(previous);
+    isUse(name.word.entry) && !isUse(previous.word.entry) && !isLegalAllergenName(previous);
   return name.connector === 'conjunction' && !isFoodBeforeUse;
 }
 
@@ -37,6 +41,14 @@ function isEnumerated(previous: RunName, name: RunName): boolean {
     ? isUse(previous.word.entry)
     : isAllergenName(previous) && name.word.allergenTerms.length > 0;
   return isConjoined(previous, name) || (name.connector === 'comma' && isSameClass);
+}
+
+/** Every name before 含む is contained, back to a line that nothing joins to the one before. */
+export function findContainedNamesStart(text: ScannedText, run: RunName[]): number {
+  return findChainStart(
+    run,
+    (_previous, name) => name.connector !== 'none' || !isLineStart(text, name.start),
+  );
 }
 
 function followsTopic(text: ScannedText, index: number): boolean {

@@ -9,7 +9,7 @@ import type { Field } from './findFields';
 
 /** A longer value has lines from another row in it. */
 const MAX_WRAPPED_NAME_LENGTH = 24;
-const LIST_PATTERN = /[,/]/;
+const LIST_PATTERN = /[,/]|製造|[国県]産\)|\([^()]*$/;
 
 function findEnd(field: Span, isEnd: (index: number) => boolean): number {
   let end = field.start + 1;

@@ -17,6 +17,8 @@ const CUE_PATTERN = new RegExp(
 
 /** No real clause is longer, and the limit keeps text without any punctuation linear. */
 const MAX_CLAUSE_LENGTH = 60;
+/** How much of an ingredient's name can be on the line before the clause. */
+const MAX_WRAPPED_LENGTH = 10;
 
 function findIngredients(text: ScannedText, span: Span): WordMatch[] {
   return getLongestWords(text, span).filter((match) => isListedIngredient(text, match));
@@ -28,7 +30,11 @@ function findProseStart(text: ScannedText, cueStart: number, minStart: number): 
   while (start > minStart && !isClauseBoundary(text, start)) {
     start -= 1;
   }
-  return findIngredients(text, { start, end: cueStart }).at(-1)?.end ?? start;
+  const wordsStart = Math.max(0, start - MAX_WRAPPED_LENGTH);
+  return Math.max(
+    start,
+    findIngredients(text, { start: wordsStart, end: cueStart }).at(-1)?.end ?? start,
+  );
 }
 
 /** Stops before an ingredient that is glued to the sentence: 要冷蔵小麦粉、砂糖. */
@@ -49,7 +55,7 @@ export function extendToSentence(text: ScannedText, statement: Span): Span {
   const followsListItem = followsComma && !'はで'.includes(text.plain.charAt(start - 1));
   const followsParticle = !followsListItem && /[ぁ-ん]/.test(text.plain.charAt(start - 1));
   return {
-    start: followsParticle ? findProseStart(text, start, start - MAX_CLAUSE_LENGTH) : start,
+    start: followsParticle ? findProseStart(text, start - 1, start - MAX_CLAUSE_LENGTH) : start,
     end: statement.end,
   };
 }

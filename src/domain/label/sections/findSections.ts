@@ -53,7 +53,7 @@ export function findSections(text: ScannedText): LabelSections {
     text,
     new Set(fields.filter(isListField).map(({ start }) => start)),
   );
-  const gridCells = findAllergenGridCells(text, fields);
+  const gridCells = findAllergenGridCells(text, fields, statements);
   const productNames = fields
     .filter(({ kind }) => kind === 'name')
     .flatMap((field) => findProductName(text, field) ?? []);

@@ -3,7 +3,7 @@ import type { ScannedText } from '../lexicon/scanWords';
 import { toKeyPattern } from '../text/characterFolding';
 import type { Span } from '../text/normalizedText';
 import { findNameRuns, isAllergenName, type RunName } from './findNameRuns';
-import { findNamesStart } from './findNamesStart';
+import { findContainedNamesStart, findNamesStart } from './findNamesStart';
 
 export type StatementKind = 'contains' | 'precautionary' | 'freeFrom';
 
@@ -14,7 +14,7 @@ export interface Statement extends Span {
 }
 
 const CONTEXT_LENGTH = 40;
-const LEAD_LENGTH = 8;
+const LEAD_LENGTH = 24;
 
 const NEGATION_PATTERN = toKeyPattern(
   /^\)?(?:類|等|など|由来の?(?:原材料|原料|成分))?[はをも:]?,?(?:一切|いっさい)?/,
@@ -27,11 +27,12 @@ const NO_ADDITIVE_PATTERN = toKeyPattern(/^は?無添加/);
 const PRECAUTION_PATTERN = toKeyPattern(
   /^(?:類|等|など)?(?:[をがも],?|と(?=同|共)|の(?=混入|生息|製))/,
   /(?:(?!本品|本製品|この製品|製造[者所]|ます|おり|(?<=含む)(?:同|当|製造工場))[^,/:。()[\]])*/,
-  /工場|設備|ライン|施設|工程|同じ|同一|共[通用有]|(?:含む|含んだ|使用した|使った)(?:他の)?[製商]品|漁法|混[ざじ入獲]|食べて[いおま]|捕食|餌|エサ|生息|付着|可能性|場合が|おそれ|恐れ|ことがあ/,
+  /工場|設備|ライン|施設|工程|同じ|同一|共[通用有]|(?:含む|含んだ|使用した|使った)(?:他の)?(?:製(?!造)|商品)|漁法|混[ざじ入獲]|食べて[いおま]|捕食|餌|エサ|生息|付着|可能性|場合が|おそれ|恐れ|ことがあ/,
 );
 const FACILITY_LEAD_PATTERN = toKeyPattern(
   /(?:工場|設備|ライン|施設|工程)内?(?:では?|には|にて|は),?$/,
 );
+const DISTANT_FACILITY_PATTERN = toKeyPattern(/(?:工場|設備|ライン)では(?:(?!ます|料名)[^(/。])*$/);
 const COLLECTIVE_LEAD_PATTERN = toKeyPattern(/一部に$/);
 const CONTAINS_PATTERN = toKeyPattern(
   /^(?:等|など)?(?:[をが]含(?:む|みます|んでいます|まれて?い?ます)|(?=を使(?:用し|っ)て[いお]))/,
@@ -99,7 +100,19 @@ function readStatement(text: ScannedText, run: RunName[], listStarts: Set<number
   }
   const containment =
     lastName.word.allergenTerms.length > 0 ? CONTAINS_PATTERN.exec(following) : null;
-  return containment ? createStatement('contains', firstName.start, end, containment[0]) : [];
+  if (containment === null) {
+    return [];
+  }
+  // Text from a neighboring column can come between 工場では and the names, and cut off the rest.
+  const isInterrupted = !isCollective && DISTANT_FACILITY_PATTERN.test(lead);
+  return isInterrupted
+    ? createStatement('precautionary', findStart(), end, containment[0])
+    : createStatement(
+        'contains',
+        isCollective ? firstName.start : findContainedNamesStart(text, run),
+        end,
+        containment[0],
+      );
 }
 
 /** `listStarts` holds the index after each ingredient heading, where no sentence starts. */

@@ -1,19 +1,30 @@
 import { canStandAlone } from '../lexicon/lexicon';
-import { getLongestWords, type ScannedText, type WordMatch } from '../lexicon/scanWords';
-import { isClosingBracket, isListSeparator } from '../text/characterFolding';
-import { hasGapBefore, isLineStart, type Span } from '../text/normalizedText';
+import { getLongestWords, joinsWord, type ScannedText, type WordMatch } from '../lexicon/scanWords';
+import { isClosingBracket } from '../text/characterFolding';
+import {
+  findMatches,
+  getKey,
+  hasGapBefore,
+  isLineStart,
+  splitSpan,
+  type Span,
+} from '../text/normalizedText';
 import { isFollowedByParticle, isListedIngredient } from './wordContext';
 
 const CONTEXT_LENGTH = 14;
 const NUTRIENT_AMOUNT_PATTERN = /^[^,/()\d]{0,7}\d+[mμ]g/;
 const RECIPE_AMOUNT_PATTERN = /^:?約?\d+(?:k?g|ml|cc|個|本|枚)/;
-const DIGIT_PATTERN = /\d/;
+/** A leading bracket closes one whose content was a statement. */
+const SEPARATOR_PATTERN = /[,・/](?!\d)|^\)/g;
 
 export interface StrayListContext {
   /** Where the field's own value ends. */
   valueEnd: number;
   /** True where more of the list is expected, so that any ingredient is evidence enough. */
   isListExpected: boolean;
+  previousListEnd: number | undefined;
+  /** The start of the next field, if that is a list field. */
+  nextListStart: number | undefined;
 }
 
 /** Tests for a row of a nutrition table or a recipe: 大豆イソフラボン 25mg, 卵 1個. */
@@ -27,9 +38,9 @@ function hasAmount(text: ScannedText, { end }: WordMatch): boolean {
 
 /** Tests for a word that is a whole line of a list, as opposed to a part of a name like 桃屋. */
 function isWholeLine(text: ScannedText, { start, end }: WordMatch): boolean {
+  const lineStart = text.key.charAt(start - 1) === '(' ? start - 1 : start;
   return (
-    (start === 0 || hasGapBefore(text, start)) &&
-    (hasGapBefore(text, end) || text.key.charAt(end) === '(')
+    hasGapBefore(text, lineStart) && (hasGapBefore(text, end) || /[()]/.test(text.key.charAt(end)))
   );
 }
 
@@ -46,19 +57,11 @@ function continuesAsSentence(text: ScannedText, { end }: Span): boolean {
 
 /** Returns each list separator with the characters on both sides. A date has none. */
 function findSeparatorSpans(text: ScannedText, passage: Span): Span[] {
-  const spans: Span[] = [];
-  for (let index = passage.start; index < passage.end; index += 1) {
-    if (
-      isListSeparator(text.key.charAt(index)) &&
-      !DIGIT_PATTERN.test(text.key.charAt(index + 1))
-    ) {
-      spans.push({
-        start: Math.max(index - 1, passage.start),
-        end: Math.min(index + 2, passage.end),
-      });
-    }
-  }
-  return spans;
+  return findMatches(getKey(text, passage), SEPARATOR_PATTERN).map((match) => {
+    const index = passage.start + match.index;
+    const start = index === passage.start || isLineStart(text, index) ? index : index - 1;
+    return { start, end: Math.min(index + (match[0] === ')' ? 1 : 2), passage.end) };
+  });
 }
 
 /** Drops the lines at both ends of `passage` that hold no evidence and close no bracket. */
@@ -79,6 +82,27 @@ function trimToEvidence(text: ScannedText, passage: Span, evidence: Span[]): Spa
   return { start, end };
 }
 
+/** Finds the halves of words that another row has cut in two: 小⏎内容量 100g⏎麦粉. */
+function findWordHalves(
+  text: ScannedText,
+  passage: Span,
+  { previousListEnd, nextListStart }: StrayListContext,
+): Span[] {
+  const segments = splitSpan(passage, (index) => hasGapBefore(text, index));
+  // A date does not turn V.B1 into V.B12, and ビタミンC is not the end of エビ.
+  const canEndWord = (start: number): boolean =>
+    !/\d/.test(text.key.charAt(start)) && !text.wordByStart[start]?.word.entry;
+  return segments.filter(
+    ({ start, end }) =>
+      (previousListEnd !== undefined &&
+        canEndWord(start) &&
+        joinsWord(text, { start: previousListEnd, end: start })) ||
+      (nextListStart !== undefined &&
+        end === passage.end &&
+        joinsWord(text, { start: end, end: nextListStart })),
+  );
+}
+
 /**
  * Returns the part of `passage` that is ingredient list although no list heading leads to it, as
  * happens when OCR returns rows out of order or a second photo starts in the middle of the list.
@@ -86,28 +110,26 @@ function trimToEvidence(text: ScannedText, passage: Span, evidence: Span[]): Spa
 export function findStrayList(
   text: ScannedText,
   passage: Span,
-  { valueEnd, isListExpected }: StrayListContext,
+  context: StrayListContext,
 ): Span | null {
   const ingredients = getLongestWords(text, passage).filter(
     (match) => isListedIngredient(text, match) && !hasAmount(text, match),
   );
   const separators = findSeparatorSpans(text, passage);
-  const isExpectedAt = ({ start }: Span): boolean => isListExpected && start >= valueEnd;
-  const firstCharacter = { start: passage.start, end: passage.start + 1 };
-  const closesBracket = isExpectedAt(passage) && isClosingBracket(text.key.charAt(passage.start));
+  const wordHalves = findWordHalves(text, passage, context);
+  const isExpectedAt = ({ start }: Span): boolean =>
+    context.isListExpected && start >= context.valueEnd;
 
   const isList =
-    closesBracket ||
+    wordHalves.length > 0 ||
     separators.some(isExpectedAt) ||
     ingredients.some(
-      (match) => isExpectedAt(match) || (canStandAlone(match.word) && isWholeLine(text, match)),
+      (match) => canStandAlone(match.word) && (isExpectedAt(match) || isWholeLine(text, match)),
     ) ||
     (ingredients.length > 0 && separators.length > 0 && !continuesAsSentence(text, passage));
-  return isList
-    ? trimToEvidence(text, passage, [
-        ...ingredients,
-        ...separators,
-        ...(closesBracket ? [firstCharacter] : []),
-      ])
-    : null;
+  // On the heading's own line, a single character is a part of a company's name.
+  const anchors = ingredients.filter(
+    ({ start, word }) => start >= context.valueEnd || canStandAlone(word),
+  );
+  return isList ? trimToEvidence(text, passage, [...anchors, ...separators, ...wordHalves]) : null;
 }

@@ -5,12 +5,14 @@ const PARTICLES = 'をとはがにでのやも';
 const SHORT_WORD_LENGTH = 2;
 const HIRAGANA_PAIR_PATTERN = /^[ぁ-ん]{2}$/;
 
+export function isParticle(character: string): boolean {
+  return character !== '' && PARTICLES.includes(character);
+}
+
 /** Tests for a word that is part of a sentence: 牛乳と混ぜて. In 砂糖 はちみつ, は starts a word. */
 export function isFollowedByParticle(text: ScannedText, { end }: WordMatch): boolean {
   const nextWord = text.wordByStart[end]?.word;
-  return (
-    end < text.plain.length && PARTICLES.includes(text.plain.charAt(end)) && !nextWord?.isIngredient
-  );
+  return isParticle(text.plain.charAt(end)) && !nextWord?.isIngredient;
 }
 
 function continuesHiragana(text: ScannedText, { start }: WordMatch): boolean {

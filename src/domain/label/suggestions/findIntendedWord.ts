@@ -15,10 +15,11 @@ const MIN_NAME_LENGTH = 3;
 /** The share of a name's characters that may differ where an additive is expected. */
 const COMMON_NAME_EDIT_RATIO = 0.5;
 const RARE_NAME_EDIT_RATIO = 0.25;
-/** Less than any edit, so that fitting the printed use only breaks a tie. */
-const USE_BONUS = 0.3;
+/** Less than any edit, so that the context only decides between near ties. */
+const CONTEXT_BONUS = 0.3;
 
 const ABBREVIATION_PATTERN = /^[a-z]{1,3}$/;
+const DESIGNATION_PATTERN = /[a-z]?\d+|(?<=ビタミン)[a-z]/;
 const DIGITS_PATTERN = /\d+/;
 
 /** The most frequently printed name has rank 0. */
@@ -50,27 +51,37 @@ function getMaxAdditiveDistance(
 
 /** 赤2 and 赤3, or 乳酸Na and 乳酸Ca, are different substances however near their names are. */
 function changesSubstance(key: string, intendedKey: string): boolean {
-  const intendedDigits = DIGITS_PATTERN.exec(intendedKey)?.[0];
+  const designation = DESIGNATION_PATTERN.exec(intendedKey)?.[0] ?? '';
   const changesDigits =
-    intendedDigits !== undefined && intendedDigits !== DIGITS_PATTERN.exec(key)?.[0];
-  return changesDigits || !intendedKey.endsWith(findSalt(key) ?? '');
+    DIGITS_PATTERN.test(designation) &&
+    DIGITS_PATTERN.exec(designation)?.[0] !== DIGITS_PATTERN.exec(key)?.[0];
+  return changesDigits || !key.includes(designation) || !intendedKey.endsWith(findSalt(key) ?? '');
+}
+
+/** Tests the word against the brackets: a use has a bracket, and a substance in one has that use. */
+function fitsContext({ entry }: Word, { item, parent }: Ingredient): boolean {
+  const printedUseId = parent?.entry?.use?.id;
+  return entry?.kind === 'useName'
+    ? item.children[0]?.declaration === null
+    : printedUseId !== undefined && entry?.use?.id === printedUseId;
 }
 
 /** Returns the additive name that `key` is probably a misread of, at the position of `ingredient`. */
-export function findIntendedAdditive(
-  key: string,
-  { isAdditiveExpected, parent }: Ingredient,
-): Word | undefined {
-  const printedUseId = parent?.entry?.use?.id;
+export function findIntendedAdditive(key: string, ingredient: Ingredient): Word | undefined {
   const [best, secondBest] = findSimilarWords(getAdditiveIndex(), key)
     .flatMap((word) => {
-      const maxDistance = getMaxAdditiveDistance(word, isAdditiveExpected);
+      const maxDistance = Math.min(
+        getMaxAdditiveDistance(word, ingredient.isAdditiveExpected),
+        key.length * COMMON_NAME_EDIT_RATIO,
+      );
       if (maxDistance === 0 || changesSubstance(key, word.key)) {
         return [];
       }
       const distance = getEditDistance(key, word.key, maxDistance);
-      const fitsUse = printedUseId !== undefined && word.entry?.use?.id === printedUseId;
-      return distance <= maxDistance ? { word, cost: distance - (fitsUse ? USE_BONUS : 0) } : [];
+
+      return distance <= maxDistance
+        ? { word, cost: distance - (fitsContext(word, ingredient) ? CONTEXT_BONUS : 0) }
+        : [];
     })
     .sort(
       (first, second) => first.cost - second.cost || getRank(first.word) - getRank(second.word),

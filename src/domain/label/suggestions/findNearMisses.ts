@@ -1,5 +1,5 @@
 import type { Ingredient } from '../additives/ingredient';
-import { isSeasoningSubgroup } from '../additives/qualifiers';
+import { findSalt, isSeasoningSubgroup } from '../additives/qualifiers';
 import type { ItemHit } from '../allergens/allergenHit';
 import type { Item } from '../items/parseItems';
 import { isDefiniteTerm } from '../lexicon/allergenTerms';
@@ -46,13 +46,17 @@ function createNearMisses({ start, end }: Span, item: Item, word: Word | undefin
   return word ? [{ start, end, item, word, replacement: word.spelling }] : [];
 }
 
-/** Offers the separators that would free a whole additive name from the text around it. */
+/**
+ * Offers the separators that would free a whole additive name from the text around it. A salt is
+ * left alone, since one more character can make it another: 硝酸Na and 亜硝酸Na.
+ */
 function findEmbeddedName(list: ScannedText, ingredient: Ingredient): NearMiss[] {
   const { start, end, item, key } = ingredient;
   const names = getLongestWords(list, ingredient).filter(
     ({ word }) =>
       word.entry !== null &&
       word.ambiguity !== 'usuallyFood' &&
+      findSalt(word.key) === undefined &&
       word.key.length >= MIN_EMBEDDED_NAME_LENGTH,
   );
   const [firstName] = names;
@@ -98,9 +102,29 @@ export function findNearMisses(list: ScannedText, ingredient: Ingredient): NearM
   return pieceMisses.length > 0 ? pieceMisses : findEmbeddedName(list, ingredient);
 }
 
-/** An additive waits for the user to accept its suggestion, but an allergen must not. */
-export function toUncertainHits({ start, end, item, word }: NearMiss): ItemHit[] {
-  return word.allergenTerms
-    .filter(isDefiniteTerm)
-    .map((term) => ({ start, end, item, term, matchType: 'uncertain' }));
+/**
+ * An additive waits for the user to accept its suggestion, but an allergen must not. A near miss
+ * of an allergen adds an uncertain hit, and a near miss of 乳化剤 makes its 乳 uncertain.
+ */
+export function applyNearMisses(hits: ItemHit[], nearMisses: NearMiss[]): ItemHit[] {
+  const nearMissByItem = new Map(nearMisses.map((nearMiss) => [nearMiss.item, nearMiss]));
+  function isDoubtful({ item, start, end, term }: ItemHit): boolean {
+    const nearMiss = nearMissByItem.get(item);
+    return (
+      nearMiss !== undefined &&
+      start >= nearMiss.start &&
+      end <= nearMiss.end &&
+      nearMiss.word.allergenTerms.some(
+        ({ allergenId, kind }) => allergenId === term.allergenId && kind === 'unrelated',
+      )
+    );
+  }
+  const addedHits = nearMisses.flatMap(({ start, end, item, word }) =>
+    word.allergenTerms
+      .filter(isDefiniteTerm)
+      .map((term): ItemHit => ({ start, end, item, term, matchType: 'uncertain' })),
+  );
+  return hits
+    .map((hit): ItemHit => (isDoubtful(hit) ? { ...hit, matchType: 'uncertain' } : hit))
+    .concat(addedHits);
 }

@@ -28,8 +28,9 @@ export function getKey(text: NormalizedText, { start, end }: Span): string {
   return text.key.slice(start, end);
 }
 
+/** Both ends of the text count as gaps. */
 export function hasGapBefore(text: NormalizedText, index: number): boolean {
-  return text.gaps[index] !== 'none';
+  return index === 0 || text.gaps[index] !== 'none';
 }
 
 export function isLineStart(text: NormalizedText, index: number): boolean {
@@ -39,7 +40,6 @@ export function isLineStart(text: NormalizedText, index: number): boolean {
 /** Tests whether whitespace, punctuation or an end of the text lies just before `index`. */
 export function isClauseBoundary(text: NormalizedText, index: number): boolean {
   return (
-    index === 0 ||
     hasGapBefore(text, index) ||
     isPunctuation(text.key.charAt(index - 1)) ||
     isPunctuation(text.key.charAt(index))

@@ -1,0 +1,126 @@
+import { analyzeLabel } from '../analyzeLabel';
+import {
+  getAdditiveTexts,
+  getAllergenIds,
+  getIngredientTexts,
+  getMatchTypes,
+} from './analysisQueries';
+
+describe('precautionary statements', () => {
+  it.each([
+    '本品はえび・かにを含む製品と共通の設備で製造',
+    '同一製造ラインでえび、かにを含む製品を製造しています',
+    '本品製造工場では、えび、うに、かにを使用した製品を生産しています。',
+    '原料の小魚はえび、かにが混ざる漁法でとっています',
+    '原料の魚は、えび・かにを食べています。',
+    'えび、かにの生息域で採取しています。',
+    'えびやかにが入っている場合があります',
+    '本品製造工場ではえび、かに',
+  ])('reads %s as precautionary', (statement) => {
+    expect(getMatchTypes(statement)).toEqual({ shrimp: 'precautionary', crab: 'precautionary' });
+  });
+
+  it('leaves no part of the sentence in the list', () => {
+    expect(getIngredientTexts('米、食塩\n同じラインでは、卵を含む製品を製造しています')).toEqual([
+      '米',
+      '食塩',
+    ]);
+  });
+
+  it.each([
+    '砂糖、卵本品は落花生を含む製品と共通の設備で製造',
+    '砂糖、卵、落花生を含む製品と共通の設備で製造',
+    '本品は落花生を含む製品と共通の設備で製造卵、砂糖',
+    '一部に卵を含む 同じ工場で落花生を使った製品を作っています',
+  ])('keeps the adjoining list declared in %s', (text) => {
+    expect(getMatchTypes(text)).toEqual({ egg: 'declared', peanut: 'precautionary' });
+  });
+});
+
+describe('free-from claims', () => {
+  it.each([
+    '卵・乳不使用',
+    '卵、乳は使用していません',
+    'この商品は卵・乳・小麦を使わずに作りました',
+    '小麦、卵は含まれていません',
+    '小麦フリー',
+    '特定原材料8品目（卵、乳、小麦、えび、かに、そば、落花生、くるみ）不使用',
+    '保存料、着色料は使用しておりません',
+    '香料無添加',
+    'はちみつ不使用',
+  ])('finds nothing in %s', (text) => {
+    expect(analyzeLabel(text)).toMatchObject({
+      allergens: [],
+      additives: [],
+      ingredients: [],
+      warnings: [],
+    });
+  });
+
+  it.each([
+    ['食塩不使用バター', ['milk']],
+    ['砂糖、全粉乳卵・えび不使用', ['milk']],
+    ['砂糖、卵、乳不使用', ['egg']],
+    ['原材料名 大豆、小麦、卵不使用', ['soybean', 'wheat']],
+    ['大豆、小麦\n卵、乳は使用していません', ['soybean', 'wheat']],
+    ['大豆、小麦、保存料不使用', ['soybean', 'wheat']],
+    ['小麦粉・バター・保存料不使用', ['wheat', 'milk']],
+    ['ゆで卵、砂糖、保存料不使用', ['egg']],
+    ['砂糖、バター 無添加ジャム', ['milk']],
+    ['砂糖、卵 フリーズドライいちご', ['egg']],
+    ['砂糖、卵\n\nを使用していません', ['egg']],
+    ['卵黄\n卵不使用', ['egg']],
+  ])('keeps the allergens of the list in %j', (text, expectedIds) => {
+    expect(getAllergenIds(text)).toEqual(expectedIds);
+  });
+
+  it('keeps the additives of the list', () => {
+    expect(getAdditiveTexts('米/香料 保存料・着色料は使用していません')).toEqual(['香料']);
+  });
+});
+
+describe('summaries and grids', () => {
+  const GRID = 'えび かに くるみ 小麦 そば 卵 乳 落花生';
+
+  it.each(['アレルギー物質（28品目中） ごま・さば', '本品に含まれるアレルゲン\nごま さば'])(
+    'reads the summary %j as declared',
+    (summary) => {
+      expect(getMatchTypes(`原材料名 米\n${summary}`)).toEqual({
+        sesame: 'declared',
+        mackerel: 'declared',
+      });
+    },
+  );
+
+  it('finds nothing in a scope note', () => {
+    expect(analyzeLabel('アレルゲン表示は特定原材料8品目が対象です')).toMatchObject({
+      allergens: [],
+      unmatchedTokens: [],
+      warnings: [],
+    });
+  });
+
+  it.each([
+    ['under a heading', `原材料名 米、ごま\nアレルギー物質\n${GRID}`],
+    ['directly after the list', `米、ごま\n${GRID}`],
+    ['with marks', '米、ごま\n卵● 乳○ 小麦● えび○ かに○ そば○ 落花生○'],
+    ['with scattered cells', `いか バナナ\n原材料名 米、ごま\n内容量 10g\n${GRID}`],
+    ['with dropped cells', '原材料名 米、ごま\nアレルギー物質\nかに そば 落花生 くるみ'],
+    [
+      'that names the scope',
+      '原材料名 米、ごま\n特定原材料（卵・乳・小麦・えび・かに・そば・落花生）が対象',
+    ],
+  ])('warns of a grid %s and reports only the list', (_layout, text) => {
+    expect(analyzeLabel(text)).toMatchObject({
+      allergens: [{ allergenId: 'sesame' }],
+      warnings: ['allergenGrid'],
+    });
+  });
+
+  it.each([GRID.replaceAll(' ', '、'), `原材料名 ${GRID}`, `（一部に${GRID}を含む）`])(
+    'does not take %s for a grid',
+    (text) => {
+      expect(getAllergenIds(text)).toHaveLength(8);
+    },
+  );
+});
