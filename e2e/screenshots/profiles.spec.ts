@@ -47,6 +47,7 @@ test('profiles and the editor', async ({ app }) => {
 
   await app.pressButton(t('profiles.additives.pickByPurpose'));
   await page.getByRole('dialog').getByRole('checkbox').first().tap();
+  await app.getText(t('profiles.additives.purposeHint')).scrollIntoViewIfNeeded();
   await app.captureScreenshot('profile-purposes');
   await app.pressButton(t('common.done'));
 
@@ -68,6 +69,7 @@ test('profiles and the editor', async ({ app }) => {
 
   await page.getByLabel(t('profiles.fields.weight')).fill('245');
   await app.pressButton(t('common.save'));
+  await app.getText(t('profiles.fields.weight')).scrollIntoViewIfNeeded();
   await app.captureScreenshot('profile-editor-invalid');
   await app.pressButton(t('common.close'));
   await app.captureScreenshot('profile-discard');

@@ -14,10 +14,6 @@ export function isPurposeFilter(filter: DictionaryFilter): filter is Purpose {
   return PURPOSES.some((purpose) => purpose === filter);
 }
 
-export function isInScope(item: DictionaryItem, scope: DictionaryScope): boolean {
-  return scope === 'everything' || item.type === 'entry';
-}
-
 export function matchesFilter(item: DictionaryItem, filter: DictionaryFilter): boolean {
   switch (filter) {
     case 'all':

@@ -1,5 +1,4 @@
 export { AllergenPicker } from './components/AllergenPicker';
-export { DiscardChangesSheet } from './components/DiscardChangesSheet';
 export { NameAndWeightFields } from './components/NameAndWeightFields';
 export { SaveFailedNotice } from './components/SaveFailedNotice';
 export { UnreadableProfilesNotice } from './components/UnreadableProfilesNotice';

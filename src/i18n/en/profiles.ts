@@ -80,12 +80,6 @@ export const profiles: typeof japanese = {
     add: 'Add',
     hint: 'Flagged when the ingredients contain the word, so type it in Japanese as labels print it. Up to {{maxWordCount}} words of {{maxWordLength}} characters.',
   },
-  discard: {
-    title: 'Discard your changes?',
-    message: "What you entered hasn't been saved yet.",
-    confirm: 'Discard',
-    cancel: 'Keep editing',
-  },
   deletion: {
     button: 'Delete {{name}}',
     title: 'Delete {{name}}?',

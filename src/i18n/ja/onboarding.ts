@@ -21,7 +21,7 @@ export const onboarding = {
   privacy: {
     title: 'どちらを選んでも、\nすべて使えます',
     titleWithoutPrompt: 'プライバシーについて',
-    message: 'つぎに、トラッキングの許可をおたずねします。許可しなくても機能は変わりません。',
+    message: 'つぎに、トラッキングの許可をおたずねします。\n許可しなくても機能は変わりません。',
     analyticsDetail: '不具合の記録を含みます',
     noContent: { title: '写真や文字は含みません', detail: 'ラベルの内容は集めません' },
     noAccount: '広告もアカウントもなし',

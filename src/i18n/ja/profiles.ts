@@ -71,7 +71,7 @@ export const profiles = {
     pickFromDictionary: '辞書から選ぶ',
     pickByPurpose: '用途で選ぶ',
     purposeHint: '選んだ用途の添加物すべてに、印がつきます。',
-    noResultsHint: '食品の名前は、前の画面の「避けたい言葉」に登録できます。',
+    noResultsHint: '食品の名前は、前の画面の\n「避けたい言葉」に登録できます。',
   },
   words: {
     title: '避けたい言葉',
@@ -80,16 +80,10 @@ export const profiles = {
     add: '追加',
     hint: '原材料に同じ言葉があると、印がつきます。漢字とかなは別の言葉として扱います。1つ{{maxWordLength}}文字、{{maxWordCount}}個まで。',
   },
-  discard: {
-    title: '変更を破棄しますか？',
-    message: '入力した内容は、まだ保存されていません。',
-    confirm: '破棄する',
-    cancel: '編集をつづける',
-  },
   deletion: {
     button: '{{name}}を削除',
     title: '{{name}}を削除しますか？',
-    message: '登録した内容が消え、元に戻せません。スキャンの履歴は残ります。',
+    message: '登録した内容が消え、元に戻せません。\nスキャンの履歴は残ります。',
     confirm: '削除する',
     failed: '削除できませんでした。もう一度お試しください',
   },

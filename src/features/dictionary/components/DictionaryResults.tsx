@@ -4,17 +4,13 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { searchDictionary } from '@/domain/dictionary/searchDictionary';
+import { useLanguage } from '@/i18n/useLanguage';
 import { contentColumn, spacing } from '@/theme/tokens';
 
 import { DictionaryList, type DictionaryListProps } from './DictionaryList';
-import {
-  type DictionaryFilter,
-  type DictionaryScope,
-  isInScope,
-  matchesFilter,
-} from '../dictionaryFilter';
+import { type DictionaryFilter, type DictionaryScope, matchesFilter } from '../dictionaryFilter';
 import { useFilterName } from '../hooks/useFilterName';
+import { listItems } from '../listItems';
 
 export interface DictionaryResultsProps extends Pick<DictionaryListProps, 'renderRow'> {
   scope: DictionaryScope;
@@ -34,10 +30,8 @@ export const DictionaryResults = memo(function DictionaryResults({
 }: DictionaryResultsProps): ReactElement {
   const { t } = useTranslation();
   const getFilterName = useFilterName();
-  const matches = useMemo(
-    () => searchDictionary(query).filter((item) => isInScope(item, scope)),
-    [query, scope],
-  );
+  const language = useLanguage();
+  const matches = useMemo(() => listItems(query, scope, language), [query, scope, language]);
   const items = useMemo(
     () => matches.filter((item) => matchesFilter(item, filter)),
     [matches, filter],

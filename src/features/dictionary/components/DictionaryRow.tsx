@@ -12,8 +12,6 @@ import type { DictionaryItem } from '@/domain/dictionary/searchDictionary';
 import { useLanguage } from '@/i18n/useLanguage';
 import { useTheme } from '@/theme/theme';
 
-const MAX_OTHER_NAME_COUNT = 2;
-
 type RowProps = Pick<ListRowProps, 'role' | 'aria-checked' | 'trailing' | 'onPress'>;
 
 function joinDetails(details: (string | false | undefined)[]): string | undefined {
@@ -45,17 +43,16 @@ function AllergenRow({ allergen, ...rowProps }: RowProps & { allergen: Allergen 
 function EntryRow({ entry, ...rowProps }: RowProps & { entry: DictionaryEntry }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const otherNames =
-    language === 'ja'
-      ? entry.names.slice(1, 1 + MAX_OTHER_NAME_COUNT)
-      : [getEntryName(entry, 'ja')];
+  const name = getEntryName(entry, language);
+  const otherLabelName = entry.names.find((labelName) => labelName !== name);
+  const category = entry.isCollective ? t('dictionary.collectiveName') : entry.use?.name[language];
   return (
     <ListRow
       {...rowProps}
-      title={getEntryName(entry, language)}
+      title={name}
       detail={joinDetails([
-        otherNames.join(t('common.listSeparator')),
-        entry.isCollective && t('dictionary.collectiveName'),
+        category !== name && category,
+        otherLabelName,
         entry.insNumbers.length > 0 &&
           t('dictionary.insNumbers', { insNumbers: entry.insNumbers.join(', ') }),
       ])}

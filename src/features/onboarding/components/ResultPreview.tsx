@@ -20,7 +20,7 @@ import { createUseStyles } from '@/theme/createUseStyles';
 import { useTheme } from '@/theme/theme';
 import { corners, spacing } from '@/theme/tokens';
 
-const EXAMPLE_TEXT = '小麦粉、砂糖、全粉乳、\n食塩／乳化剤、香料、\n着色料（クチナシ）';
+const EXAMPLE_TEXT = '小麦粉、砂糖、全粉乳、食塩／乳化剤、酸味料、着色料（クチナシ）';
 const EXAMPLE_AVOID_LIST: AvoidList = { ...EMPTY_PROFILE_DETAILS, avoidAllergenIds: ['milk'] };
 
 /** An example label, analyzed and annotated as a scan would be. */
@@ -87,8 +87,9 @@ const useStyles = createUseStyles(({ colors }) => ({
   },
   label: {
     ...corners.field,
-    width: '74%',
-    minWidth: 204,
+    // Leaves 11 characters a line, so that no word of the example is split.
+    width: 222,
+    paddingRight: spacing.xl,
     paddingVertical: spacing.md,
     transform: [{ rotate: '-3deg' }],
   },

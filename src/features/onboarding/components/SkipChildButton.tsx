@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { DiscardChangesSheet } from '@/features/profiles';
+import { DiscardChangesSheet } from '@/components/sheet/DiscardChangesSheet';
 
 /** Asks first when the form has unsaved input, so that a chosen allergen is not dropped unnoticed. */
 export function SkipChildButton({ onSkip }: { onSkip: () => void }): ReactElement {

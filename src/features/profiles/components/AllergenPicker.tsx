@@ -48,9 +48,13 @@ export function AllergenPicker({ isCompact = false }: AllergenPickerProps): Reac
   const recommended = listAllergens('recommended');
   const former = listAllergens('formerlyRecommended');
   const collapsedChipCount = isCompact ? 0 : COLLAPSED_CHIP_COUNT;
-  const visibleRecommended = recommended.filter(
-    ({ id }, index) => isExpanded || index < collapsedChipCount || initialIds.includes(id),
+  const alwaysVisible = recommended.filter(
+    ({ id }, index) => index < collapsedChipCount || initialIds.includes(id),
   );
+  // Expanding appends, so that a double tap on the expander cannot deselect a selected chip.
+  const visibleRecommended = isExpanded
+    ? [...new Set([...alwaysVisible, ...recommended])]
+    : alwaysVisible;
   const hiddenCount = recommended.length - visibleRecommended.length;
   const isFormerVisible = hiddenCount === 0 || former.some(({ id }) => initialIds.includes(id));
 

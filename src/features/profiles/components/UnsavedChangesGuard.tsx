@@ -1,9 +1,7 @@
-import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { type ReactElement, useRef, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 
-import { DiscardChangesSheet } from './DiscardChangesSheet';
+import { DiscardGuard } from '@/components/DiscardGuard';
 
 interface UnsavedChangesGuardProps {
   isEnabled: boolean;
@@ -11,35 +9,16 @@ interface UnsavedChangesGuardProps {
   isSaving: boolean;
 }
 
-/** Asks before the close button, Android's back or iOS's swipe removes an edited form. */
+/** Subscribes to `isDirty` here, so that the first keystroke does not re-render the whole editor. */
 export function UnsavedChangesGuard({
   isEnabled,
   isSaving,
 }: UnsavedChangesGuardProps): ReactElement {
-  const navigation = useNavigation();
   const { isDirty } = useFormState();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const blockedActionRef = useRef<NavigationAction>(null);
-
-  usePreventRemove(isEnabled && isDirty, ({ data }) => {
-    if (!isSaving) {
-      blockedActionRef.current = data.action;
-      Keyboard.dismiss();
-      setIsConfirming(true);
-    }
-  });
-
-  function dispatchBlockedAction(): void {
-    if (blockedActionRef.current !== null) {
-      navigation.dispatch(blockedActionRef.current);
-    }
-  }
-
   return (
-    <DiscardChangesSheet
-      isOpen={isConfirming}
-      onClose={() => setIsConfirming(false)}
-      onConfirm={dispatchBlockedAction}
+    <DiscardGuard
+      hasChanges={isEnabled && isDirty}
+      decideRemoval={() => (isSaving ? 'block' : 'ask')}
     />
   );
 }
