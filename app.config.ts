@@ -1,10 +1,24 @@
 // Lets this file import TypeScript modules.
 import 'tsx/cjs';
 
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
 import type { ConfigContext, ExpoConfig } from 'expo/config';
 
 import { type SystemTexts, systemTexts } from './src/i18n/systemTexts';
 import { parseReleaseSettings, RELEASE_SETTING_NAMES } from './src/services/releaseSettings';
+
+/** Xcode and Gradle load these files to bundle the app, but not to embed its settings. */
+const UNSUPPORTED_ENV_FILE_NAMES = ['.env.production', '.env.production.local'];
+
+function rejectUnsupportedEnvFiles(projectRoot: string): void {
+  for (const fileName of UNSUPPORTED_ENV_FILE_NAMES) {
+    if (existsSync(path.join(projectRoot, fileName))) {
+      throw new Error(`Xcode and Gradle do not embed ${fileName}: move its settings to .env`);
+    }
+  }
+}
 
 function getUsageDescriptions(
   texts: SystemTexts,
@@ -28,7 +42,10 @@ function getLocaleStrings(
 }
 
 /** Adds to app.json what depends on the build's environment variables. */
-export default function addBuildSettings({ config }: ConfigContext): Partial<ExpoConfig> {
+export default function addBuildSettings({
+  config,
+  projectRoot,
+}: ConfigContext): Partial<ExpoConfig> {
   const hasTrackingPrompt = process.env.TRACKING_PROMPT !== 'off';
   const releaseSettings = Object.fromEntries(
     Object.entries(process.env).filter(
@@ -37,6 +54,7 @@ export default function addBuildSettings({ config }: ConfigContext): Partial<Exp
   );
   if (process.env.NODE_ENV === 'production') {
     // Fails the release build here, rather than the app at its first launch.
+    rejectUnsupportedEnvFiles(projectRoot);
     parseReleaseSettings(releaseSettings);
   }
 

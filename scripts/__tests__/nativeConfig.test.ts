@@ -1,41 +1,70 @@
 import { execFileSync } from 'node:child_process';
+import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 
-/** Runs app.config.ts and every config plugin, as `expo prebuild` does. */
-function introspectConfig(environment = {}) {
-  const output = execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], {
-    env: {
-      PATH: process.env.PATH,
-      HOME: process.env.HOME,
-      EXPO_OFFLINE: '1',
-      EXPO_NO_TELEMETRY: '1',
-      EXPO_NO_DOTENV: '1',
-      ...environment,
-    },
-    encoding: 'utf8',
-    stdio: 'pipe',
-  });
-  return JSON.parse(output);
+const COPIED_PATHS = ['app.config.ts', 'app.json', 'package.json', 'plugins'];
+const LINKED_PATHS = ['assets', 'node_modules', 'src'];
+const RELEASE_ENV_FILE = 'API_BASE_URL=https://api.example.com\nAI_PROVIDER_NAME=Example AI\n';
+const MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
+const INFO_PLIST_PATH = 'ios/LabelMikke/Info.plist';
+
+const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'native-config-'));
+
+afterAll(() => rmSync(temporaryDirectory, { recursive: true }));
+
+/** A temporary copy, which leaves the developer's .env and native projects untouched. */
+function copyProject(files = {}) {
+  const projectRoot = mkdtempSync(path.join(temporaryDirectory, 'project-'));
+  const resolvePath = (relativePath) => path.join(projectRoot, relativePath);
+  COPIED_PATHS.forEach((name) => cpSync(name, resolvePath(name), { recursive: true }));
+  LINKED_PATHS.forEach((name) => symlinkSync(path.resolve(name), resolvePath(name)));
+  Object.entries(files).forEach(([name, content]) => writeFileSync(resolvePath(name), content));
+
+  return {
+    readFile: (relativePath) => readFileSync(resolvePath(relativePath), 'utf8'),
+    runNode: (commandArguments, environment) =>
+      execFileSync(process.execPath, commandArguments, {
+        cwd: projectRoot,
+        env: {
+          PATH: process.env.PATH,
+          HOME: process.env.HOME,
+          EXPO_OFFLINE: '1',
+          EXPO_NO_TELEMETRY: '1',
+          ...environment,
+        },
+        stdio: 'pipe',
+      }),
+  };
 }
 
-function getUsageDescriptionKeys(strings) {
-  return Object.keys(strings)
-    .filter((key) => key.endsWith('UsageDescription'))
-    .sort();
+function runPrebuild(project, prebuildArguments = [], environment = {}) {
+  project.runNode(
+    ['node_modules/expo/bin/cli', 'prebuild', '--no-install', ...prebuildArguments],
+    environment,
+  );
+}
+
+/** Evaluates app.config.ts in the environment of a release build's bundle step. */
+function evaluateReleaseConfig(files) {
+  const output = copyProject(files).runNode(['node_modules/expo/bin/cli', 'config', '--json'], {
+    NODE_ENV: 'production',
+  });
+  return JSON.parse(output.toString());
+}
+
+function findMatches(text, pattern) {
+  return [...text.matchAll(pattern)].map(([, match]) => match).sort();
 }
 
 describe('the default build', () => {
-  const config = introspectConfig();
-  const {
-    manifest: { manifest },
-    gradleProperties,
-  } = config._internal.modResults.android;
+  const project = copyProject();
+  beforeAll(() => runPrebuild(project));
 
   it('requests only the Android permissions that the app uses', () => {
-    const requestedPermissions = manifest['uses-permission']
-      .filter((permission) => permission.$['tools:node'] !== 'remove')
-      .map((permission) => permission.$['android:name']);
-
-    expect(requestedPermissions.sort()).toEqual([
+    expect(
+      findMatches(project.readFile(MANIFEST_PATH), /<uses-permission (?!.*"remove").*?"(.+?)"/g),
+    ).toEqual([
       'android.permission.CAMERA',
       'android.permission.INTERNET',
       'android.permission.VIBRATE',
@@ -43,29 +72,56 @@ describe('the default build', () => {
   });
 
   it('removes the advertising id permission that a library adds', () => {
-    expect(manifest['uses-permission']).toContainEqual({
-      $: { 'android:name': 'com.google.android.gms.permission.AD_ID', 'tools:node': 'remove' },
-    });
+    expect(project.readFile(MANIFEST_PATH)).toContain(
+      '"com.google.android.gms.permission.AD_ID" tools:node="remove"',
+    );
   });
 
   it('turns Android backup off', () => {
-    expect(manifest.application[0].$['android:allowBackup']).toBe('false');
+    expect(project.readFile(MANIFEST_PATH)).toContain('android:allowBackup="false"');
+  });
+
+  it("excludes all data from Android's device-to-device transfer", () => {
+    const [resourceName] = findMatches(
+      project.readFile(MANIFEST_PATH),
+      /android:dataExtractionRules="@(.+?)"/g,
+    );
+    const [transferRules] = findMatches(
+      project.readFile(`android/app/src/main/res/${resourceName}.xml`),
+      /<device-transfer>(.+)<\/device-transfer>/gs,
+    );
+
+    expect(findMatches(transferRules, /<exclude domain="(\w+)" path="\."/g)).toEqual([
+      'database',
+      'external',
+      'file',
+      'root',
+      'sharedpref',
+    ]);
   });
 
   it("lifts AsyncStorage's size limit on Android", () => {
-    expect(gradleProperties).toContainEqual({
-      type: 'property',
-      key: 'AsyncStorage_db_size_in_MB',
-      value: '1024',
-    });
+    expect(project.readFile('android/gradle.properties')).toMatch(
+      /^AsyncStorage_db_size_in_MB=1024$/m,
+    );
+  });
+
+  it('runs the bundle task in every Android release build', () => {
+    expect(project.readFile('android/app/build.gradle')).toMatch(
+      /'createBundleReleaseJsAndAssets'.*\n.*upToDateWhen \{ false \}/,
+    );
   });
 
   it('has no microphone prompt on iOS', () => {
-    expect(config.ios.infoPlist).not.toHaveProperty('NSMicrophoneUsageDescription');
+    expect(project.readFile(INFO_PLIST_PATH)).not.toContain('NSMicrophoneUsageDescription');
   });
 
   it.each(['ja', 'en'])('has each iOS prompt in the language %s', (language) => {
-    expect(getUsageDescriptionKeys(config.locales[language].ios)).toEqual([
+    const strings = project.readFile(
+      `ios/LabelMikke/Supporting/${language}.lproj/InfoPlist.strings`,
+    );
+
+    expect(findMatches(strings, /^(\w+UsageDescription) =/gm)).toEqual([
       'NSCameraUsageDescription',
       'NSPhotoLibraryUsageDescription',
       'NSUserTrackingUsageDescription',
@@ -73,8 +129,38 @@ describe('the default build', () => {
   });
 });
 
-it('has no tracking usage description with TRACKING_PROMPT=off', () => {
-  expect(JSON.stringify(introspectConfig({ TRACKING_PROMPT: 'off' }))).not.toContain(
-    'NSUserTrackingUsageDescription',
-  );
+describe('a build with TRACKING_PROMPT=off', () => {
+  const project = copyProject();
+  beforeAll(() => runPrebuild(project, ['--platform', 'ios'], { TRACKING_PROMPT: 'off' }));
+
+  it.each([
+    INFO_PLIST_PATH,
+    'ios/LabelMikke/Supporting/ja.lproj/InfoPlist.strings',
+    'ios/LabelMikke/Supporting/en.lproj/InfoPlist.strings',
+  ])('has no tracking usage description in %s', (filePath) => {
+    expect(project.readFile(filePath)).not.toContain('NSUserTrackingUsageDescription');
+  });
+});
+
+describe('a release build', () => {
+  it('takes its settings, and no other variable, from .env', () => {
+    const config = evaluateReleaseConfig({ '.env': `${RELEASE_ENV_FILE}OTHER_VARIABLE=1\n` });
+
+    expect(config.extra.releaseSettings).toEqual({
+      API_BASE_URL: 'https://api.example.com',
+      AI_PROVIDER_NAME: 'Example AI',
+    });
+  });
+
+  it('fails with an HTTP API address', () => {
+    expect(() => evaluateReleaseConfig({ '.env': 'API_BASE_URL=http://api.example.com' })).toThrow(
+      'API_BASE_URL must be an https:// URL',
+    );
+  });
+
+  it.each(['.env.production', '.env.production.local'])('fails with settings in %s', (fileName) => {
+    expect(() => evaluateReleaseConfig({ [fileName]: RELEASE_ENV_FILE })).toThrow(
+      'move its settings to .env',
+    );
+  });
 });
