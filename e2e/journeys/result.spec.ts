@@ -51,6 +51,7 @@ test("a newborn's birth month brings the honey guidance and no intake guide", as
   await page.getByRole('radio', { name: format(new Date(), 'yyyy年M月') }).tap();
   await app.pressButton('保存');
 
+  await page.getByRole('radio', { name: 'ゆい' }).tap();
   await app.pressButton('アドバンテーム');
   await expect(app.getText('生後16週までは目安を表示しません')).toBeVisible();
   await app.pressButton('閉じる');

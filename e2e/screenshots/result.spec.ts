@@ -2,6 +2,7 @@ import type { Profile } from '@/domain/profile/profile';
 
 import { type AppDriver, test } from '../support/appFixture';
 import { openSavedScan } from '../support/resultActions';
+import { dragByTouch } from '../support/touch';
 
 const BISCUIT = {
   productName: 'いちごクリームビスケット',
@@ -135,7 +136,12 @@ test('no name, no image, nothing found and no family', async ({ app }) => {
   await openSavedScan(app, app.t('common.unnamedLabel'));
   await app.captureScreenshot('result-nothing-found');
 
-  // Deletes the scan from the History screen below, which a user cannot reach from here.
+  // No user can delete a scan while it is open, so this clicks the covered History screen's button.
+  await app.pressButton(app.t('common.back'));
+  const row = app.page.getByRole('button', { name: app.t('common.unnamedLabel') });
+  await dragByTouch(row, { x: 240, y: 40 }, { x: 100, y: 40 });
+  await row.dispatchEvent('click');
+  await app.getButton(app.t('result.editText')).waitFor();
   await app.page.getByText(app.t('common.delete'), { exact: true }).dispatchEvent('click');
   await app.getText(app.t('result.missing.title')).waitFor();
   await app.captureScreenshot('result-missing');

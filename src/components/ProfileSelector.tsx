@@ -5,6 +5,7 @@ import Animated from 'react-native-reanimated';
 
 import { playHaptic } from '@/device/haptics';
 import type { Profile } from '@/domain/profile/profile';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useProfiles } from '@/hooks/useProfiles';
 import { createUseStyles } from '@/theme/createUseStyles';
 import { corners, durationsMs, MIN_TOUCH_TARGET, spacing } from '@/theme/tokens';
@@ -25,6 +26,7 @@ interface ProfileSelectorProps extends PropsWithChildren {
 export function ProfileSelector({ getHitCount, children }: ProfileSelectorProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { profiles, selectedProfile, selectProfile, getProfileName } = useProfiles();
 
   return (
@@ -45,7 +47,7 @@ export function ProfileSelector({ getHitCount, children }: ProfileSelectorProps)
               playHaptic('selection');
               selectProfile(profile.id);
             }}
-            style={[styles.cell, styles.segment]}
+            style={[styles.cell, styles.segment, !isLargeText && styles.sharedRow]}
           >
             <Animated.View
               style={[styles.selection, CROSS_FADE, { opacity: isSelected ? 1 : 0 }]}
@@ -75,11 +77,14 @@ const useStyles = createUseStyles(({ colors }) => ({
   track: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    justifyContent: 'center',
     padding: spacing.xs,
     borderRadius: MIN_TOUCH_TARGET / 2 + spacing.xs,
     backgroundColor: colors.surfaceSecondary,
   },
   cell: { flexGrow: 1, minWidth: '33%', maxWidth: '100%' },
+  // Leaves room for a second segment beside a long name.
+  sharedRow: { maxWidth: '66%' },
   segment: {
     minHeight: MIN_TOUCH_TARGET,
     flexDirection: 'row',

@@ -6,7 +6,7 @@ export const cards: typeof japanese = {
   allergen: 'Allergen',
   collectiveName: 'Collective name',
   printedAs: 'On this label',
-  otherNames: 'Japanese names',
+  otherNames: 'Also called',
   insNumber: 'INS number',
   delisted: "Removed from Japan's list of existing additives on {{date}}",
   collective: {
@@ -77,7 +77,7 @@ export const cards: typeof japanese = {
   },
   sources: 'Sources',
   avoid: {
-    add: "Add to {{name}}'s avoid list",
+    add: "Add to {{name}}'s list",
     add_me: 'Add to my avoid list',
     added: "On {{name}}'s avoid list",
     added_me: 'On my avoid list',

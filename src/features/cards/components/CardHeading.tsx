@@ -8,6 +8,7 @@ import { IconTile } from '@/components/IconTile';
 import { PurposeTile } from '@/components/PurposeTile';
 import { TierTag } from '@/components/TierTag';
 import { PURPOSE_NAMES } from '@/domain/dictionary/purposeNames';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useLanguage } from '@/i18n/useLanguage';
 import { useTheme } from '@/theme/theme';
 import { LARGE_FONT_SCALE } from '@/theme/tokens';
@@ -16,7 +17,10 @@ import type { CardSubject } from '../cardSubject';
 
 const TILE_SIZE = 52;
 
-export function CardTile({ subject }: { subject: CardSubject }): ReactElement {
+export function CardTile({ subject }: { subject: CardSubject }): ReactElement | null {
+  if (useIsLargeText()) {
+    return null;
+  }
   return subject.type === 'allergen' ? (
     <IconTile icon={getAllergenIcon(subject.id)} size={TILE_SIZE} />
   ) : (

@@ -50,7 +50,7 @@ export function EntryDetails({
         )}
         <CardFact
           label={t('cards.otherNames')}
-          values={entry.names.filter((name) => name !== title)}
+          values={entry.names.filter((name) => name !== title && name !== match?.matchedText)}
         />
         <CardFact label={t('cards.insNumber')} values={entry.insNumbers} />
       </View>

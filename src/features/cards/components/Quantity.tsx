@@ -24,7 +24,8 @@ export function Quantity({ value, unit, isProminent = false }: QuantityProps): R
       <AppText
         variant={isProminent ? 'bodyBold' : 'footnote'}
         color={isProminent ? 'primary' : 'textSecondary'}
-        // A nested line height would replace the number's on Android and clip it.
+        // The unit inherits both from the number, so that the line has one height.
+        maxFontSizeMultiplier={undefined}
         style={{ lineHeight: undefined }}
       >
         {` ${unit}`}

@@ -13,6 +13,7 @@ import type { Purpose } from '@/domain/dictionary/purpose';
 import { PURPOSE_NAMES } from '@/domain/dictionary/purposeNames';
 import type { AdditiveMatch } from '@/domain/label/labelAnalysis';
 import { groupAdditives } from '@/domain/result/displayOrder';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useLanguage } from '@/i18n/useLanguage';
 import { spacing } from '@/theme/tokens';
 
@@ -25,21 +26,26 @@ function PurposeGroup({
 }: PropsWithChildren<{ purpose: Purpose }>): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const isLargeText = useIsLargeText();
+  const chips = <ChipList>{children}</ChipList>;
   return (
-    <View style={styles.group}>
-      <PurposeTile purpose={purpose} />
-      <View style={styles.groupBody}>
-        <View style={styles.groupHeader}>
-          <AppText variant="labelBold" role="heading">
-            {PURPOSE_NAMES[purpose][language]}
-          </AppText>
-          <AppText variant="footnote" color="textSecondary">
-            {t(`common.purposeHints.${purpose}`)}
-          </AppText>
+    <>
+      <View style={styles.group}>
+        <PurposeTile purpose={purpose} />
+        <View style={styles.groupBody}>
+          <View style={styles.groupHeader}>
+            <AppText variant="labelBold" role="heading">
+              {PURPOSE_NAMES[purpose][language]}
+            </AppText>
+            <AppText variant="footnote" color="textSecondary">
+              {t(`common.purposeHints.${purpose}`)}
+            </AppText>
+          </View>
+          {!isLargeText && chips}
         </View>
-        <ChipList>{children}</ChipList>
       </View>
-    </View>
+      {isLargeText && chips}
+    </>
   );
 }
 

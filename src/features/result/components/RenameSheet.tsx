@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
 import { TextField } from '@/components/TextField';
+import { MAX_PRODUCT_NAME_LENGTH } from '@/domain/scan/productNameLimit';
 import type { Scan } from '@/domain/scan/scan';
 import { useStores } from '@/stores/storesContext';
-
-const MAX_PRODUCT_NAME_LENGTH = 100;
 
 interface RenameSheetProps {
   scan: Scan;
