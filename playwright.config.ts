@@ -46,6 +46,7 @@ export default defineConfig({
         '--disable-component-update',
         '--disable-sync',
         '--disable-quic',
+        '--disable-gpu',
         '--use-fake-device-for-media-stream',
         `--use-file-for-fake-video-capture=${CAMERA_FEED_PATH}`,
       ],

@@ -1,12 +1,15 @@
 const { format } = require('node:util');
 
-const { configure } = require('@testing-library/react-native');
+const { cleanup, configure } = require('@testing-library/react-native/pure');
 const { useLocales } = require('expo-localization');
 const { Dimensions } = require('react-native');
 
 const { resetDeviceState } = require('./deviceState');
 
 configure({ asyncUtilTimeout: 15_000 });
+
+// The library's own cleanup waits a tick first, in which a navigator's timer can fire outside `act`.
+afterEach(() => cleanup());
 
 let consoleMessages = [];
 
