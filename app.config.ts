@@ -71,6 +71,10 @@ export default function addBuildSettings({
       ja: getLocaleStrings(systemTexts.ja, hasTrackingPrompt),
       en: getLocaleStrings(systemTexts.en, hasTrackingPrompt),
     },
+    plugins: [
+      ...(config.plugins ?? []),
+      ...(hasTrackingPrompt ? [] : ['./plugins/withoutTrackingFrameworks']),
+    ],
     extra: { ...config.extra, hasTrackingPrompt, releaseSettings },
   };
 }

@@ -112,6 +112,10 @@ describe('the default build', () => {
     );
   });
 
+  it('adopts the scene life cycle, without which an Xcode 27 build fails at launch', () => {
+    expect(project.readFile(INFO_PLIST_PATH)).toContain('UIApplicationSceneManifest');
+  });
+
   it('has no microphone prompt on iOS', () => {
     expect(project.readFile(INFO_PLIST_PATH)).not.toContain('NSMicrophoneUsageDescription');
   });
@@ -139,6 +143,16 @@ describe('a build with TRACKING_PROMPT=off', () => {
     'ios/LabelMikke/Supporting/en.lproj/InfoPlist.strings',
   ])('has no tracking usage description in %s', (filePath) => {
     expect(project.readFile(filePath)).not.toContain('NSUserTrackingUsageDescription');
+  });
+
+  it('does not link the tracking module', () => {
+    expect(project.readFile('ios/Podfile')).toContain(
+      "use_expo_modules!(exclude: ['expo-tracking-transparency'])",
+    );
+  });
+
+  it("passes the setting to Xcode's build scripts", () => {
+    expect(project.readFile('ios/.xcode.env')).toMatch(/^export TRACKING_PROMPT=off$/m);
   });
 });
 

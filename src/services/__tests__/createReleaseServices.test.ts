@@ -4,7 +4,10 @@ import { Platform } from 'react-native';
 import { createReleaseServices } from '../createReleaseServices';
 
 jest.mock('expo-constants', () => ({ expoConfig: {} }));
-jest.mock('expo-tracking-transparency', () => ({}));
+// As in a build with TRACKING_PROMPT=off, which must start without the native module.
+jest.mock('expo-tracking-transparency', () => {
+  throw new Error("Cannot find native module 'ExpoTrackingTransparency'");
+});
 
 function createServicesForBuild({ hasTrackingPrompt = true } = {}) {
   Constants.expoConfig.extra = {
