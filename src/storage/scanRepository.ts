@@ -17,7 +17,7 @@ const scanSchema = z.object({
   id: z.string(),
   createdAt: z.iso.datetime(),
   imageFileNames: z.array(z.string()),
-  imageCrops: z.prefault(z.array(rectSchema), []),
+  imageCrops: z.array(rectSchema),
   rawText: z.string(),
   editedText: z.nullable(z.string()),
   productName: z.nullable(z.string()),
@@ -27,6 +27,7 @@ const scanSchema = z.object({
   analysisVersion: z.string(),
   matchedAdditiveIds: z.array(z.string()),
   additivePurposes: z.array(z.enum(PURPOSES)),
+  useEntryIds: z.array(z.string()),
   allergenIds: z.array(z.string()),
   unmatchedTokens: z.array(z.string()),
 });

@@ -40,13 +40,15 @@ function findKeyRange(text: string, within: TextRange, key: string): TextRange |
 }
 
 function findTermRange(analysis: LabelAnalysis, term: SearchTerm): TextRange | undefined {
-  const { text, additives, allergens, unmatchedTokens } = analysis;
+  const { text, additives, allergens, ingredients } = analysis;
   const additive = additives.find(
-    ({ entryId, purpose }) => term.itemIds.has(entryId) || term.purposes.includes(purpose),
+    ({ entryId, useEntryIds, purpose }) =>
+      [entryId, ...useEntryIds].some((id) => term.itemIds.has(id)) ||
+      term.purposes.includes(purpose),
   );
   if (term.isNameOfUse) {
-    const token = unmatchedTokens.find((unmatched) => unmatched.text.includes(term.key));
-    return additive?.ranges[0] ?? (token && findKeyRange(text, token.range, term.key));
+    const ingredient = ingredients.find((token) => token.text.includes(term.key));
+    return ingredient ? findKeyRange(text, ingredient.range, term.key) : additive?.ranges[0];
   }
   return (
     findKeyRange(text, { start: 0, end: text.length }, term.key) ??

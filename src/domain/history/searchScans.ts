@@ -1,34 +1,58 @@
 import { memoizeByIdentity } from '@/domain/avoidList/memoizeByIdentity';
+import type { Purpose } from '@/domain/dictionary/purpose';
 import { getScanText, type Scan } from '@/domain/scan/scan';
 
 import { joinSearchKeys, type SearchTerm } from './searchTerms';
 
+/** The start of the private use area, whose characters mean nothing in a pattern. */
+const FIRST_TAG_CODE = 0xe000;
+
+const charactersByTag = new Map<string, string>();
+
+function getTagCharacter(tag: string): string {
+  let character = charactersByTag.get(tag);
+  if (character === undefined) {
+    character = String.fromCharCode(FIRST_TAG_CODE + charactersByTag.size);
+    charactersByTag.set(tag, character);
+  }
+  return character;
+}
+
+/**
+ * Encodes each id and purpose as one character. A character class then tests all of a scan's ids in
+ * one native call, which without a JIT compiler is several times faster than a loop.
+ */
+function encodeTags(itemIds: Iterable<string>, purposes: Purpose[]): string {
+  return [...itemIds, ...purposes.map((purpose) => `purpose:${purpose}`)]
+    .map(getTagCharacter)
+    .join('');
+}
+
 /** Normalizing a scan's text costs far more than searching it, so loading calls this in advance. */
 export const indexScan = memoizeByIdentity((scan: Scan) => ({
   textKeys: joinSearchKeys([scan.productName ?? '', getScanText(scan)]),
-  itemIds: scan.allergenIds.concat(scan.matchedAdditiveIds),
+  unmatchedText: scan.unmatchedTokens.join('\n'),
+  tags: encodeTags(
+    scan.allergenIds.concat(scan.matchedAdditiveIds, scan.useEntryIds),
+    scan.additivePurposes,
+  ),
 }));
 
-function createTermFilter(term: SearchTerm): (scan: Scan) => boolean {
-  const { key, itemIds, purposes, isNameOfUse } = term;
-  const isNamedItem = (itemId: string): boolean => itemIds.has(itemId);
+function filterByTerm(scans: Scan[], { key, itemIds, purposes, isNameOfUse }: SearchTerm): Scan[] {
+  const tags = encodeTags(itemIds, purposes);
+  const tagPattern = tags === '' ? null : new RegExp(`[${tags}]`);
 
-  return (scan) => {
+  return scans.filter((scan) => {
     const index = indexScan(scan);
     // The name of a use counts as text only within an ingredient: 発酵調味料, but not 着色料不使用.
-    const isInText =
-      index.textKeys.includes(key) &&
-      (!isNameOfUse || scan.unmatchedTokens.some((token) => token.includes(key)));
     return (
-      isInText ||
-      (purposes.length > 0 &&
-        purposes.some((purpose) => scan.additivePurposes.includes(purpose))) ||
-      (itemIds.size > 0 && index.itemIds.some(isNamedItem))
+      tagPattern?.test(index.tags) ||
+      (isNameOfUse ? index.unmatchedText : index.textKeys).includes(key)
     );
-  };
+  });
 }
 
 /** Returns the scans that match every term, in their given order. */
 export function searchScans(scans: Scan[], terms: SearchTerm[]): Scan[] {
-  return terms.reduce((matches, term) => matches.filter(createTermFilter(term)), scans);
+  return terms.reduce(filterByTerm, scans);
 }

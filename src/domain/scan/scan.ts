@@ -11,6 +11,8 @@ export interface ScanSummary {
   analysisVersion: string;
   matchedAdditiveIds: string[];
   additivePurposes: Purpose[];
+  /** The entries of the uses that are printed before an additive: 発色剤 in `発色剤(亜硝酸Na)`. */
+  useEntryIds: string[];
   allergenIds: string[];
   unmatchedTokens: string[];
 }

@@ -39,6 +39,7 @@ export function summarizeScan(scan: Omit<Scan, keyof ScanSummary>): Scan {
     analysisVersion: ANALYSIS_VERSION,
     matchedAdditiveIds: additives.map(({ entryId }) => entryId),
     additivePurposes: [...new Set(additives.map(({ purpose }) => purpose))],
+    useEntryIds: [...new Set(additives.flatMap(({ useEntryIds }) => useEntryIds))],
     allergenIds: allergens.map(({ allergenId }) => allergenId),
     unmatchedTokens: unmatchedTokens.map(({ text }) => text),
   };

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { indexScan } from '@/domain/history/searchScans';
+import { getTermIndex } from '@/domain/history/searchTerms';
 import { editScan } from '@/domain/scan/editScan';
 import type { Scan } from '@/domain/scan/scan';
 import { hasCurrentSummary, summarizeScan } from '@/domain/scan/scanAnalysis';
@@ -17,7 +18,10 @@ export type { ScanChanges, ScanInput, ScanPhoto, ScansState } from './scansState
 
 /** Each is about half a frame of work; see the history benchmark. */
 const READ_BATCH_SIZE = 50;
-const ANALYSIS_BATCH_SIZE = 10;
+const ANALYSIS_BATCH_SIZE = 5;
+
+/** On iOS, each write rewrites one file that holds every value of up to 1,024 characters. */
+const WRITE_BATCH_SIZE = 100;
 
 export function createScansStore(
   services: Pick<Services, 'keyValueStorage' | 'imageStore' | 'generateId'>,
@@ -101,11 +105,15 @@ export function createScansStore(
     }
 
     async function reanalyzeBatch(outdatedScans: Scan[]): Promise<void> {
-      // An edit or a deletion since the list was made has replaced the object. A later one is
-      // queued after this write.
-      const scans = outdatedScans
-        .filter((scan) => scansById.get(scan.id) === scan)
-        .map(summarizeScan);
+      const summarizedScans: Scan[] = [];
+      await runInBatches(outdatedScans, ANALYSIS_BATCH_SIZE, async (batch) => {
+        summarizedScans.push(...batch.map(summarizeScan));
+      });
+      // An edit or a deletion in the meantime has replaced the object. A later one is queued after
+      // this write.
+      const scans = summarizedScans.filter(
+        ({ id }, index) => scansById.get(id) === outdatedScans[index],
+      );
       putScans(scans);
       // A summary that cannot be stored is derived again at the next load.
       await enqueueTask(() => repository.writeRecords(scans)).catch(() => undefined);
@@ -130,8 +138,10 @@ export function createScansStore(
         set({ loadStatus: 'loading', unreadableCount: 0 });
         try {
           await runInBatches((await repository.listKeys()).reverse(), READ_BATCH_SIZE, readBatch);
+          // Builds the index now, so that the first search does not have to.
+          getTermIndex();
           const outdatedScans = get().scans.filter((scan) => !hasCurrentSummary(scan));
-          await runInBatches(outdatedScans, ANALYSIS_BATCH_SIZE, reanalyzeBatch);
+          await runInBatches(outdatedScans, WRITE_BATCH_SIZE, reanalyzeBatch);
           set({ loadStatus: 'loaded' });
         } catch {
           set({ loadStatus: 'failed' });

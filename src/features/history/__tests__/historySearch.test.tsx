@@ -1,0 +1,110 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { createDeferred } from '@dev/testing/deferred';
+import { renderApp } from '@dev/testing/renderApp';
+import { enterText, openTab } from '@dev/testing/userActions';
+
+const SEARCH_FIELD = '商品名・原材料・添加物で検索';
+const DEBOUNCE_DELAY_MS = 200;
+const SCANS = [
+  { productName: 'ビスケット', rawText: '小麦粉、砂糖／着色料（赤102）' },
+  { productName: 'せんべい', rawText: '原材料名 うるち米、食塩\n着色料不使用' },
+  { productName: 'ゼリー', rawText: '砂糖、ぶどう果汁／クチナシ色素、香料' },
+  { productName: 'おかゆ', rawText: '精白米、しらす' },
+  { productName: 'ウインナー', rawText: '豚肉、食塩／保存料（ソルビン酸）' },
+];
+
+async function typeQuery(query: string) {
+  await enterText(SEARCH_FIELD, query);
+  await act(() => jest.advanceTimersByTimeAsync(DEBOUNCE_DELAY_MS));
+}
+
+async function searchHistory(query: string) {
+  const services = await renderApp({ scans: SCANS });
+  await openTab('履歴');
+  await typeQuery(query);
+  return services;
+}
+
+function listVisibleNames() {
+  return SCANS.map(({ productName }) => productName).filter((name) => screen.queryByText(name));
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+describe('acceptance check 10', () => {
+  it('lists only the scans that contain a colouring for 着色料', async () => {
+    await searchHistory('着色料');
+
+    expect(listVisibleNames()).toEqual(['ビスケット', 'ゼリー']);
+  });
+});
+
+it('shows the number of results', async () => {
+  await searchHistory('着色料');
+
+  expect(screen.getByRole('heading', { name: '2件' })).toBeOnTheScreen();
+});
+
+it('shows the words of the label that match', async () => {
+  await searchHistory('着色料');
+
+  expect(screen.getByText('…クチナシ色素、香料')).toBeOnTheScreen();
+});
+
+it('searches once for several quick keystrokes, and reports only the count', async () => {
+  const services = await renderApp({ scans: SCANS });
+  await openTab('履歴');
+
+  await enterText(SEARCH_FIELD, 'し');
+  await typeQuery('しらす');
+
+  expect(services.analyticsSink.queuedEvents).toEqual([
+    { name: 'historySearched', resultCount: 1 },
+  ]);
+});
+
+it.each(['メロン', '{{query}}', '$t(common.me)'])(
+  'repeats the query %s when nothing matches',
+  async (query) => {
+    await searchHistory(query);
+
+    expect(screen.getByText(`「${query}」に一致する履歴はありません`)).toBeOnTheScreen();
+  },
+);
+
+it('clears the search from the no-results state', async () => {
+  await searchHistory('メロン');
+
+  await act(async () => fireEvent.press(screen.getByText('検索をクリア')));
+
+  expect(screen.getByLabelText(SEARCH_FIELD)).toHaveDisplayValue('');
+  expect(listVisibleNames()).toHaveLength(5);
+});
+
+describe('while the history is loading', () => {
+  async function searchDuringLoad(query: string) {
+    const { keyValueStorage } = await renderApp({ scans: SCANS });
+    const keys = createDeferred<string[]>();
+    jest.spyOn(keyValueStorage, 'getAllKeys').mockReturnValue(keys.promise);
+    await openTab('履歴');
+    await typeQuery(query);
+    return () => act(async () => keys.resolve([...keyValueStorage.entries.keys()]));
+  }
+
+  it('does not report that nothing matches', async () => {
+    await searchDuringLoad('しらす');
+
+    expect(screen.queryByText(/一致する履歴はありません/)).toBeNull();
+    expect(screen.getByRole('progressbar')).toBeOnTheScreen();
+  });
+
+  it('applies the query to the scans that arrive', async () => {
+    const finishLoad = await searchDuringLoad('しらす');
+
+    await finishLoad();
+
+    expect(listVisibleNames()).toEqual(['おかゆ']);
+  });
+});
