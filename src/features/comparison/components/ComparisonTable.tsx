@@ -1,0 +1,127 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { ListCard } from '@/components/ListCard';
+import { PurposeTile } from '@/components/PurposeTile';
+import { RadioMark } from '@/components/RadioMark';
+import { Touchable } from '@/components/Touchable';
+import type { ComparedItem, ComparisonRow } from '@/domain/comparison/compareLabels';
+import { getAllergen, getAllergenName } from '@/domain/dictionary/allergens';
+import { getEntry, getEntryName } from '@/domain/dictionary/entries';
+import type { Language } from '@/domain/language';
+import { useLanguage } from '@/i18n/useLanguage';
+import { spacing } from '@/theme/tokens';
+
+import { PresenceMark } from './PresenceMark';
+import { TableRow } from './TableRow';
+
+const PRODUCT_ORDINALS = [1, 2];
+
+function getItemName(item: ComparedItem, language: Language): string {
+  switch (item.type) {
+    case 'allergen':
+      return getAllergenName(getAllergen(item.id), language);
+    case 'additive':
+      return getEntryName(getEntry(item.id), language);
+    case 'word':
+      return item.word;
+  }
+}
+
+interface ItemRowProps {
+  row: ComparisonRow;
+  onOpenCard: (itemId: string) => void;
+}
+
+/** A screen reader hears the row as one sentence, since it has no notion of the columns. */
+function ItemRow({ row: { item, cells, isAvoided }, onOpenCard }: ItemRowProps): ReactElement {
+  const { t } = useTranslation();
+  const name = getItemName(item, useLanguage());
+  const spokenLabel = [
+    isAvoided ? t('common.avoidedItem', { name }) : name,
+    ...cells.map((cell, index) =>
+      t('comparison.spokenCell', {
+        number: index + 1,
+        presence: t(`comparison.presence.${cell?.presence ?? 'notFound'}`),
+      }),
+    ),
+  ].join(t('common.listSeparator'));
+
+  const content = (
+    <TableRow
+      label={
+        <>
+          {item.type === 'additive' && <PurposeTile purpose={item.purpose} size={24} />}
+          <AppText variant="labelBold" style={styles.name}>
+            {name}
+          </AppText>
+        </>
+      }
+      cells={cells.map((cell, columnIndex) => (
+        <PresenceMark key={columnIndex} cell={cell} />
+      ))}
+    />
+  );
+
+  return item.type === 'word' ? (
+    <View accessible aria-label={spokenLabel}>
+      {content}
+    </View>
+  ) : (
+    <Touchable aria-label={spokenLabel} onPress={() => onOpenCard(item.id)}>
+      {content}
+    </Touchable>
+  );
+}
+
+interface ComparisonTableProps extends Pick<ItemRowProps, 'onOpenCard'> {
+  itemType: ComparedItem['type'];
+  /** Rows of other item types are left out. */
+  rows: ComparisonRow[];
+}
+
+/** An empty allergen or additive table stays and says so; an empty table of words is hidden. */
+export function ComparisonTable({
+  itemType,
+  rows,
+  onOpenCard,
+}: ComparisonTableProps): ReactElement | null {
+  const { t } = useTranslation();
+  const tableRows = rows.filter(({ item }) => item.type === itemType);
+  if (tableRows.length === 0 && itemType === 'word') {
+    return null;
+  }
+
+  const columnHeaders = PRODUCT_ORDINALS.map((ordinal) => (
+    <View key={ordinal} aria-hidden>
+      <RadioMark isSelected ordinal={ordinal} />
+    </View>
+  ));
+  return (
+    <ListCard>
+      <TableRow
+        label={
+          <AppText variant="heading" role="heading">
+            {t(`comparison.tables.${itemType}`)}
+          </AppText>
+        }
+        cells={columnHeaders}
+      />
+      {tableRows.map((row) => (
+        <ItemRow key={row.item.id} row={row} onOpenCard={onOpenCard} />
+      ))}
+      {tableRows.length === 0 && (
+        <AppText variant="label" color="textSecondary" style={styles.nothingFound}>
+          {t('comparison.nothingFound')}
+        </AppText>
+      )}
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  name: { flexShrink: 1 },
+  nothingFound: { paddingVertical: spacing.md },
+});

@@ -1,0 +1,92 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { AvoidFlag } from '@/components/AvoidFlag';
+import { getCardStyle } from '@/components/Card';
+import { RadioMark } from '@/components/RadioMark';
+import { ScanThumbnail } from '@/components/ScanThumbnail';
+import { Touchable } from '@/components/Touchable';
+import { findAvoidHits } from '@/domain/avoidList/findAvoidHits';
+import { countAvoidedItems } from '@/domain/profile/profile';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useProfiles } from '@/hooks/useProfiles';
+import type { LoadedScan } from '@/hooks/useScan';
+import { createUseStyles } from '@/theme/createUseStyles';
+import { useTheme } from '@/theme/theme';
+import { corners, spacing } from '@/theme/tokens';
+
+interface ProductCardProps {
+  product: LoadedScan;
+  ordinal: number;
+  onPress: () => void;
+}
+
+export function ProductCard({
+  product: { scan, analysis },
+  ordinal,
+  onPress,
+}: ProductCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const { selectedProfile } = useProfiles();
+
+  const name = scan.productName ?? t('common.unnamedLabel');
+  const hitCount = findAvoidHits(analysis, selectedProfile).length;
+  const hasHits = hitCount > 0;
+  const summary = hasHits
+    ? t('comparison.hitCount', { count: hitCount })
+    : t(countAvoidedItems(selectedProfile) > 0 ? 'comparison.noHits' : 'comparison.emptyAvoidList');
+
+  return (
+    <Touchable
+      aria-label={[ordinal, name, summary].join(t('common.listSeparator'))}
+      onPress={() => onPress()}
+      style={[styles.card, !isLargeText && styles.column]}
+    >
+      <View style={styles.header}>
+        {!isLargeText && <ScanThumbnail imageFileName={scan.imageFileNames[0]} size={44} />}
+        <RadioMark isSelected ordinal={ordinal} />
+      </View>
+      <AppText variant="labelBold" style={styles.name}>
+        {name}
+      </AppText>
+      <View style={[styles.summary, hasHits && styles.highlighted]}>
+        {hasHits && (
+          <View>
+            <AvoidFlag color={colors.onHighlight} size={13} />
+          </View>
+        )}
+        <AppText
+          variant={hasHits ? 'labelBold' : 'label'}
+          color={hasHits ? 'onHighlight' : 'textSecondary'}
+          style={styles.summaryText}
+        >
+          {summary}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createUseStyles((theme) => ({
+  card: { ...getCardStyle(theme), gap: spacing.sm, padding: spacing.md },
+  column: { flex: 1 },
+  header: { flexDirection: 'row', justifyContent: 'space-between' },
+  name: { flexGrow: 1 },
+  summary: {
+    ...corners.chip,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingLeft: spacing.sm,
+    paddingRight: spacing.xs,
+    paddingVertical: 5,
+    backgroundColor: theme.colors.surfaceSecondary,
+  },
+  highlighted: { backgroundColor: theme.colors.highlight },
+  summaryText: { flexShrink: 1 },
+}));
