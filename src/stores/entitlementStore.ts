@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import {
@@ -14,6 +15,9 @@ import { createEntitlementRepository } from '@/storage/entitlementRepository';
 import { createTaskQueue } from './taskQueue';
 
 const UNCHECKED_ENTITLEMENT: CachedEntitlement = { ...FREE_ENTITLEMENT, checkedAt: null };
+
+/** `Billing` does not report a declined purchase. Any refresh still finds one approved after this. */
+const PENDING_PURCHASE_TIMEOUT_MS = millisecondsInDay;
 
 export type PurchaseOutcome = PurchaseResult['status'] | 'failed';
 
@@ -40,6 +44,7 @@ export function createEntitlementStore({
 }: Pick<Services, 'keyValueStorage' | 'billing'>): StoreApi<EntitlementState> {
   const repository = createEntitlementRepository(keyValueStorage);
   const enqueueWrite = createTaskQueue();
+  let pendingDeadlineMs = 0;
   let startedRefreshCount = 0;
   /** The refreshes numbered up to this one started before the cached answer, so theirs is ignored. */
   let supersededRefreshCount = 0;
@@ -51,7 +56,8 @@ export function createEntitlementStore({
         ...mergeEntitlement(get().entitlement, reported),
         checkedAt: new Date().toISOString(),
       };
-      const hasPendingPurchase = get().hasPendingPurchase && !entitlement.isPremium;
+      const hasPendingPurchase =
+        get().hasPendingPurchase && !entitlement.isPremium && Date.now() < pendingDeadlineMs;
       set({ entitlement, hasPendingPurchase, isStale: false });
       // A failed write loses nothing: the app store reports the entitlement again at the next launch.
       enqueueWrite(() => repository.writeRecord(entitlement)).catch(() => undefined);
@@ -92,6 +98,7 @@ export function createEntitlementStore({
           if (result.status === 'purchased') {
             cacheEntitlement(result.entitlement);
           } else if (result.status === 'pending') {
+            pendingDeadlineMs = Date.now() + PENDING_PURCHASE_TIMEOUT_MS;
             set({ hasPendingPurchase: true });
           }
           return result.status;

@@ -10,11 +10,11 @@ export const premium = {
     remaining_other: 'あと{{count}}回',
     explanationTitle: '無料スキャンについて',
     lifetimeTitle: 'はじめの{{scanCount}}回',
-    lifetimeDetail: '期限はなく、先に使われます',
+    lifetimeDetail: '期限はありません',
     dailyTitle: '毎日{{scanCount}}回',
-    dailyDetail: '日付が変わると、また使えます',
-    countingTitle: '新しいラベルを調べたときだけ数えます',
-    countingDetail: '再読み取りや文字の修正は数えません。\n履歴と辞書はいつでも使えます。',
+    dailyDetail: '0時に元に戻ります',
+    countingTitle: '数えるのは新しく調べたときだけ',
+    countingDetail: '再読み取りや修正は数えません。\n履歴と辞書はいつでも使えます。',
     exhaustedTitle: '今日の無料スキャンは使いきりました',
     exhaustedDetail: '明日また1回使えます。履歴の修正はいつでも。',
   },
@@ -69,7 +69,7 @@ export const premium = {
   notices: {
     offline: {
       title: '$t(common.needsConnection)',
-      detail: '接続してから、もう一度お試しください。',
+      detail: '接続後にもう一度お試しください。',
     },
     pending: {
       title: '購入の承認を待っています',
@@ -97,7 +97,7 @@ export const premium = {
   },
   active: {
     title: 'プレミアムをご利用中です',
-    message: '気になるラベルを、何回でもスキャンできます。',
+    message: '何回でもスキャンできます。',
     trialEnd: '無料体験の終了',
     nextRenewal: '次の更新日',
     manage: 'プランの確認・解約',

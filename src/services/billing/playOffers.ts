@@ -13,8 +13,8 @@ export interface PlanOffer {
   offerToken: string;
 }
 
-/** Google Play can combine units: `P4W2D` is a 30-day trial. */
-function parseTrialPeriod(billingPeriod: string): TrialPeriod {
+/** Google Play can combine units: `P4W2D` is a 30-day trial. Null for months mixed with days. */
+function parseTrialPeriod(billingPeriod: string): TrialPeriod | null {
   const [, years = 0, months = 0, weeks = 0, days = 0] =
     ISO_PERIOD_PATTERN.exec(billingPeriod) ?? [];
   const monthCount = Number(years) * monthsInYear + Number(months);
@@ -25,7 +25,7 @@ function parseTrialPeriod(billingPeriod: string): TrialPeriod {
   if (monthCount > 0 && dayCount === 0) {
     return { unit: 'month', count: monthCount };
   }
-  throw new Error(`Unsupported trial with billingPeriod=${billingPeriod}`);
+  return null;
 }
 
 /** An offer with a discounted phase does not count: the Premium screen would misstate its price. */

@@ -44,7 +44,13 @@ function buildEntitlement(
 
 export function createStoreKitBilling(storeKit: StoreKitModule, productIds: ProductIds): Billing {
   async function getEntitlement(): Promise<Entitlement> {
-    return buildEntitlement(await storeKit.getCurrentEntitlements(), productIds);
+    const transactions = await storeKit.getCurrentEntitlements();
+    const entitlement = buildEntitlement(transactions, productIds);
+    // Verification can fail for a genuine purchase, so a failure neither grants nor revokes access.
+    if (!entitlement.isPremium && transactions.some(({ isVerified }) => !isVerified)) {
+      throw new Error('StoreKit returned a current entitlement with isVerified=false');
+    }
+    return entitlement;
   }
 
   return {
@@ -75,7 +81,7 @@ export function createStoreKitBilling(storeKit: StoreKitModule, productIds: Prod
 
     async restore() {
       // StoreKit usually has the purchase already, which spares the user the sign-in prompt.
-      const entitlement = await getEntitlement();
+      const entitlement = buildEntitlement(await storeKit.getCurrentEntitlements(), productIds);
       if (entitlement.isPremium) {
         return entitlement;
       }

@@ -73,6 +73,17 @@ it.each(['refreshEntitlement', 'restorePurchases'])(
   },
 );
 
+it('stops waiting for a pending purchase after a day', async () => {
+  jest.useFakeTimers({ now: new Date('2027-01-09T00:41:00Z') });
+  services.billing.state.setState({ purchaseOutcome: 'pending' });
+  await store.getState().purchasePlan('yearly');
+
+  jest.setSystemTime(new Date('2027-01-10T00:41:00Z'));
+  await store.getState().refreshEntitlement();
+
+  expect(store.getState().hasPendingPurchase).toBe(false);
+});
+
 describe('a slow refresh', () => {
   it('does not overwrite a later purchase', async () => {
     const answerRefresh = startSlowRefresh();

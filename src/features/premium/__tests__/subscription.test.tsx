@@ -23,7 +23,7 @@ describe('Subscribe', () => {
 
     expect(screen.getByText(ACTIVE_TITLE)).toBeOnTheScreen();
     expect(screen.getByText('月額')).toBeOnTheScreen();
-    expect(screen.getByText('2027年1月16日 9:41')).toBeOnTheScreen();
+    expect(screen.getByText('1月16日 9:41')).toBeOnTheScreen();
   });
 
   it('starts one purchase on a double tap', async () => {

@@ -48,7 +48,7 @@ export function ActiveSubscription({ entitlement }: { entitlement: Entitlement }
               title={t(
                 phase === 'trial' ? 'premium.active.trialEnd' : 'premium.active.nextRenewal',
               )}
-              value={formatDate(periodEndsAt, phase === 'trial' ? 'fullDateTime' : 'fullDate')}
+              value={formatDate(periodEndsAt, phase === 'trial' ? 'monthDayTime' : 'fullDate')}
             />
           )}
           <ManageSubscriptionRow />

@@ -135,17 +135,26 @@ describe('getEntitlement', () => {
 
   it.each([
     ['no transaction', []],
-    ['an unverified transaction', [{ ...TRANSACTION, isVerified: false }]],
     ['another product', [{ ...TRANSACTION, productId: 'other' }]],
   ])('grants nothing for %s', async (_description, transactions) => {
     storeKit.getCurrentEntitlements.mockResolvedValue(transactions);
 
     expect((await billing.getEntitlement()).isPremium).toBe(false);
   });
+
+  it('rejects for an unverified transaction instead of reporting no purchase', async () => {
+    storeKit.getCurrentEntitlements.mockResolvedValue([{ ...TRANSACTION, isVerified: false }]);
+
+    await expect(billing.getEntitlement()).rejects.toThrow('isVerified=false');
+  });
 });
 
 describe('restore', () => {
-  it('finds a purchase that appears only after a sync', async () => {
+  it.each([
+    ['absent', []],
+    ['unverified', [{ ...TRANSACTION, isVerified: false }]],
+  ])('finds a purchase that is %s before the sync', async (_description, transactions) => {
+    storeKit.getCurrentEntitlements.mockResolvedValue(transactions);
     storeKit.syncTransactions.mockImplementation(async () => {
       storeKit.getCurrentEntitlements.mockResolvedValue([TRANSACTION]);
     });
