@@ -12,13 +12,20 @@ interface EmptyStateProps extends PropsWithChildren {
   message?: string;
   /** The illustration's badge; without one it shows the magnifier. */
   icon?: IconComponent;
+  hasIllustration?: boolean;
 }
 
 /** Centers itself in a scrolling body. The children are its actions. */
-export function EmptyState({ title, message, icon, children }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  title,
+  message,
+  icon,
+  hasIllustration = true,
+  children,
+}: EmptyStateProps): ReactElement {
   return (
     <View style={styles.container}>
-      <StateIllustration icon={icon} />
+      {hasIllustration && <StateIllustration icon={icon} />}
       <View style={styles.group}>
         <AppText variant="title" role="heading" align="center">
           {title}

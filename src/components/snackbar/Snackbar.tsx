@@ -22,9 +22,11 @@ export function Snackbar(): ReactNode {
     return null;
   }
 
-  const { message, action } = snackbar.request;
+  const { message, action, extraOffset = 0 } = snackbar.request;
   return (
-    <KeyboardStickyView style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <KeyboardStickyView
+      style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET + extraOffset }]}
+    >
       <View style={styles.snackbar}>
         <AppText color="background" style={styles.message}>
           {message}

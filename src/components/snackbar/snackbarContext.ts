@@ -2,6 +2,8 @@ import { createContext, useContext } from 'react';
 
 export interface SnackbarRequest {
   message: string;
+  /** Raises the snackbar by this many points, over controls that must stay reachable. */
+  extraOffset?: number;
   action?: { label: string; onPress: () => void };
   /** Called when the snackbar times out or is replaced, and not when its action is pressed. */
   onExpire?: () => void;
