@@ -22,13 +22,11 @@ export async function pickSample(app: AppDriver, fileName: string): Promise<void
 
 export async function pickCorruptPhoto(app: AppDriver): Promise<void> {
   await app.pressButton(app.t('scan.fromPhoto'));
-  await app.page
-    .locator('input[type=file]')
-    .setInputFiles({
-      name: 'corrupt.jpg',
-      mimeType: 'image/jpeg',
-      buffer: Buffer.from('not a JPEG'),
-    });
+  await app.page.locator('input[type=file]').setInputFiles({
+    name: 'corrupt.jpg',
+    mimeType: 'image/jpeg',
+    buffer: Buffer.from('not a JPEG'),
+  });
 }
 
 export function getTextField(app: AppDriver, name: string = app.t('review.readText')): Locator {

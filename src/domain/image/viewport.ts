@@ -14,11 +14,11 @@ const HANDLE_REACH = 24;
 /** Relative to the scale at which the whole image fits. */
 const MAX_ZOOM = 5;
 
-/** Returns the largest scale at which `size` fits in `viewSize` with `margin` on every side. */
-export function getFitScale(size: Size, viewSize: Size, margin: number): number {
+/** Returns the largest scale at which `size` fits in `viewSize` with the margin on every side. */
+function getFitScale(size: Size, viewSize: Size): number {
   return Math.min(
-    (viewSize.width - 2 * margin) / size.width,
-    (viewSize.height - 2 * margin) / size.height,
+    (viewSize.width - 2 * VIEW_MARGIN) / size.width,
+    (viewSize.height - 2 * VIEW_MARGIN) / size.height,
   );
 }
 
@@ -33,7 +33,7 @@ export function projectCrop(crop: Rect, { scale, x, y }: Viewport): Rect {
 
 /** Pans and zooms out no more than is needed to show all of `crop`, so one drag reaches any pixel. */
 export function revealCrop(viewport: Viewport, crop: Rect, viewSize: Size): Viewport {
-  const scale = Math.min(viewport.scale, getFitScale(crop, viewSize, VIEW_MARGIN));
+  const scale = Math.min(viewport.scale, getFitScale(crop, viewSize));
 
   function getOffset(axis: keyof Point, dimension: keyof Size): number {
     const viewCenter = viewSize[dimension] / 2;
@@ -49,10 +49,7 @@ export function revealCrop(viewport: Viewport, crop: Rect, viewSize: Size): View
 
 /** Zooms in on `crop`, centering it as far as that leaves no part of the view needlessly empty. */
 export function focusOnCrop(crop: Rect, imageSize: Size, viewSize: Size): Viewport {
-  const scale = Math.min(
-    getFitScale(crop, viewSize, VIEW_MARGIN),
-    getFitScale(imageSize, viewSize, VIEW_MARGIN) * MAX_ZOOM,
-  );
+  const scale = Math.min(getFitScale(crop, viewSize), getFitScale(imageSize, viewSize) * MAX_ZOOM);
 
   function getOffset(axis: keyof Point, dimension: keyof Size): number {
     const freeLength = viewSize[dimension] - imageSize[dimension] * scale;

@@ -30,7 +30,7 @@ export const review: typeof japanese = {
   },
   unreadable: {
     title: "Couldn't read the label",
-    message: 'Fit the area to the text and try again.',
+    message: 'Adjust the area and try again.',
     aiReadDetail: 'For faded print. You confirm first.',
     typeDetail: 'Copy the list from the label',
     reportDetail: 'Anonymous, to improve reading',

@@ -28,7 +28,7 @@ export function ReportSheet({ report }: { report: ReportUpload }): ReactElement 
       title={t('report.title')}
       actions={
         <>
-          {failure && (
+          {failure && !isKeyboardVisible && (
             <View style={styles.notice}>
               <UploadFailureNotice
                 failure={failure}

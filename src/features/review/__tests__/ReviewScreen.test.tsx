@@ -211,6 +211,17 @@ describe('typed text', () => {
     ]);
   });
 
+  it('takes a separator key after the text typed since the last one', async () => {
+    await renderApp();
+    await pressButton('文字を入力');
+
+    await pressButton('始めかっこを入力');
+    await enterText('原材料名', '（赤102');
+    await pressButton('終わりかっこを入力');
+
+    expect(screen.getByLabelText('原材料名')).toHaveDisplayValue('（赤102）');
+  });
+
   it('takes separator keys at the caret', async () => {
     await renderApp();
     await pressButton('文字を入力');

@@ -1,22 +1,19 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { getFitScale } from '@/domain/image/viewport';
 import { getSelectedPart } from '@/domain/scanDraft/scanDraft';
 import { useScanDraft } from '@/hooks/useScanDraft';
-import { createUseStyles } from '@/theme/createUseStyles';
 import { corners, spacing } from '@/theme/tokens';
 
 import { usePhotoViewSize } from '../hooks/usePhotoViewSize';
 
 const COMPACT_HEIGHT = 120;
 
-/** The selected photo's crop alone, to copy from while the keyboard is open. */
+/** The crop alone, to copy from while the keyboard is open. It fills the width to stay legible, and scrolls. */
 export function CompactCrop(): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const viewSize = usePhotoViewSize(COMPACT_HEIGHT);
   const photo = useScanDraft((draft) => getSelectedPart(draft).photo);
   if (photo === null) {
@@ -24,39 +21,39 @@ export function CompactCrop(): ReactNode {
   }
 
   const { image, crop } = photo;
-  const scale = getFitScale(crop, viewSize, 0);
+  const scale = viewSize.width / crop.width;
+  const cropHeight = crop.height * scale;
+  const height = Math.min(viewSize.height, cropHeight);
   return (
     <View
       accessible
       role="img"
       aria-label={t('review.crop.compactLabel')}
-      style={[styles.view, viewSize]}
+      style={[styles.view, { width: viewSize.width, height }]}
     >
-      <View style={{ width: crop.width * scale, height: crop.height * scale, overflow: 'hidden' }}>
-        <Image
-          source={{ uri: image.uri }}
-          cachePolicy="none"
-          style={{
-            position: 'absolute',
-            left: -crop.x * scale,
-            top: -crop.y * scale,
-            width: image.width * scale,
-            height: image.height * scale,
-          }}
-        />
-      </View>
+      <ScrollView
+        keyboardShouldPersistTaps="always"
+        contentOffset={{ x: 0, y: (cropHeight - height) / 2 }}
+      >
+        <View style={{ height: cropHeight, overflow: 'hidden' }}>
+          <Image
+            source={{ uri: image.uri }}
+            cachePolicy="none"
+            allowDownscaling={false}
+            style={{
+              position: 'absolute',
+              left: -crop.x * scale,
+              top: -crop.y * scale,
+              width: image.width * scale,
+              height: image.height * scale,
+            }}
+          />
+        </View>
+      </ScrollView>
     </View>
   );
 }
 
-const useStyles = createUseStyles(({ colors }) => ({
-  view: {
-    ...corners.field,
-    alignSelf: 'center',
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    marginBottom: spacing.xs,
-    backgroundColor: colors.surfaceSecondary,
-  },
-}));
+const styles = StyleSheet.create({
+  view: { ...corners.field, alignSelf: 'center', overflow: 'hidden', marginBottom: spacing.xs },
+});

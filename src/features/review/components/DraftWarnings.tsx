@@ -4,12 +4,24 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { ReadWarnings } from '@/components/ReadWarnings';
 import { analyzeLabel } from '@/domain/label/analyzeLabel';
 import { MAX_LABEL_TEXT_LENGTH } from '@/domain/label/labelTextLimit';
+import { getDraftText } from '@/domain/scanDraft/scanDraft';
 import { useScanDraft, useScanDraftActions } from '@/hooks/useScanDraft';
 
+interface DraftWarningsProps {
+  /** For warnings below the field, which can disappear without moving it. */
+  hidesWhileTyping?: boolean;
+  onAddPhoto?: () => void;
+}
+
 /** Updates when a read ends or typing stops, since half-typed text always looks cut off. */
-export function DraftWarnings({ onAddPhoto }: { onAddPhoto?: () => void }): ReactElement {
+export function DraftWarnings({
+  hidesWhileTyping = false,
+  onAddPhoto,
+}: DraftWarningsProps): ReactElement {
   const { settleText } = useScanDraftActions();
-  const settledText = useScanDraft((draft) => draft.settledText);
+  const settledText = useScanDraft((draft) =>
+    hidesWhileTyping && draft.settledText !== getDraftText(draft) ? '' : draft.settledText,
+  );
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const warnings = useMemo(() => {
     const isAnalyzable = settledText !== '' && settledText.length <= MAX_LABEL_TEXT_LENGTH;

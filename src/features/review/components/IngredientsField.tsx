@@ -8,7 +8,7 @@ import type { TextRange } from '@/domain/text/textRange';
 import { useScanDraft, useScanDraftActions } from '@/hooks/useScanDraft';
 
 export interface IngredientsFieldHandle {
-  /** Replaces the selection, or appends when the field has not had one. */
+  /** Replaces the selection. */
   insertText: (insertedText: string) => void;
 }
 
@@ -17,6 +17,7 @@ export function IngredientsField({ ref }: { ref: Ref<IngredientsFieldHandle> }):
   const { editText, settleText } = useScanDraftActions();
   const { id: partId, text } = useScanDraft(getSelectedPart);
   const inputRef = useRef<TextInput>(null);
+  // Null while the caret is at the end of the text.
   const selectionRef = useRef<TextRange | null>(null);
   // Set only after an insertion: a selection that is always controlled breaks IME composition.
   const [forcedSelection, setForcedSelection] = useState<TextRange>();
@@ -44,6 +45,9 @@ export function IngredientsField({ ref }: { ref: Ref<IngredientsFieldHandle> }):
       selection={forcedSelection}
       onChangeText={(newText) => {
         setForcedSelection(undefined);
+        if (newText.startsWith(text)) {
+          selectionRef.current = null;
+        }
         editText(partId, newText);
       }}
       onSelectionChange={({ nativeEvent }) => {

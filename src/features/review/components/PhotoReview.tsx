@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { IconButton } from '@/components/IconButton';
-import { NavigationHeader } from '@/components/NavigationHeader';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { ConfirmationSheet } from '@/components/sheet/ConfirmationSheet';
 import { AiReadFailureNotice, AiReadSheet } from '@/features/aiRead';

@@ -1,6 +1,7 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { InlineNotice } from '@/components/InlineNotice';
@@ -31,17 +32,17 @@ export function TypedReview(): ReactElement {
       gap={spacing.lg}
       header={<ReviewHeader title={t(isNewScan ? 'scan.typeText' : 'review.typed.editTitle')} />}
       footer={
-        <>
+        <View style={{ gap: spacing.sm }}>
           {/* Below the field, the keyboard would cover them. */}
           {isKeyboardVisible && separatorKeys}
           <AnalyzeButton />
-        </>
+        </View>
       }
     >
       <ProductNameField />
       <IngredientsField ref={fieldRef} />
       {!isKeyboardVisible && separatorKeys}
-      <DraftWarnings />
+      <DraftWarnings hidesWhileTyping />
       <InlineNotice
         icon={Lightbulb}
         isAnnounced={false}

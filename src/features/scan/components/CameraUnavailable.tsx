@@ -4,11 +4,15 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import KeyboardIcon from 'lucide-react-native/icons/keyboard';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 
 import type { CameraProblem } from '../hooks/useCameraAccess';
+
+/** In a shorter window the illustration would push two of the three actions off the screen. */
+const MIN_ILLUSTRATED_WINDOW_HEIGHT = 640;
 
 interface CameraUnavailableProps {
   problem: CameraProblem;
@@ -26,9 +30,11 @@ export function CameraUnavailable({
   onTypeText,
 }: CameraUnavailableProps): ReactElement {
   const { t } = useTranslation();
+  const { height } = useWindowDimensions();
 
   return (
     <EmptyState
+      hasIllustration={height >= MIN_ILLUSTRATED_WINDOW_HEIGHT}
       icon={problem === 'notAsked' ? Camera : CameraOff}
       title={t(`scan.camera.${problem}.title`)}
       message={t(`scan.camera.${problem}.message`)}

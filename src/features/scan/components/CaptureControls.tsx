@@ -107,8 +107,8 @@ const useStyles = createUseStyles(({ colors }) => ({
   row: {
     ...contentColumn,
     flexDirection: 'row',
-    gap: spacing.screen,
     alignItems: 'flex-start',
+    paddingHorizontal: spacing.xs,
     paddingTop: spacing.screen,
     paddingBottom: spacing.md,
   },

@@ -16,6 +16,9 @@ import { useServices } from '@/services/servicesContext';
 /** Leaves about 1,300 pixels across the frame guide: over 30 for each character of a 40-character line. */
 const MAX_PHOTO_EDGE_LENGTH = 2400;
 
+/** Keeps the shutter free for the next attempt. */
+const SNACKBAR_OFFSET = 114;
+
 export type OnPhoto = (source: ScanSource, photo: DraftPhoto) => void;
 
 interface PhotoCapture {
@@ -44,7 +47,7 @@ export function usePhotoCapture(onPhoto: OnPhoto): PhotoCapture {
       await task();
     } catch {
       playHaptic('error');
-      showSnackbar({ message: failureMessage });
+      showSnackbar({ message: failureMessage, extraOffset: SNACKBAR_OFFSET });
     }
     isBusyRef.current = false;
     setIsBusy(false);
