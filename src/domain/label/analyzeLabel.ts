@@ -1,7 +1,5 @@
 import { classifyItems } from './additives/classifyItems';
 import { collectAdditives } from './additives/collectAdditives';
-import type { Ingredient } from './additives/ingredient';
-import type { ItemHit } from './allergens/allergenHit';
 import { collectAllergens, collectRelatedFoods } from './allergens/collectAllergens';
 import { matchListAllergens } from './allergens/matchListAllergens';
 import { matchPanelAllergens } from './allergens/matchPanelAllergens';
@@ -12,10 +10,9 @@ import type { LabelAnalysis, LabelWarning } from './labelAnalysis';
 import { scanWords, type ScannedText } from './lexicon/scanWords';
 import { findSections } from './sections/findSections';
 import { collectSuggestions } from './suggestions/collectSuggestions';
-import { applyNearMisses, findNearMisses } from './suggestions/findNearMisses';
+import { resolveUnknownNames } from './suggestions/resolveUnknownNames';
 import { joinSpans, type PrefixedSpan } from './text/joinSpans';
 import { getPrintedText, toLabelToken } from './text/labelToken';
-import { createMask, type NormalizedText } from './text/normalizedText';
 import { normalizeText } from './text/normalizeText';
 
 /** Scans the joined text again, since a word can run across a heading that was in the list. */
@@ -23,14 +20,6 @@ function extractList(panel: ScannedText, listSpans: PrefixedSpan[]): ScannedText
   const [firstSpan] = listSpans;
   const isWholePanel = firstSpan?.start === 0 && firstSpan.end === panel.key.length;
   return isWholePanel ? panel : scanWords(joinSpans(panel, listSpans));
-}
-
-/** Returns the first occurrence of each name that is not an additive. */
-function findOtherNames(ingredients: Ingredient[]): Ingredient[] {
-  const seenKeys = new Set<string>();
-  return ingredients.filter(
-    ({ entry, key }) => entry === null && !seenKeys.has(key) && seenKeys.add(key),
-  );
 }
 
 /** Finds the additives and allergens in the text of a Japanese food label. It accepts any string. */
@@ -44,17 +33,11 @@ export function analyzeLabel(text: string): LabelAnalysis {
 
   const ingredients = classifyItems(list, tree);
   const listAllergens = matchListAllergens(list, tree.items);
-  const hitMask = createMask(
+  const { unmatched, nearMisses, hits } = resolveUnknownNames(
     list,
-    listAllergens.hits.filter(({ matchType }) => matchType !== 'related'),
+    ingredients,
+    listAllergens.hits,
   );
-  const isUnmatched = ({ start, end }: Ingredient): boolean =>
-    !hitMask.subarray(start, end).includes(1);
-  const otherNames = findOtherNames(ingredients);
-  const nearMisses = otherNames
-    .filter((name) => name.isAdditiveExpected || isUnmatched(name))
-    .flatMap((name) => findNearMisses(list, name));
-  const hits = applyNearMisses(listAllergens.hits, nearMisses);
 
   const warnings: (LabelWarning | false)[] = [
     isTruncated(list, declarations, tree.unclosedBracketIndexes) && 'truncated',
@@ -70,7 +53,7 @@ export function analyzeLabel(text: string): LabelAnalysis {
     allergens: collectAllergens(list, hits, panel, matchPanelAllergens(panel, sections)),
     relatedFoods: collectRelatedFoods(list, hits),
     ingredients: ingredients.map((ingredient) => toLabelToken(list, ingredient)),
-    unmatchedTokens: otherNames.filter(isUnmatched).map((name) => toLabelToken(list, name)),
+    unmatchedTokens: unmatched.map((name) => toLabelToken(list, name)),
     suggestions: collectSuggestions(list, nearMisses, listAllergens.hits),
     warnings: warnings.filter((warning) => warning !== false),
   };

@@ -35,6 +35,7 @@ describe('allergens in ingredient names', () => {
     ['chicken', 'デキストリン'],
     ['shrimp', '加工ビーツ'],
     ['wheat', '大麦でん粉'],
+    ['wheat', '米、フ、食塩'],
   ])('does not report %s for %s', (allergenId, text) => {
     expect(getAllergenIds(text)).not.toContain(allergenId);
   });

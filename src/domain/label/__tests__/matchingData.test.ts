@@ -4,6 +4,7 @@ import { getAllAllergens } from '@/domain/dictionary/allergens';
 import { EVIDENCE_GRADES } from '@/domain/dictionary/dictionaryEntry';
 import { getAllEntries } from '@/domain/dictionary/entries';
 
+import { getAdditiveIds, getMatchTypes } from './analysisQueries';
 import additiveSpellings from '../data/additiveSpellings.json';
 import allergenTerms from '../data/allergenTerms.json';
 import ambiguousAdditiveNames from '../data/ambiguousAdditiveNames.json';
@@ -16,7 +17,6 @@ import wholeItemTerms from '../data/wholeItemTerms.json';
 import { isDefiniteTerm, readAllergenTerms, TERM_KINDS } from '../lexicon/allergenTerms';
 import { findWord } from '../lexicon/lexicon';
 import { toKey } from '../text/normalizeText';
-import { getAdditiveIds, getMatchTypes } from './analysisQueries';
 
 const evidence = z.enum(EVIDENCE_GRADES);
 const names = z

@@ -47,6 +47,8 @@ describe('free-from claims', () => {
     '特定原材料8品目（卵、乳、小麦、えび、かに、そば、落花生、くるみ）不使用',
     '保存料、着色料は使用しておりません',
     '香料無添加',
+    '無香料・無着色',
+    '保存料ゼロ',
     'はちみつ不使用',
   ])('finds nothing in %s', (text) => {
     expect(analyzeLabel(text)).toMatchObject({

@@ -29,6 +29,7 @@ describe('suggestions', () => {
     ['another salt', '米/ソルビン酸Mg'],
     ['one of two salts', '米/亜塩酸Na'],
     ['a food near an additive', '米でん粉、乳化剤'],
+    ['to delete an allergen', '米/豚コラーゲン'],
     ['a food near an allergen', '大麦粉、小豆/香料'],
   ])('does not offer %s', (_kind, text) => {
     expect(getReplacements(text)).toEqual([]);
@@ -121,6 +122,7 @@ describe('the truncated warning', () => {
     '米/香料、（一部に卵を含む）、',
     'たれ（みそ、米/香料、（一部に卵を含む）',
     '米、卵不使用',
+    '米\n色が変わることがありますが、問題ありません。',
     '原材料名 米\n栄養成分表示（1袋当たり',
   ])('is not raised for %j', (text) => {
     expect(analyzeLabel(text).warnings).toEqual([]);

@@ -1,12 +1,12 @@
-import type { Item, ItemTree } from '../items/parseItems';
-import { isUse } from '../lexicon/lexicon';
-import type { ScannedText } from '../lexicon/scanWords';
-import { getKey, type Span } from '../text/normalizedText';
 import { findAdditiveWord } from './findAdditiveWord';
 import { findPositions, type Position } from './findPositions';
 import type { Ingredient } from './ingredient';
 import { isQualifier } from './qualifiers';
 import { splitRunOnItem } from './splitRunOnItem';
+import type { Item, ItemTree } from '../items/parseItems';
+import { isUse } from '../lexicon/lexicon';
+import type { ScannedText } from '../lexicon/scanWords';
+import { getKey, type Span } from '../text/normalizedText';
 
 const COLOR_NUMBER_PATTERN = /\d+号?$/;
 

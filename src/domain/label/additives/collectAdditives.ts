@@ -1,8 +1,8 @@
 import type { AdditiveMatch } from '../labelAnalysis';
+import type { Ingredient } from './ingredient';
 import { isUse } from '../lexicon/lexicon';
 import { getPrintedText, toSourceRange } from '../text/labelToken';
 import type { NormalizedText } from '../text/normalizedText';
-import type { Ingredient } from './ingredient';
 
 /** Tests for a bracket that only describes its substance: 水酸化Ca(凝固剤), 塩化Mg(にがり). */
 function describesParent({ entry, parent }: Ingredient): boolean {

@@ -1,9 +1,9 @@
 import type { DictionaryEntry } from '@/domain/dictionary/dictionaryEntry';
 
+import type { Position } from './findPositions';
 import type { Item } from '../items/parseItems';
 import type { Word } from '../lexicon/lexicon';
 import type { Span } from '../text/normalizedText';
-import type { Position } from './findPositions';
 
 /** One name in the list: an item, or a piece of an item that lost its separators. */
 export interface Ingredient extends Span {

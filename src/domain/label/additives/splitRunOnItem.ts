@@ -1,15 +1,19 @@
+import type { Position } from './findPositions';
+import { isQualifier } from './qualifiers';
 import { isUse } from '../lexicon/lexicon';
 import { getLongestWords, type ScannedText, type WordMatch } from '../lexicon/scanWords';
 import { toKeyPattern } from '../text/characterFolding';
 import { hasGapBefore, splitSpan, type Span } from '../text/normalizedText';
-import type { Position } from './findPositions';
-import { isQualifier } from './qualifiers';
 
 const SELF_DELIMITING_PATTERN = toKeyPattern(/^加工|(?:色素|多糖類)$/);
 /** How the names of foods and uses end. No chemical name continues after one of these. */
-const NAME_ENDING_PATTERN = toKeyPattern(/(?:[粉末油糖塩汁品物液料剤酢脂節類等]|ダー|キス|スト)$/);
+const NAME_ENDING_PATTERN = toKeyPattern(
+  /(?:[粉油糖塩汁品物液料剤酢脂節類等]|粉末|ダー|キス|スト)$/,
+);
 const NAME_ENDING_LENGTH = 2;
 const MIN_DISTINCTIVE_LENGTH = 4;
+const MAX_FRAGMENT_LENGTH = 2;
+const WORD_FORMING_PATTERN = /^.[酸素]$/;
 
 /** 乳化剤 or カラメル色素 is a complete name wherever it stands, unlike 乳酸 or 酵素. */
 function isSelfDelimiting({ word }: WordMatch): boolean {
@@ -29,6 +33,14 @@ function areSeparateNames(left: WordMatch | undefined, right: WordMatch | undefi
   );
 }
 
+/** A character or two beyond a line break are the rest of a misread name, unless they are a word. */
+function isSeparatingGap(list: ScannedText, item: Span, index: number): boolean {
+  const leavesFragment =
+    (index - item.start <= MAX_FRAGMENT_LENGTH && list.wordByEnd[index]?.start !== item.start) ||
+    (item.end - index <= MAX_FRAGMENT_LENGTH && list.wordByStart[index]?.end !== item.end);
+  return hasGapBefore(list, index) && !(list.gaps[index] === 'lineBreak' && leavesFragment);
+}
+
 function hasCertainStart(
   list: ScannedText,
   item: Span,
@@ -42,7 +54,7 @@ function hasCertainStart(
     (word.ambiguity === 'none' && word.key.length >= MIN_DISTINCTIVE_LENGTH);
   return (
     start === item.start ||
-    hasGapBefore(list, start) ||
+    isSeparatingGap(list, item, start) ||
     areSeparateNames(previous, name) ||
     (isDistinctive && NAME_ENDING_PATTERN.test(preceding))
   );
@@ -62,12 +74,11 @@ function hasCertainEnd(
   // A short name at the end of a line usually continues on the next: 乳酸⏎発酵卵白.
   const isWrapped =
     list.gaps[end] === 'lineBreak' &&
-    /[酸素a-z]$/.test(word.key) &&
-    word.key.length <= 2 &&
+    WORD_FORMING_PATTERN.test(word.key) &&
     !list.wordByStart[end]?.word.entry;
   return (
     end === item.end ||
-    (hasGapBefore(list, end) && !isWrapped) ||
+    (isSeparatingGap(list, item, end) && !isWrapped) ||
     areSeparateNames(name, next) ||
     hasQualifier(list, item, name)
   );

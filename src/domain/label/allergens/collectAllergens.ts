@@ -5,10 +5,10 @@ import {
   type AllergenOccurrence,
   type RelatedFood,
 } from '../labelAnalysis';
+import type { AllergenHit, ItemHit } from './allergenHit';
 import { isClosingBracket } from '../text/characterFolding';
 import { getPrintedText, toLabelToken } from '../text/labelToken';
 import type { NormalizedText, Span } from '../text/normalizedText';
-import type { AllergenHit, ItemHit } from './allergenHit';
 
 interface Evidence {
   allergenId: string;

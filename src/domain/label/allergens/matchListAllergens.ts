@@ -1,11 +1,11 @@
+import type { AllergenHit, ItemHit } from './allergenHit';
+import { matchTerms } from './matchTerms';
+import { findNearLegalNames, readDeclaredNames } from './readDeclaredNames';
 import type { Item } from '../items/parseItems';
 import { isLegalName } from '../lexicon/allergenTerms';
 import type { ScannedText } from '../lexicon/scanWords';
 import { toKeyPattern } from '../text/characterFolding';
 import { createMask } from '../text/normalizedText';
-import type { AllergenHit, ItemHit } from './allergenHit';
-import { matchTerms } from './matchTerms';
-import { findNearLegalNames, readDeclaredNames } from './readDeclaredNames';
 
 export interface ListAllergens {
   hits: ItemHit[];

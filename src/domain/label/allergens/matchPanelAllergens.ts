@@ -1,9 +1,9 @@
-import type { ScannedText } from '../lexicon/scanWords';
-import type { LabelSections } from '../sections/findSections';
-import { createMask, isClauseBoundary } from '../text/normalizedText';
 import type { AllergenHit } from './allergenHit';
 import { matchTerms } from './matchTerms';
 import { readDeclaredNames } from './readDeclaredNames';
+import type { ScannedText } from '../lexicon/scanWords';
+import type { LabelSections } from '../sections/findSections';
+import { createMask, isClauseBoundary } from '../text/normalizedText';
 
 const MATCH_TYPE_BY_STATEMENT_KIND = {
   contains: 'declared',

@@ -1,8 +1,8 @@
+import type { AllergenHit } from './allergenHit';
+import { isAccidentalMatch } from './isAccidentalMatch';
 import { isDefiniteTerm, type AllergenTerm, type TermKind } from '../lexicon/allergenTerms';
 import type { WordMatch } from '../lexicon/scanWords';
 import type { NormalizedText, Span } from '../text/normalizedText';
-import type { AllergenHit } from './allergenHit';
-import { isAccidentalMatch } from './isAccidentalMatch';
 
 const MATCH_TYPE_BY_KIND: Partial<Record<TermKind, AllergenHit['matchType']>> = {
   misread: 'uncertain',
@@ -13,6 +13,11 @@ const MATCH_TYPE_BY_KIND: Partial<Record<TermKind, AllergenHit['matchType']>> = 
 
 function getMatchType(term: AllergenTerm): AllergenHit['matchType'] | undefined {
   return isDefiniteTerm(term) ? 'declared' : MATCH_TYPE_BY_KIND[term.kind];
+}
+
+/** The prose いから must not hide いかラー油, and a stray フ from OCR is not the food ふ. */
+function needsExactSpelling({ kind, spelling, isWholeItem }: AllergenTerm): boolean {
+  return kind === 'prose' || (kind !== 'misread' && isWholeItem && spelling.length === 1);
 }
 
 function crossesBoundary(
@@ -55,8 +60,7 @@ export function matchTerms(
       ) {
         continue;
       }
-      // Prose is always printed as listed, so いから (柔らかいから) does not hide いかラー油.
-      if (term.kind === 'prose' && !text.plain.startsWith(term.spelling, start)) {
+      if (needsExactSpelling(term) && !text.plain.startsWith(term.spelling, start)) {
         continue;
       }
       const matchType = getMatchType(term);

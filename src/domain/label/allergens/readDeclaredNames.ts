@@ -1,5 +1,6 @@
 import { createLazyGetter } from '@/domain/dictionary/createLazyGetter';
 
+import type { AllergenHit } from './allergenHit';
 import { isNote } from '../items/isNote';
 import type { AllergenTerm } from '../lexicon/allergenTerms';
 import { CONFUSABLE_COST, getEditDistance } from '../lexicon/editDistance';
@@ -7,7 +8,6 @@ import { getLexicon } from '../lexicon/lexicon';
 import type { ScannedText } from '../lexicon/scanWords';
 import { isPunctuation } from '../text/characterFolding';
 import { getKey, type Span } from '../text/normalizedText';
-import type { AllergenHit } from './allergenHit';
 
 interface LegalName {
   key: string;

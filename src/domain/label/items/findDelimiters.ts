@@ -1,7 +1,7 @@
+import type { Declaration } from './findDeclarations';
 import type { ScannedText } from '../lexicon/scanWords';
 import { PUNCTUATION_PATTERN } from '../text/characterFolding';
 import { createMask, findMatches } from '../text/normalizedText';
-import type { Declaration } from './findDeclarations';
 
 /** A character that is no part of an item. */
 export interface Delimiter {

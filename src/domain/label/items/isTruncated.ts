@@ -1,6 +1,6 @@
+import type { Declaration } from './findDeclarations';
 import { isClosingBracket, isListSeparator } from '../text/characterFolding';
 import type { NormalizedText } from '../text/normalizedText';
-import type { Declaration } from './findDeclarations';
 
 const ONLY_PUNCTUATION_PATTERN = /^[)\],。]*$/;
 
@@ -23,9 +23,14 @@ export function isTruncated(
   if (collective ? !collective.isComplete : startsInsideDeclaration(key, declarations)) {
     return true;
   }
-  // A closed collective declaration ends a list, so a bracket left open before it is a misprint.
+  // A closed collective declaration ends a list, so a bracket left open before it is a misprint,
+  // and text from a later row is another list only if it has a slash.
   const closedEnd = collective && isClosingBracket(key.charAt(collective.end)) ? collective.end : 0;
-  if (closedEnd > 0 && ONLY_PUNCTUATION_PATTERN.test(key.slice(closedEnd))) {
+  const rowEnd = key.includes('/', closedEnd) ? -1 : gaps.indexOf('omission', closedEnd);
+  if (
+    closedEnd > 0 &&
+    ONLY_PUNCTUATION_PATTERN.test(key.slice(closedEnd, rowEnd === -1 ? undefined : rowEnd))
+  ) {
     return false;
   }
   const tailStart = Math.max(closedEnd, gaps.lastIndexOf('blankLine'));

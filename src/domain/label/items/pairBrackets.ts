@@ -1,5 +1,5 @@
-import { isClosingBracket, isOpeningBracket } from '../text/characterFolding';
 import type { Delimiter } from './findDelimiters';
+import { isClosingBracket, isOpeningBracket } from '../text/characterFolding';
 
 export interface BracketPairs {
   /** Maps the index of an opening bracket to the index of its closing bracket. */

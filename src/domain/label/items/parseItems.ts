@@ -1,12 +1,12 @@
-import { findWord, type Word } from '../lexicon/lexicon';
-import type { ScannedText } from '../lexicon/scanWords';
-import { isOpeningBracket } from '../text/characterFolding';
-import { getKey, type Span } from '../text/normalizedText';
 import type { Declaration } from './findDeclarations';
 import { findDelimiters, type Delimiter } from './findDelimiters';
 import { isNote } from './isNote';
 import { pairBrackets } from './pairBrackets';
 import { splitAtGaps } from './splitAtGaps';
+import { findWord, type Word } from '../lexicon/lexicon';
+import type { ScannedText } from '../lexicon/scanWords';
+import { isOpeningBracket } from '../text/characterFolding';
+import { getKey, type Span } from '../text/normalizedText';
 
 /** The strongest mark between an item and the one before it. `part` starts another sub-list. */
 export type Separator = 'comma' | 'blankLine' | 'part' | 'slash';
@@ -57,6 +57,10 @@ function endsUseName(item: Item | null, index: number): boolean {
   return item?.end === index && item.word?.entry?.kind === 'useName';
 }
 
+function isUnambiguousAdditive(word: Word | undefined): boolean {
+  return word !== undefined && word.entry !== null && word.ambiguity === 'none';
+}
+
 /** In a list with no slash, additives can start on a new line that no comma leads to. */
 function getGapSeparator(
   list: ScannedText,
@@ -71,7 +75,7 @@ function getGapSeparator(
     needsImpliedSlash &&
     list.gaps[start] === 'lineBreak' &&
     !/[,・:([]/.test(list.key.charAt(start - 1));
-  return startsLine && word?.entry && word.ambiguity === 'none' ? 'slash' : 'comma';
+  return startsLine && isUnambiguousAdditive(word) ? 'slash' : 'comma';
 }
 
 /** Parses with an explicit stack, so that the depth of brackets has no limit. */
@@ -83,7 +87,7 @@ export function parseItems(list: ScannedText, declarations: Declaration[]): Item
   const { endByStart, unclosedIndexes } = pairBrackets(delimiters);
   const hasNestedCommas = list.key.includes(',');
   const hasRootCommas = list.key.replace(/\([^()]*\)/g, '').includes(',');
-  const needsImpliedSlash = hasRootCommas && !list.key.includes('/');
+  let needsImpliedSlash = hasRootCommas && !list.key.includes('/');
   const tree: ItemTree = { roots: [], items: [], unclosedBracketIndexes: unclosedIndexes };
   const brackets: Bracket[] = [];
   let previousItem: Item | null = null;
@@ -124,6 +128,7 @@ export function parseItems(list: ScannedText, declarations: Declaration[]): Item
     };
     (item.parent?.children ?? tree.roots).push(item);
     tree.items.push(item);
+    needsImpliedSlash &&= !isUnambiguousAdditive(word);
     previousItem = item;
     separator = 'comma';
   }

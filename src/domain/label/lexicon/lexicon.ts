@@ -2,12 +2,12 @@ import { createLazyGetter } from '@/domain/dictionary/createLazyGetter';
 import type { DictionaryEntry } from '@/domain/dictionary/dictionaryEntry';
 import { getAllEntries, getEntry } from '@/domain/dictionary/entries';
 
+import { readAllergenTerms, type AllergenTerm } from './allergenTerms';
+import { generateMisreadTerms } from './misreadTerms';
 import additiveSpellings from '../data/additiveSpellings.json';
 import ambiguousAdditiveNames from '../data/ambiguousAdditiveNames.json';
 import commonFoods from '../data/commonFoods.json';
 import { toKey } from '../text/normalizeText';
-import { readAllergenTerms, type AllergenTerm } from './allergenTerms';
-import { generateMisreadTerms } from './misreadTerms';
 
 /** Whether an additive's name also denotes a food, and which it means in a list with no slash. */
 export type Ambiguity = 'none' | 'usuallyAdditive' | 'usuallyFood';

@@ -1,5 +1,5 @@
-import type { NormalizedText, Span } from '../text/normalizedText';
 import { getLexicon, type Word } from './lexicon';
+import type { NormalizedText, Span } from '../text/normalizedText';
 
 export interface WordMatch extends Span {
   word: Word;

@@ -1,11 +1,11 @@
 import { getAllergen } from '@/domain/dictionary/allergens';
 
+import { isListField, type Field } from './findFields';
+import type { Statement } from './findStatements';
 import { isLegalName } from '../lexicon/allergenTerms';
 import { getLongestWords, type ScannedText, type WordMatch } from '../lexicon/scanWords';
 import { toKeyPattern } from '../text/characterFolding';
 import { createMask, hasGapBefore, isClauseBoundary, type Span } from '../text/normalizedText';
-import { isListField, type Field } from './findFields';
-import type { Statement } from './findStatements';
 
 /** Few products contain this many, and every grid prints at least the 7 oldest mandatory names. */
 const MIN_MANDATORY_COUNT = 6;

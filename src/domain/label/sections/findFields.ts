@@ -1,3 +1,4 @@
+import { isParticle } from './wordContext';
 import fieldHeadings from '../data/fieldHeadings.json';
 import { toKeyPattern } from '../text/characterFolding';
 import {
@@ -8,7 +9,6 @@ import {
   type NormalizedText,
   type Span,
 } from '../text/normalizedText';
-import { isParticle } from './wordContext';
 
 /** `preamble` is the text before the first heading. */
 export type FieldKind = 'preamble' | 'name' | 'ingredients' | 'additives' | 'allergens' | 'other';

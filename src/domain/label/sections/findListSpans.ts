@@ -1,13 +1,19 @@
-import type { ScannedText } from '../lexicon/scanWords';
-import { isListSeparator, isOpeningBracket } from '../text/characterFolding';
-import type { PrefixedSpan } from '../text/joinSpans';
-import { findUnmaskedSpans, isLineStart, splitSpan, type Span } from '../text/normalizedText';
 import { isListField, type Field } from './findFields';
 import { findStrayList } from './findStrayList';
+import type { ScannedText } from '../lexicon/scanWords';
+import type { PrefixedSpan } from '../text/joinSpans';
+import { findUnmaskedSpans, isLineStart, splitSpan, type Span } from '../text/normalizedText';
+
+const END_LENGTH = 60;
+const UNFINISHED_END_PATTERN = /(?:[,・/]|[([][^()[\]]*)$/;
 
 function endsUnfinished(text: ScannedText, span: Span | undefined): boolean {
-  const lastCharacter = span ? text.key.charAt(span.end - 1) : '';
-  return isListSeparator(lastCharacter) || isOpeningBracket(lastCharacter);
+  return (
+    span !== undefined &&
+    UNFINISHED_END_PATTERN.test(
+      text.key.slice(Math.max(span.start, span.end - END_LENGTH), span.end),
+    )
+  );
 }
 
 function startsUnfinished(text: ScannedText, listStart: number | undefined): boolean {
@@ -15,7 +21,11 @@ function startsUnfinished(text: ScannedText, listStart: number | undefined): boo
 }
 
 function followsWeight(key: string, index: number): boolean {
-  return key[index - 1] === 'g' && /\d[mμk]?g$/.test(key.slice(Math.max(0, index - 3), index));
+  return (
+    key[index - 1] === 'g' &&
+    !')×'.includes(key.charAt(index)) &&
+    /\d[mμk]?g$/.test(key.slice(Math.max(0, index - 3), index))
+  );
 }
 
 /** A blank line can start another photo, and the g of a weight ends a row of a nutrition table. */
@@ -74,16 +84,20 @@ export function findListSpans(
     for (const passage of spans.flatMap((span) =>
       isList ? span : splitIntoPassages(text, span),
     )) {
-      const isListExpected =
-        isList ||
+      const isListUnfinished =
         isListFieldEmpty ||
-        field.kind === 'allergens' ||
-        text.gaps[passage.start] === 'blankLine' ||
         endsUnfinished(text, listSpans.at(-1)) ||
-        startsUnfinished(text, nextListStart);
+        startsUnfinished(text, nextListStart) ||
+        startsUnfinished(text, isList ? passage.start : undefined);
+      const isListExpected =
+        isListUnfinished ||
+        isList ||
+        field.kind === 'allergens' ||
+        text.gaps[passage.start] === 'blankLine';
       const strayList = findStrayList(text, passage, {
         valueEnd,
         isListExpected,
+        isListUnfinished,
         previousListEnd: listSpans.at(-1)?.end,
         nextListStart,
       });

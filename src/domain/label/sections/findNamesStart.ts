@@ -1,8 +1,8 @@
+import { isAllergenName, type RunName } from './findNameRuns';
 import { isUse } from '../lexicon/lexicon';
 import type { ScannedText } from '../lexicon/scanWords';
 import { isListSeparator } from '../text/characterFolding';
 import { isClauseBoundary, isLineStart } from '../text/normalizedText';
-import { isAllergenName, type RunName } from './findNameRuns';
 
 const TOPIC_LENGTH = 5;
 const TOPIC_PATTERN = /(?:は|(?:ライン|工場|設備|施設)で|中(?=[、,]))[、,]?$/;

@@ -1,3 +1,4 @@
+import type { Field } from './findFields';
 import {
   getKey,
   hasGapBefore,
@@ -5,7 +6,6 @@ import {
   type NormalizedText,
   type Span,
 } from '../text/normalizedText';
-import type { Field } from './findFields';
 
 /** A longer value has lines from another row in it. */
 const MAX_WRAPPED_NAME_LENGTH = 24;

@@ -1,17 +1,24 @@
+import { isListedIngredient } from './wordContext';
 import { getLongestWords, type ScannedText, type WordMatch } from '../lexicon/scanWords';
 import { isListSeparator, isOpeningBracket } from '../text/characterFolding';
-import { findMatches, getMatchSpan, isClauseBoundary, type Span } from '../text/normalizedText';
-import { isListedIngredient } from './wordContext';
+import {
+  findMatches,
+  getMatchSpan,
+  hasGapBefore,
+  isClauseBoundary,
+  type Span,
+} from '../text/normalizedText';
 
 // These patterns match `plain`: in a key, the ending ます would also match カカオマス.
 const SENTENCE_OPENER =
   /本[製商]?品|この[製商]品|当工場|開[封栓]後|直射日光|高温多湿|要冷[蔵凍]|お好みで|万一|写真は/;
 const SENTENCE_ENDING =
-  /[いしりきれえげみ]ま(?:す|した)|ません|ください|下さい|です(?!り)|(?<=(?:設備|ライン|施設|工場)で)(?:製造|生産)/;
+  /[いしりきれえげみめちて]ま(?:す|した)|ません|ください|下さい|です(?!り)|(?<=(?:設備|ライン|施設|工場)で)(?:製造|生産)/;
+const CONJUNCTION = /(?:ので|から|[がら](?=[、,]))?[、,]?/;
 const OTHER_CUE =
   /株式会社|有限会社|\([株有]\)|工場|〒|TEL|電話|お客様|https?:|www|[市区郡町村][^\d,、()]{0,8}\d+[-−ー丁番]|[をは]避け|をさけ|[でて]保存(?!料)|召し?上が|乳児用|月(?:頃|ごろ|から)|に記載/;
 const CUE_PATTERN = new RegExp(
-  `(${SENTENCE_OPENER.source})|(${SENTENCE_ENDING.source})|${OTHER_CUE.source}`,
+  `(${SENTENCE_OPENER.source})|(${SENTENCE_ENDING.source})${CONJUNCTION.source}|${OTHER_CUE.source}`,
   'g',
 );
 
@@ -45,7 +52,8 @@ function findProseEnd(text: ScannedText, cueEnd: number, maxEnd: number): number
   }
   const nextCharacter = text.key.charAt(end);
   const continuesAsList = isListSeparator(nextCharacter) || isOpeningBracket(nextCharacter);
-  return continuesAsList ? (findIngredients(text, { start: cueEnd, end })[0]?.start ?? end) : end;
+  const ingredient = continuesAsList ? findIngredients(text, { start: cueEnd, end })[0] : undefined;
+  return ingredient?.start ?? (nextCharacter === ',' && !hasGapBefore(text, end) ? end + 1 : end);
 }
 
 /** Extends a statement over the rest of its sentence, and over the comma that joins it to a list. */

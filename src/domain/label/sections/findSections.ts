@@ -1,3 +1,10 @@
+import { findAllergenGridCells } from './findAllergenGrid';
+import { findFields, isListField } from './findFields';
+import { findListSpans } from './findListSpans';
+import { findProductName } from './findProductName';
+import { extendToSentence, findProse } from './findProse';
+import { findStatements, type Statement } from './findStatements';
+import { isUse } from '../lexicon/lexicon';
 import type { ScannedText } from '../lexicon/scanWords';
 import type { PrefixedSpan } from '../text/joinSpans';
 import {
@@ -7,12 +14,6 @@ import {
   getMatchSpan,
   type Span,
 } from '../text/normalizedText';
-import { findAllergenGridCells } from './findAllergenGrid';
-import { findFields, isListField, type Field } from './findFields';
-import { findListSpans } from './findListSpans';
-import { findProductName } from './findProductName';
-import { extendToSentence, findProse } from './findProse';
-import { findStatements, type Statement } from './findStatements';
 
 export interface LabelSections {
   productNames: Span[];
@@ -24,7 +25,18 @@ export interface LabelSections {
   hasAllergenGrid: boolean;
 }
 
-const SCOPE_NOTE_PATTERN = /\(?\d{1,2}品目(?:中|対象)?\)?/g;
+const NEGATING_PREFIX_PATTERN = /[,・]?無/g;
+const SCOPE_NOTE_PATTERN = /\(?\d{1,2}品(?:目中|目対象|目|中)\)?/g;
+
+/** Finds the claims that put the negation first: 無香料. */
+function findNegatedUses(text: ScannedText): Span[] {
+  return findMatches(text.key, NEGATING_PREFIX_PATTERN)
+    .map(getMatchSpan)
+    .flatMap(({ start, end }) => {
+      const match = text.wordByStart[end];
+      return match && isUse(match.word.entry) ? { start, end: match.end } : [];
+    });
+}
 
 /** Flags the text that is no part of the list, whichever field it is in. */
 function createNonListMask(
@@ -35,6 +47,7 @@ function createNonListMask(
   const mask = createMask(text, [
     ...findProse(text),
     ...gridCells,
+    ...findNegatedUses(text),
     ...findMatches(text.key, SCOPE_NOTE_PATTERN).map(getMatchSpan),
     ...statements
       .filter(({ kind }) => kind !== 'contains')

@@ -1,9 +1,9 @@
+import { findNameRuns, isAllergenName, type RunName } from './findNameRuns';
+import { findContainedNamesStart, findNamesStart } from './findNamesStart';
 import { isUse } from '../lexicon/lexicon';
 import type { ScannedText } from '../lexicon/scanWords';
 import { toKeyPattern } from '../text/characterFolding';
 import type { Span } from '../text/normalizedText';
-import { findNameRuns, isAllergenName, type RunName } from './findNameRuns';
-import { findContainedNamesStart, findNamesStart } from './findNamesStart';
 
 export type StatementKind = 'contains' | 'precautionary' | 'freeFrom';
 
@@ -21,7 +21,7 @@ const NEGATION_PATTERN = toKeyPattern(
   /[不未]使用|フリー(?!ズ)|(?:使用して|使って|含んで|含まれて|入って)(?:い?ません|おりません|い?ない|おらず)|使用せず|使わ(?:ず|ない)|含ま(?:ず|ない|れません)|含みません/,
 );
 /** 無添加 also starts the names of foods (無添加みそ), so it negates only additives. */
-const NO_ADDITIVE_PATTERN = toKeyPattern(/^は?無添加/);
+const NO_ADDITIVE_PATTERN = toKeyPattern(/^(?:は?無添加|ゼロ)/);
 
 /** A particle, then the rest of the sentence as far as a word for shared equipment or bycatch. */
 const PRECAUTION_PATTERN = toKeyPattern(

@@ -1,3 +1,4 @@
+import { isFollowedByParticle, isListedIngredient } from './wordContext';
 import { canStandAlone } from '../lexicon/lexicon';
 import { getLongestWords, joinsWord, type ScannedText, type WordMatch } from '../lexicon/scanWords';
 import { isClosingBracket } from '../text/characterFolding';
@@ -9,19 +10,22 @@ import {
   splitSpan,
   type Span,
 } from '../text/normalizedText';
-import { isFollowedByParticle, isListedIngredient } from './wordContext';
 
 const CONTEXT_LENGTH = 14;
 const NUTRIENT_AMOUNT_PATTERN = /^[^,/()\d]{0,7}\d+[mμ]g/;
 const RECIPE_AMOUNT_PATTERN = /^:?約?\d+(?:k?g|ml|cc|個|本|枚)/;
-/** A leading bracket closes one whose content was a statement. */
-const SEPARATOR_PATTERN = /[,・/](?!\d)|^\)/g;
+const SEPARATOR_PATTERN = /[,・/](?!\d)|\)/g;
+/** Additive names that a pack also prints as nutrients, warnings or packaging materials. */
+const WIDELY_PRINTED_PATTERN =
+  /^(?:ビタミン|葉酸|ナイアシン|ビオチン|カテキン|カフェイン|アルコール|炭酸$|酸素|[a-z]+\d*$)/;
 
 export interface StrayListContext {
   /** Where the field's own value ends. */
   valueEnd: number;
   /** True where more of the list is expected, so that any ingredient is evidence enough. */
   isListExpected: boolean;
+  /** True if the list so far stops short, so that even a separator is evidence. */
+  isListUnfinished: boolean;
   previousListEnd: number | undefined;
   /** The start of the next field, if that is a list field. */
   nextListStart: number | undefined;
@@ -42,6 +46,10 @@ function isWholeLine(text: ScannedText, { start, end }: WordMatch): boolean {
   return (
     hasGapBefore(text, lineStart) && (hasGapBefore(text, end) || /[()]/.test(text.key.charAt(end)))
   );
+}
+
+function isWidelyPrinted(text: ScannedText, { start, word }: WordMatch): boolean {
+  return WIDELY_PRINTED_PATTERN.test(word.key) && text.key.charAt(start - 1) !== '(';
 }
 
 /** Tests for the start of a recipe's sentence: キャベツ、豚肉、 before 卵を加えてください. */
@@ -122,11 +130,16 @@ export function findStrayList(
 
   const isList =
     wordHalves.length > 0 ||
-    separators.some(isExpectedAt) ||
+    (context.isListUnfinished && separators.some(isExpectedAt)) ||
     ingredients.some(
-      (match) => canStandAlone(match.word) && (isExpectedAt(match) || isWholeLine(text, match)),
+      (match) =>
+        canStandAlone(match.word) &&
+        !isWidelyPrinted(text, match) &&
+        (isExpectedAt(match) || isWholeLine(text, match)),
     ) ||
-    (ingredients.length > 0 && separators.length > 0 && !continuesAsSentence(text, passage));
+    (ingredients.length > 0 &&
+      separators.some(({ end }) => text.key.charAt(end - 1) !== ')') &&
+      !continuesAsSentence(text, passage));
   // On the heading's own line, a single character is a part of a company's name.
   const anchors = ingredients.filter(
     ({ start, word }) => start >= context.valueEnd || canStandAlone(word),

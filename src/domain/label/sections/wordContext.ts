@@ -2,6 +2,9 @@ import type { ScannedText, WordMatch } from '../lexicon/scanWords';
 import { isClauseBoundary } from '../text/normalizedText';
 
 const PARTICLES = 'をとはがにでのやも';
+/** The lexicon has only the start of some words: チョコ of チョコレートが. */
+const KATAKANA_THEN_PARTICLE_PATTERN = /^[ァ-ヶー]+[をが](?!含|ゆ|ら)/;
+const LOOKAHEAD_LENGTH = 8;
 const SHORT_WORD_LENGTH = 2;
 const HIRAGANA_PAIR_PATTERN = /^[ぁ-ん]{2}$/;
 
@@ -12,7 +15,10 @@ export function isParticle(character: string): boolean {
 /** Tests for a word that is part of a sentence: 牛乳と混ぜて. In 砂糖 はちみつ, は starts a word. */
 export function isFollowedByParticle(text: ScannedText, { end }: WordMatch): boolean {
   const nextWord = text.wordByStart[end]?.word;
-  return isParticle(text.plain.charAt(end)) && !nextWord?.isIngredient;
+  return (
+    (isParticle(text.plain.charAt(end)) && !nextWord?.isIngredient) ||
+    KATAKANA_THEN_PARTICLE_PATTERN.test(text.plain.slice(end, end + LOOKAHEAD_LENGTH))
+  );
 }
 
 function continuesHiragana(text: ScannedText, { start }: WordMatch): boolean {

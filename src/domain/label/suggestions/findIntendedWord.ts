@@ -1,5 +1,6 @@
 import { createLazyGetter } from '@/domain/dictionary/createLazyGetter';
 
+import { findSimilarWords, getAdditiveIndex, getAllergenIndex } from './findSimilarWords';
 import type { Ingredient } from '../additives/ingredient';
 import { findSalt } from '../additives/qualifiers';
 import commonAdditiveNames from '../data/commonAdditiveNames.json';
@@ -7,7 +8,6 @@ import { isLegalName } from '../lexicon/allergenTerms';
 import { CONFUSABLE_COST, getEditDistance } from '../lexicon/editDistance';
 import { isUse, type Word } from '../lexicon/lexicon';
 import { toKey } from '../text/normalizeText';
-import { findSimilarWords, getAdditiveIndex, getAllergenIndex } from './findSimilarWords';
 
 /** A shorter name is one edit from too many other words. */
 const LONG_NAME_LENGTH = 5;

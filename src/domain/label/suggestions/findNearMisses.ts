@@ -1,14 +1,12 @@
+import { findIntendedAdditive, findIntendedAllergenTerm } from './findIntendedWord';
 import type { Ingredient } from '../additives/ingredient';
 import { findSalt, isSeasoningSubgroup } from '../additives/qualifiers';
-import type { ItemHit } from '../allergens/allergenHit';
 import type { Item } from '../items/parseItems';
-import { isDefiniteTerm } from '../lexicon/allergenTerms';
 import { findWord, type Word } from '../lexicon/lexicon';
 import { getLongestWords, type ScannedText } from '../lexicon/scanWords';
 import { toKeyPattern } from '../text/characterFolding';
 import { getPrintedText } from '../text/labelToken';
 import { getKey, hasGapBefore, splitSpan, type Span } from '../text/normalizedText';
-import { findIntendedAdditive, findIntendedAllergenTerm } from './findIntendedWord';
 
 /** Unknown text that is probably `word`. */
 export interface NearMiss extends Span {
@@ -100,31 +98,4 @@ export function findNearMisses(list: ScannedText, ingredient: Ingredient): NearM
         )
       : [];
   return pieceMisses.length > 0 ? pieceMisses : findEmbeddedName(list, ingredient);
-}
-
-/**
- * An additive waits for the user to accept its suggestion, but an allergen must not. A near miss
- * of an allergen adds an uncertain hit, and a near miss of 乳化剤 makes its 乳 uncertain.
- */
-export function applyNearMisses(hits: ItemHit[], nearMisses: NearMiss[]): ItemHit[] {
-  const nearMissByItem = new Map(nearMisses.map((nearMiss) => [nearMiss.item, nearMiss]));
-  function isDoubtful({ item, start, end, term }: ItemHit): boolean {
-    const nearMiss = nearMissByItem.get(item);
-    return (
-      nearMiss !== undefined &&
-      start >= nearMiss.start &&
-      end <= nearMiss.end &&
-      nearMiss.word.allergenTerms.some(
-        ({ allergenId, kind }) => allergenId === term.allergenId && kind === 'unrelated',
-      )
-    );
-  }
-  const addedHits = nearMisses.flatMap(({ start, end, item, word }) =>
-    word.allergenTerms
-      .filter(isDefiniteTerm)
-      .map((term): ItemHit => ({ start, end, item, term, matchType: 'uncertain' })),
-  );
-  return hits
-    .map((hit): ItemHit => (isDoubtful(hit) ? { ...hit, matchType: 'uncertain' } : hit))
-    .concat(addedHits);
 }

@@ -37,7 +37,11 @@ export function foldCharacter(character: string): string {
  */
 export function toKeyPattern(pattern: RegExp, ...nextPatterns: RegExp[]): RegExp {
   const source = [pattern, ...nextPatterns].map((part) => `(?:${part.source})`).join('');
-  return new RegExp(source.replace(/[^ -~]/g, foldCharacter), pattern.flags);
+  // A minifier writes the non-ASCII characters of a literal as escapes.
+  const unescapedSource = source.replace(/\\u([\da-f]{4})/gi, (_escape, code: string) =>
+    String.fromCharCode(parseInt(code, 16)),
+  );
+  return new RegExp(unescapedSource.replace(/[^ -~]/g, foldCharacter), pattern.flags);
 }
 
 /** The punctuation of a key. `[` is any non-round bracket, and `。` is also any bullet. */

@@ -1,6 +1,6 @@
-import characterFolding from '../data/characterFolding.json';
 import { foldCharacter } from './characterFolding';
 import type { Gap, NormalizedText } from './normalizedText';
+import characterFolding from '../data/characterFolding.json';
 
 /** Zero-width characters, variation selectors, and the underscores of `_小麦_`. */
 export const INVISIBLE_PATTERN =
