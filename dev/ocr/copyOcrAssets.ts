@@ -9,7 +9,7 @@ const ASSET_MODULE_PATHS = [
   'tesseract.js-core/tesseract-core-lstm.wasm.js',
   'tesseract.js-core/tesseract-core-simd-lstm.wasm.js',
   'tesseract.js-core/tesseract-core-relaxedsimd-lstm.wasm.js',
-  '@tesseract.js-data/jpn/4.0.0_best_int/jpn.traineddata.gz',
+  '@tesseract.js-data/jpn/4.0.0/jpn.traineddata.gz',
 ];
 
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });

@@ -31,9 +31,13 @@ function getHeadingOffset({ headingBox }: TableRow, lines: TextBox[]): number {
   return (headingBox.centerY - middleY) / headingBox.height;
 }
 
+function isInValueColumn({ left, height }: TextBox, { headingBox }: TableRow): boolean {
+  return left > headingBox.left + height;
+}
+
 /** Returns the first index in `previous.lines` from which all are in the value column of `row`. */
-function findFirstMovableIndex(previous: TableRow, { headingBox }: TableRow): number {
-  const isIndented = previous.lines.map(({ left, height }) => left > headingBox.left + height);
+function findFirstMovableIndex(previous: TableRow, row: TableRow): number {
+  const isIndented = previous.lines.map((line) => isInValueColumn(line, row));
   return Math.max(isIndented.lastIndexOf(false) + 1, previous.headingText === '' ? 0 : 1);
 }
 
@@ -50,6 +54,7 @@ function findCellStartIndex(previous: TableRow, row: TableRow): number {
     line !== undefined && margin - line.right < line.height * MAX_WRAPPED_LINE_SHORTFALL;
   const isPreviousCentered =
     getHeadingOffset(previous, previous.lines.slice(0, 1)) > MIN_CENTERED_OFFSET;
+  const hasValueBelow = row.lines.slice(1, 2).some((line) => isInValueColumn(line, row));
 
   return previous.lines.findIndex((line, index) => {
     if (index < firstMovableIndex) {
@@ -62,6 +67,7 @@ function findCellStartIndex(previous: TableRow, row: TableRow): number {
       !isWrapped(previous.lines[index - 1]) && (isPreviousCentered || isWrapped(line));
     return (
       startsParagraph &&
+      hasValueBelow &&
       (index === 0 ||
         getHeadingOffset(previous, previous.lines.slice(0, index)) < SYMMETRY_TOLERANCE) &&
       getHeadingOffset(row, [line, ...row.lines]) < SYMMETRY_TOLERANCE
@@ -69,19 +75,13 @@ function findCellStartIndex(previous: TableRow, row: TableRow): number {
   });
 }
 
-/** A vertically centered heading has at least one line of its cell below its own. */
-function canBeCentered({ headingText, headingBox, lines: [ownLine, nextLine] }: TableRow): boolean {
-  const hasValueBelow = nextLine !== undefined && nextLine.left > headingBox.left + nextLine.height;
-  // A crop can cut off the lower half of the ingredient list.
-  return ownLine?.text !== '' && (hasValueBelow || isIngredientsHeading(headingText));
-}
-
 /** Returns the text of each line, with every heading moved to the first line of its table cell. */
 export function moveCenteredHeadings(block: TextBox[]): string[] {
   const rows = splitAtHeadings(block);
   rows.forEach((row, rowIndex) => {
     const previous = rows[rowIndex - 1];
-    const startIndex = previous && canBeCentered(row) ? findCellStartIndex(previous, row) : -1;
+    const startIndex =
+      previous && row.lines[0]?.text !== '' ? findCellStartIndex(previous, row) : -1;
     if (previous && startIndex !== -1) {
       row.lines.unshift(...previous.lines.splice(startIndex));
     }

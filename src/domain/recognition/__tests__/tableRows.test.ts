@@ -125,6 +125,12 @@ describe('headings', () => {
     ]);
   });
 
+  it('leaves a title above a list that wraps under its heading', () => {
+    expect(
+      readLines(['しおせんべい', 3, 0], ['原材料名 砂糖、小', 0, 1], ['麦粉、食塩／香料', 0, 2]),
+    ).toEqual(['しおせんべい', '原材料名 砂糖、小', '麦粉、食塩／香料']);
+  });
+
   it('reads two fields in one row from left to right', () => {
     expect(
       readLines(
