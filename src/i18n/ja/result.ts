@@ -9,8 +9,8 @@ export const result = {
     detail: 'この結果は、アプリを閉じるまで見られます。端末の空き容量をご確認ください。',
   },
   missing: {
-    title: 'このスキャンは見つかりませんでした',
-    message: '削除されたか、保存した内容を読み込めなくなっています。',
+    title: 'スキャンが見つかりません',
+    message: '削除されたか、読み込めなくなっています。',
     openHistory: '履歴を見る',
   },
   loadFailed: {

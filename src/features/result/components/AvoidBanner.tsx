@@ -89,7 +89,7 @@ const useStyles = createUseStyles(({ colors }) => ({
     backgroundColor: colors.surfaceSecondary,
   },
   texts: { flex: 1, gap: spacing.xs },
-  prompt: { flexWrap: 'wrap', alignItems: 'center' },
+  prompt: { flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.section },
   promptText: { flexGrow: 1, flexBasis: 170 },
   button: { backgroundColor: colors.surface },
 }));

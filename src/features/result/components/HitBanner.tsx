@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Chip } from '@/components/Chip';
@@ -10,14 +10,15 @@ import { getAllergen, getAllergenName } from '@/domain/dictionary/allergens';
 import { getEntry, getEntryName } from '@/domain/dictionary/entries';
 import type { Profile } from '@/domain/profile/profile';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useProfileNameOptions } from '@/hooks/useProfileNameOptions';
 import { useLanguage } from '@/i18n/useLanguage';
 import { createUseStyles } from '@/theme/createUseStyles';
 import { corners, LARGE_FONT_SCALE, spacing } from '@/theme/tokens';
 
-/** Past either limit the chips take the banner's whole width, below the count. */
+/** More chips than this take the banner's whole width, below the count. */
 const MAX_CHIPS_BESIDE_COUNT = 2;
-const MIN_WIDTH_FOR_CHIPS_BESIDE_COUNT = 360;
 
 export interface HitBannerProps {
   profile: Profile;
@@ -29,9 +30,10 @@ export function HitBanner({ profile, hits, onOpenCard }: HitBannerProps): ReactE
   const { t } = useTranslation();
   const language = useLanguage();
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
+  const isNarrowWindow = useIsNarrowWindow();
   const areChipsBesideCount =
-    hits.length <= MAX_CHIPS_BESIDE_COUNT && width / fontScale >= MIN_WIDTH_FOR_CHIPS_BESIDE_COUNT;
+    hits.length <= MAX_CHIPS_BESIDE_COUNT && !isLargeText && !isNarrowWindow;
   const title = t('result.banner.title', useProfileNameOptions(profile));
   const summary = `${title} ${t('common.itemCount', { count: hits.length })}`;
 
