@@ -7,6 +7,8 @@ import { joinSearchKeys, type SearchTerm } from './searchTerms';
 /** The start of the private use area, whose characters mean nothing in a pattern. */
 const FIRST_TAG_CODE = 0xe000;
 
+const FREE_FROM_PATTERN = /無|不使用|なし|フリー|ゼロ/;
+
 const charactersByTag = new Map<string, string>();
 
 function getTagCharacter(tag: string): string {
@@ -28,31 +30,42 @@ function encodeTags(itemIds: Iterable<string>, purposes: Purpose[]): string {
     .join('');
 }
 
+/** The analysis has removed claims from the ingredients, but a product's name can also make one. */
+function listFoodNames({ productName, unmatchedTokens }: Scan): string[] {
+  return productName === null || FREE_FROM_PATTERN.test(productName)
+    ? unmatchedTokens
+    : [productName, ...unmatchedTokens];
+}
+
 /** Normalizing a scan's text costs far more than searching it, so loading calls this in advance. */
 export const indexScan = memoizeByIdentity((scan: Scan) => ({
   textKeys: joinSearchKeys([scan.productName ?? '', getScanText(scan)]),
-  unmatchedText: scan.unmatchedTokens.join('\n'),
+  foodNames: listFoodNames(scan).join('\n'),
   tags: encodeTags(
     scan.allergenIds.concat(scan.matchedAdditiveIds, scan.useEntryIds),
     scan.additivePurposes,
   ),
 }));
 
-function filterByTerm(scans: Scan[], { key, itemIds, purposes, isNameOfUse }: SearchTerm): Scan[] {
+type IndexPredicate = (index: ReturnType<typeof indexScan>) => boolean;
+
+function createPredicate({ key, itemIds, purposes, isNameOfUse }: SearchTerm): IndexPredicate {
   const tags = encodeTags(itemIds, purposes);
   const tagPattern = tags === '' ? null : new RegExp(`[${tags}]`);
-
-  return scans.filter((scan) => {
-    const index = indexScan(scan);
-    // The name of a use counts as text only within an ingredient: 発酵調味料, but not 着色料不使用.
-    return (
-      tagPattern?.test(index.tags) ||
-      (isNameOfUse ? index.unmatchedText : index.textKeys).includes(key)
-    );
-  });
+  // The name of a use counts as text only within a food's name: 発酵調味料, but not 着色料不使用.
+  return (index) =>
+    tagPattern?.test(index.tags) || (isNameOfUse ? index.foodNames : index.textKeys).includes(key);
 }
 
 /** Returns the scans that match every term, in their given order. */
 export function searchScans(scans: Scan[], terms: SearchTerm[]): Scan[] {
-  return terms.reduce(filterByTerm, scans);
+  if (terms.length === 0) {
+    return scans;
+  }
+  const matchesEveryTerm = terms
+    .map(createPredicate)
+    .reduce(
+      (matchesEarlier, matchesNext) => (index) => matchesEarlier(index) && matchesNext(index),
+    );
+  return scans.filter((scan) => matchesEveryTerm(indexScan(scan)));
 }

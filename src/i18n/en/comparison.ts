@@ -4,7 +4,7 @@ export const comparison: typeof japanese = {
   title: 'Compare',
   hitCount_one: '{{count}} to avoid',
   hitCount_other: '{{count}} to avoid',
-  noHits: '0 text matches',
+  noHits: '0 matches',
   emptyAvoidList: 'No avoid list yet',
   dash: '—',
   dashNote: '“—” means not found in the text we read. The product may still contain it.',

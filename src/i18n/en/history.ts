@@ -7,7 +7,7 @@ export const history: typeof japanese = {
   today: 'Today',
   yesterday: 'Yesterday',
   row: {
-    counts: 'Allergens\u00a0{{allergenCount}} · Additives\u00a0{{additiveCount}}',
+    counts: 'Allergens\u00a0{{allergenCount}}, additives\u00a0{{additiveCount}}',
     hitCount_one: '{{count}} on the avoid list',
     hitCount_other: '{{count}} on the avoid list',
     notSaved: 'Not saved',
@@ -15,7 +15,7 @@ export const history: typeof japanese = {
   profileMenu: {
     label: "{{name}}'s avoid list",
     label_me: 'My avoid list',
-    title: 'Whose avoid list should we count?',
+    title: 'Whose avoid list?',
   },
   search: {
     placeholder: 'Product, ingredient, additive',
@@ -53,7 +53,7 @@ export const history: typeof japanese = {
     retry: 'Save again',
   },
   selection: {
-    title: 'Choose two',
+    title: 'Pick two',
     confirm: 'Compare these two',
     needsAnotherScan: 'You need one more scan to compare',
   },

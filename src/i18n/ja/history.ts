@@ -13,7 +13,7 @@ export const history = {
   profileMenu: {
     label: '{{name}}の避けたいもの',
     label_me: 'わたしの避けたいもの',
-    title: 'だれの避けたいものを数えますか？',
+    title: 'だれの分を数えますか？',
   },
   search: {
     placeholder: '商品名・原材料・添加物で検索',
@@ -22,7 +22,7 @@ export const history = {
     partialResultCount_one: '{{count}}件・検索中…',
     partialResultCount_other: '{{count}}件・検索中…',
     noResults: '「{{query}}」に一致する履歴はありません',
-    noResultsHint: '短いことばや、「着色料」などの用途でも探せます。',
+    noResultsHint: '「着色料」などの用途でも探せます。',
   },
   empty: {
     title: 'まだスキャンがありません',

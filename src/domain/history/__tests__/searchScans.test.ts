@@ -59,6 +59,13 @@ it("finds the name of a use within a food's name", () => {
 });
 
 it.each([
+  ['風味調味料', true],
+  ['化学調味料不使用だし', false],
+])('finds by 調味料 the product name %s unless it is a claim', (productName, expected) => {
+  expect(isFound('調味料', '食塩、かつお節', productName)).toBe(expected);
+});
+
+it.each([
   ['ビタミンC', '緑茶／V.C'],
   ['ニューコクシン', '砂糖／着色料（赤102）'],
   ['milk', '砂糖、全粉乳'],

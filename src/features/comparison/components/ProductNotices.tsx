@@ -34,7 +34,7 @@ export function ProductNotices({
     <View style={styles.notices}>
       <View style={styles.header}>
         <RadioMark isSelected ordinal={ordinal} />
-        <AppText variant="labelBold" role="heading" style={styles.name}>
+        <AppText variant="labelBold" role="heading" numberOfLines={1} style={styles.name}>
           {scan.productName ?? t('common.unnamedLabel')}
         </AppText>
       </View>

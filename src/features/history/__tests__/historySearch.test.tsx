@@ -31,7 +31,6 @@ function listVisibleNames() {
 }
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 describe('acceptance check 10', () => {
   it('lists only the scans that contain a colouring for 着色料', async () => {

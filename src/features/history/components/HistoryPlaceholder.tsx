@@ -1,16 +1,15 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import ScanText from 'lucide-react-native/icons/scan-text';
-import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { ScanHistory } from '@/hooks/useScans';
 
 import { HistorySkeleton } from './HistorySkeleton';
+import { NoSearchResults } from './NoSearchResults';
 
 interface HistoryPlaceholderProps {
   status: ScanHistory['status'];
@@ -29,9 +28,6 @@ export function HistoryPlaceholder({
   onScan,
 }: HistoryPlaceholderProps): ReactElement {
   const { t } = useTranslation();
-  const noResultsTitle =
-    status === 'loaded' && query !== '' ? t('history.search.noResults', { query }) : undefined;
-  useAnnouncement(noResultsTitle);
 
   if (status === 'loading') {
     return <HistorySkeleton />;
@@ -47,17 +43,8 @@ export function HistoryPlaceholder({
       </EmptyState>
     );
   }
-  if (noResultsTitle !== undefined) {
-    return (
-      <EmptyState icon={Search} title={noResultsTitle} message={t('history.search.noResultsHint')}>
-        <Button
-          variant="secondary"
-          label={t('common.clearSearch')}
-          onPress={onClearSearch}
-          style={styles.button}
-        />
-      </EmptyState>
-    );
+  if (query !== '') {
+    return <NoSearchResults query={query} onClearSearch={onClearSearch} />;
   }
   return (
     <EmptyState title={t('history.empty.title')} message={t('history.empty.message')}>

@@ -93,7 +93,7 @@ export const HistoryRow = memo(function HistoryRow({
             {name}
           </AppText>
           {!isSelecting && (
-            <AppText variant="footnote" color="textSecondary">
+            <AppText variant="footnote" color="textSecondary" style={styles.time}>
               {timeLabel}
             </AppText>
           )}
@@ -154,6 +154,7 @@ const useStyles = createUseStyles((theme) => ({
     gap: spacing.sm,
   },
   lineText: { flexShrink: 1 },
+  time: { flexShrink: 0, alignSelf: 'flex-start', paddingTop: 3 },
   match: { backgroundColor: theme.colors.primaryContainer },
   hitCount: {
     ...corners.full,

@@ -11,12 +11,12 @@ import { createUseStyles } from '@/theme/createUseStyles';
 import { contentColumn, spacing } from '@/theme/tokens';
 
 interface SelectionFooterProps {
-  canCompare: boolean;
+  isComplete: boolean;
   onCompare: () => void;
 }
 
 /** Takes the tab bar's position while the user chooses two scans. */
-export function SelectionFooter({ canCompare, onCompare }: SelectionFooterProps): ReactElement {
+export function SelectionFooter({ isComplete, onCompare }: SelectionFooterProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
@@ -28,7 +28,7 @@ export function SelectionFooter({ canCompare, onCompare }: SelectionFooterProps)
         <Button
           icon={Columns2}
           label={t('history.selection.confirm')}
-          isDisabled={!canCompare}
+          isDisabled={!isComplete}
           onPress={onCompare}
         />
       </View>

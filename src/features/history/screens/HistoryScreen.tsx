@@ -1,17 +1,12 @@
-import BookOpen from 'lucide-react-native/icons/book-open';
-import Columns2 from 'lucide-react-native/icons/columns-2';
-import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { HeaderButton } from '@/components/HeaderButton';
-import { IconButton } from '@/components/IconButton';
 import { InlineNotice } from '@/components/InlineNotice';
 import { Screen } from '@/components/Screen';
-import { TabHeader } from '@/components/TabHeader';
 import { contentColumn } from '@/theme/tokens';
 
+import { HistoryHeader } from '../components/HistoryHeader';
 import { HistoryList } from '../components/HistoryList';
 import { HistoryNotices } from '../components/HistoryNotices';
 import { HistoryPlaceholder } from '../components/HistoryPlaceholder';
@@ -25,21 +20,7 @@ export function HistoryScreen(): ReactElement {
     useHistoryScreen();
   const { selectedScanIds } = selection;
   const isSelecting = selectedScanIds !== null;
-
-  const headerActions = isSelecting ? (
-    <HeaderButton icon={X} label={t('common.cancel')} onPress={selection.cancelSelection} />
-  ) : (
-    <>
-      {scans.length >= 2 && (
-        <HeaderButton
-          icon={Columns2}
-          label={t('history.compare')}
-          onPress={selection.startSelection}
-        />
-      )}
-      <IconButton icon={BookOpen} label={t('history.openDictionary')} onPress={openDictionary} />
-    </>
-  );
+  const canCompare = scans.length >= 2;
 
   const listNotices = (
     <HistoryNotices>
@@ -51,7 +32,7 @@ export function HistoryScreen(): ReactElement {
           action={{ label: t('common.retry'), onPress: retryLoad }}
         />
       )}
-      {isSelecting && status === 'loaded' && scans.length < 2 && (
+      {isSelecting && status === 'loaded' && !canCompare && (
         <InlineNotice
           title={t('history.selection.needsAnotherScan')}
           action={{ label: t('history.scan'), onPress: openScanTab }}
@@ -62,9 +43,10 @@ export function HistoryScreen(): ReactElement {
 
   return (
     <Screen>
-      <TabHeader
-        title={t(isSelecting ? 'history.selection.title' : 'history.title')}
-        actions={headerActions}
+      <HistoryHeader
+        selection={selection}
+        canCompare={canCompare}
+        onOpenDictionary={openDictionary}
       />
       {search.isAvailable && (
         <HistorySearchField key={search.fieldKey} onQueryChange={search.setQuery} />
@@ -100,7 +82,7 @@ export function HistoryScreen(): ReactElement {
       )}
       {isSelecting && (
         <SelectionFooter
-          canCompare={selectedScanIds.length === 2}
+          isComplete={selectedScanIds.length === 2}
           onCompare={selection.openComparison}
         />
       )}

@@ -1,0 +1,59 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Columns2 from 'lucide-react-native/icons/columns-2';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { HeaderButton } from '@/components/HeaderButton';
+import { IconButton } from '@/components/IconButton';
+import { TabHeader } from '@/components/TabHeader';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
+
+import type { ComparisonSelection } from '../hooks/useComparisonSelection';
+
+interface HistoryHeaderProps {
+  selection: ComparisonSelection;
+  canCompare: boolean;
+  onOpenDictionary: () => void;
+}
+
+export function HistoryHeader({
+  selection,
+  canCompare,
+  onOpenDictionary,
+}: HistoryHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const CompareButton = useIsNarrowWindow() ? IconButton : HeaderButton;
+
+  if (selection.selectedScanIds !== null) {
+    return (
+      <TabHeader
+        title={t('history.selection.title')}
+        actions={
+          <HeaderButton icon={X} label={t('common.cancel')} onPress={selection.cancelSelection} />
+        }
+      />
+    );
+  }
+  return (
+    <TabHeader
+      title={t('history.title')}
+      actions={
+        <>
+          {canCompare && (
+            <CompareButton
+              icon={Columns2}
+              label={t('history.compare')}
+              onPress={selection.startSelection}
+            />
+          )}
+          <IconButton
+            icon={BookOpen}
+            label={t('history.openDictionary')}
+            onPress={onOpenDictionary}
+          />
+        </>
+      }
+    />
+  );
+}
