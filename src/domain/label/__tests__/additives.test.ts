@@ -24,6 +24,7 @@ describe('additive names', () => {
     ['ひまわり由来レシチン', 'lecithin'],
     ['ビートレッド色素', 'beet_red'],
     ['びたみんC', 'vitamin_c'],
+    ['-グリシン', 'glycine'],
   ])('resolves the spelling %s to %s', (name, expectedId) => {
     expect(getAdditiveIds(`砂糖/${name}`)).toEqual([expectedId]);
   });

@@ -87,6 +87,13 @@ describe('implied allergens', () => {
     },
   );
 
+  it('does not take the bracket of a glued additive for a breakdown', () => {
+    expect(getMatchTypes('しょうゆ乳化剤（大豆由来）')).toEqual({
+      wheat: 'implied',
+      soybean: 'declared',
+    });
+  });
+
   it('does not take a collective declaration for the breakdown of the last item', () => {
     expect(getMatchTypes('マーガリン（一部に大豆を含む）')).toEqual({
       milk: 'implied',

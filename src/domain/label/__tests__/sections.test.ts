@@ -150,6 +150,13 @@ describe('tokens', () => {
     expect(getIngredientTexts(`小麦粉（${note}）`)).toEqual(['小麦粉']);
   });
 
+  it.each(['はちみつ中国産', 'キヌア ペルー産'])(
+    'lists %s, whose origin has no bracket',
+    (item) => {
+      expect(getIngredientTexts(`米、${item}`)).toEqual(['米', item]);
+    },
+  );
+
   it('lists each unmatched name once', () => {
     expect(getUnmatchedTexts('あん(砂糖、小豆)、砂糖、卵/香料')).toEqual(['あん', '砂糖', '小豆']);
   });

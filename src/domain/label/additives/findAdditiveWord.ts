@@ -4,6 +4,8 @@ import { toKey } from '../text/normalizeText';
 
 /** Regular ways to print a listed name differently. Each rule rewrites the result of the last. */
 const REWRITE_RULES: [pattern: RegExp, replacement: string][] = [
+  // A dash as a bullet.
+  [/^ー/, ''],
   // A share or "and others" after the name.
   [toKeyPattern(/(?:\d{1,4}(?:%|m?g)|等|など)$/), ''],
   // A source before the name, which the allergen stage reads: 大豆由来レシチン.

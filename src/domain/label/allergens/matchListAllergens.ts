@@ -3,6 +3,7 @@ import { matchTerms } from './matchTerms';
 import { findNearLegalNames, readDeclaredNames } from './readDeclaredNames';
 import type { Item } from '../items/parseItems';
 import { isLegalName } from '../lexicon/allergenTerms';
+import { isUse } from '../lexicon/lexicon';
 import type { ScannedText } from '../lexicon/scanWords';
 import { toKeyPattern } from '../text/characterFolding';
 import { createMask } from '../text/normalizedText';
@@ -12,8 +13,6 @@ export interface ListAllergens {
   hasUnknownDeclaredName: boolean;
 }
 
-/** Enough to get past the origins at the start of a bracket. */
-const MAX_INSPECTED_CHILD_COUNT = 8;
 const MEAT_PATTERN = toKeyPattern(/(?:[^果]肉|鶏|豚|牛|どり|チキン|ポーク|ビーフ)$/);
 
 /** Tests for the もも of 鶏肉(もも), which is a cut of meat. */
@@ -85,20 +84,32 @@ function describesParent({ declaration, isNote }: Item): boolean {
   return declaration?.form !== 'collective' && !isNote;
 }
 
+function isInferred({ term: { kind } }: ItemHit): boolean {
+  return kind === 'typical' || kind === 'unspecified';
+}
+
+/** In しょうゆ乳化剤(大豆由来), which lost its slash, the bracket is not that of しょうゆ. */
+function endsWithUse(list: ScannedText, { end }: Item): boolean {
+  const lastWord = list.wordByEnd[end]?.word;
+  return lastWord?.ambiguity === 'none' && isUse(lastWord.entry);
+}
+
 /** Drops what an item implies if its bracket says what is in it: しょうゆ(大豆), but not しょうゆ(濃口). */
-function dropSupersededHits(hits: ItemHit[]): ItemHit[] {
+function dropSupersededHits(list: ScannedText, hits: ItemHit[]): ItemHit[] {
   const itemsWithAllergen = new Set(
     hits
       .filter(({ item, matchType }) => matchType === 'declared' && describesParent(item))
       .map(({ item }) => item.parent),
   );
-  const hasBreakdown = (item: Item): boolean =>
-    itemsWithAllergen.has(item) ||
-    item.children.slice(0, MAX_INSPECTED_CHILD_COUNT).filter(describesParent).length > 1;
-  return hits.filter(
-    ({ term: { kind }, item }) =>
-      !((kind === 'typical' || kind === 'unspecified') && hasBreakdown(item)),
+  const implyingItems = new Set(hits.filter(isInferred).map(({ item }) => item));
+  const itemsWithBreakdown = new Set(
+    [...implyingItems].filter(
+      (item) =>
+        !endsWithUse(list, item) &&
+        (itemsWithAllergen.has(item) || item.children.filter(describesParent).length > 1),
+    ),
   );
+  return hits.filter((hit) => !(isInferred(hit) && itemsWithBreakdown.has(hit.item)));
 }
 
 export function matchListAllergens(list: ScannedText, items: Item[]): ListAllergens {
@@ -112,5 +123,5 @@ export function matchListAllergens(list: ScannedText, items: Item[]): ListAllerg
   const validTermHits = termHits.filter(
     ({ start, end }) => end - start > 1 || misreadMask[start] === 0,
   );
-  return { hits: dropSupersededHits(validTermHits.concat(hits)), hasUnknownDeclaredName };
+  return { hits: dropSupersededHits(list, validTermHits.concat(hits)), hasUnknownDeclaredName };
 }

@@ -1,7 +1,10 @@
 import { createLazyGetter } from '@/domain/dictionary/createLazyGetter';
 
 import placeNames from '../data/placeNames.json';
+import { canStandAlone } from '../lexicon/lexicon';
+import type { ScannedText } from '../lexicon/scanWords';
 import { toKeyPattern } from '../text/characterFolding';
+import { getKey, hasGapBefore, splitSpan, type Span } from '../text/normalizedText';
 import { toKey } from '../text/normalizeText';
 
 const NOTE_PATTERN = toKeyPattern(
@@ -32,4 +35,17 @@ function isSingleNote(key: string): boolean {
 /** Tests for an item that is not an ingredient: an origin, a GM note, a share or a process. */
 export function isNote(key: string): boolean {
   return key.replace(QUANTITY_PATTERN, '').split(ALTERNATIVE_PATTERN).every(isSingleNote);
+}
+
+/** An origin can also follow its food with no bracket, and then the item is that food: 米 国産. */
+export function isNoteItem(list: ScannedText, span: Span, isInBracket: boolean): boolean {
+  const firstWord = list.wordByStart[span.start]?.word;
+  return (
+    !(firstWord && canStandAlone(firstWord)) &&
+    isNote(getKey(list, span)) &&
+    (isInBracket ||
+      splitSpan(span, (index) => hasGapBefore(list, index)).every((piece) =>
+        isNote(getKey(list, piece)),
+      ))
+  );
 }

@@ -1,6 +1,6 @@
 import type { Declaration } from './findDeclarations';
 import { findDelimiters, type Delimiter } from './findDelimiters';
-import { isNote } from './isNote';
+import { isNoteItem } from './isNote';
 import { pairBrackets } from './pairBrackets';
 import { splitAtGaps } from './splitAtGaps';
 import { findWord, type Word } from '../lexicon/lexicon';
@@ -116,7 +116,7 @@ export function parseItems(list: ScannedText, declarations: Declaration[]): Item
       end: span.end,
       key,
       word,
-      isNote: word === undefined && isNote(key),
+      isNote: word === undefined && isNoteItem(list, span, bracket !== undefined),
       separator:
         separator === 'comma'
           ? getGapSeparator(list, span.start, word, needsImpliedSlash)

@@ -93,6 +93,17 @@ function addAllergenTerms(wordsByKey: Map<string, Word>): void {
   }
 }
 
+function insertByLength(wordsBySecondCode: Map<number, Word[]>, word: Word): void {
+  const secondCode = word.key.charCodeAt(1);
+  const words = wordsBySecondCode.get(secondCode);
+  if (words === undefined) {
+    wordsBySecondCode.set(secondCode, [word]);
+  } else {
+    const index = words.findIndex(({ key }) => key.length <= word.key.length);
+    words.splice(index === -1 ? words.length : index, 0, word);
+  }
+}
+
 function buildBranches(wordsByKey: Map<string, Word>): Map<number, Branch> {
   const branchByFirstCode = new Map<number, Branch>();
   wordsByKey.forEach((word, key) => {
@@ -104,16 +115,9 @@ function buildBranches(wordsByKey: Map<string, Word>): Map<number, Branch> {
     if (key.length === 1) {
       branch.singleCharacterWord = word;
     } else {
-      const words = branch.wordsBySecondCode.get(key.charCodeAt(1)) ?? [];
-      words.push(word);
-      branch.wordsBySecondCode.set(key.charCodeAt(1), words);
+      insertByLength(branch.wordsBySecondCode, word);
     }
   });
-  branchByFirstCode.forEach(({ wordsBySecondCode }) =>
-    wordsBySecondCode.forEach((words) =>
-      words.sort((first, second) => second.key.length - first.key.length),
-    ),
-  );
   return branchByFirstCode;
 }
 

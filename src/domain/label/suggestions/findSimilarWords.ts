@@ -3,16 +3,21 @@ import { createLazyGetter } from '@/domain/dictionary/createLazyGetter';
 import { isDefiniteTerm } from '../lexicon/allergenTerms';
 import { getLexicon, type Word } from '../lexicon/lexicon';
 
-type BigramIndex = Map<string, Word[]>;
+type BigramIndex = Map<number, Word[]>;
+
+/** Keeps a hash within a small integer. A collision only adds a candidate. */
+const HASH_MULTIPLIER = 16_381;
 
 const MAX_LENGTH_DIFFERENCE = 3;
 const MIN_SHARED_BIGRAM_RATIO = 1 / 3;
 
-/** The spaces make the first and the last character count as bigrams too. */
-function forEachBigram(key: string, callback: (bigram: string) => void): void {
-  const paddedKey = ` ${key} `;
+/** Visits each pair of code units as one integer. Both ends of `key` pair with 0. */
+function forEachBigram(key: string, callback: (bigram: number) => void): void {
+  let previousCode = 0;
   for (let index = 0; index <= key.length; index += 1) {
-    callback(paddedKey.slice(index, index + 2));
+    const code = key.charCodeAt(index) || 0;
+    callback(previousCode * HASH_MULTIPLIER + code);
+    previousCode = code;
   }
 }
 
