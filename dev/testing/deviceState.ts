@@ -1,5 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
-import { act } from '@testing-library/react-native';
+// The package root would register its cleanup hook ahead of the one in configureTests.js.
+import { act } from '@testing-library/react-native/pure';
 import { AppState, type AppStateStatus } from 'react-native';
 
 const appStateListeners = new Set<(status: AppStateStatus) => void>();
