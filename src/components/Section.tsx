@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme/tokens';
@@ -9,9 +9,10 @@ interface SectionProps extends PropsWithChildren {
   title: string;
   /** A count or hint opposite the title. */
   caption?: string;
+  captionIcon?: ReactNode;
 }
 
-export function Section({ title, caption, children }: SectionProps): ReactElement {
+export function Section({ title, caption, captionIcon, children }: SectionProps): ReactElement {
   return (
     <View style={styles.section}>
       <View style={styles.header}>
@@ -19,9 +20,12 @@ export function Section({ title, caption, children }: SectionProps): ReactElemen
           {title}
         </AppText>
         {caption !== undefined && (
-          <AppText variant="label" color="textSecondary">
-            {caption}
-          </AppText>
+          <View style={styles.caption}>
+            {captionIcon}
+            <AppText variant="label" color="textSecondary" style={styles.captionText}>
+              {caption}
+            </AppText>
+          </View>
         )}
       </View>
       {children}
@@ -34,9 +38,11 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'baseline',
+    alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
     paddingHorizontal: 2,
   },
+  caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
+  captionText: { flexShrink: 1 },
 });

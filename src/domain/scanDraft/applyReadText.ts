@@ -7,8 +7,9 @@ function findAllergenIds(text: string): string[] {
 }
 
 export function findLostAllergenIds(earlierText: string, currentText: string): string[] {
-  const currentIds = findAllergenIds(currentText);
-  return findAllergenIds(earlierText).filter((allergenId) => !currentIds.includes(allergenId));
+  const earlierIds = findAllergenIds(earlierText);
+  const currentIds = earlierIds.length === 0 ? [] : findAllergenIds(currentText);
+  return earlierIds.filter((allergenId) => !currentIds.includes(allergenId));
 }
 
 /**

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { EXHAUSTED_QUOTA } from '@dev/seed/seedBilling';
+import { EXHAUSTED_QUOTA, PREMIUM_ENTITLEMENT } from '@dev/seed/seedBilling';
 import { createDeferred } from '@dev/testing/deferred';
+import { changeAppState } from '@dev/testing/deviceState';
 import { renderApp } from '@dev/testing/renderApp';
 import { editSavedScan, photographLabel, scanLabel } from '@dev/testing/scanActions';
 import { readStoredScans } from '@dev/testing/storedState';
@@ -40,6 +41,19 @@ describe('Analyse', () => {
     await pressButton('この内容で調べる');
 
     expect([imageStore.fileNames.size, imageStore.temporaryUris.size]).toEqual([1, 0]);
+  });
+
+  it('opens Premium over the draft when Premium has expired since the capture', async () => {
+    const services = await renderApp({ quota: EXHAUSTED_QUOTA, entitlement: PREMIUM_ENTITLEMENT });
+    await photographLabel(services, MILK_TEXT);
+    services.billing.expireSubscription();
+    await changeAppState('background');
+    await changeAppState('active');
+
+    await pressButton('この内容で調べる');
+    await pressButton('閉じる');
+
+    expect(getField()).toHaveDisplayValue(MILK_TEXT);
   });
 
   it('is disabled during a read', async () => {

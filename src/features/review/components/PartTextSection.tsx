@@ -1,16 +1,16 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, type DimensionValue, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, type DimensionValue, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { InputBox } from '@/components/InputBox';
+import { Section } from '@/components/Section';
 import { Skeleton } from '@/components/Skeleton';
 import { getPart, getPhotoPartIds, isBlankAfterRead } from '@/domain/scanDraft/scanDraft';
 import { useScanDraft, useScanDraftActions } from '@/hooks/useScanDraft';
 import { useTheme } from '@/theme/theme';
-import { spacing } from '@/theme/tokens';
 
 const SKELETON_LINE_WIDTHS: DimensionValue[] = ['100%', '92%', '97%', '84%', '54%'];
 
@@ -37,22 +37,17 @@ export function PartTextSection({ partId }: { partId: string }): ReactNode {
       : t('review.photos.text', { number: photoNumber });
   const title = isOnlyPart ? t('review.readText') : partTitle;
   return (
-    <View style={styles.section}>
-      <View style={styles.header}>
-        <AppText variant="heading" role="heading">
-          {title}
-        </AppText>
-        <View style={styles.caption}>
-          {isReading ? (
-            <ActivityIndicator color={colors.textSecondary} style={styles.spinner} />
-          ) : (
-            <Pencil color={colors.textSecondary} size={14} />
-          )}
-          <AppText variant="label" color="textSecondary">
-            {t(isReading ? 'review.reading' : 'review.tapToEdit')}
-          </AppText>
-        </View>
-      </View>
+    <Section
+      title={title}
+      caption={t(isReading ? 'review.reading' : 'review.tapToEdit')}
+      captionIcon={
+        isReading ? (
+          <ActivityIndicator color={colors.textSecondary} style={styles.spinner} />
+        ) : (
+          <Pencil color={colors.textSecondary} size={14} />
+        )
+      }
+    >
       {isReading ? (
         <Card style={styles.skeleton}>
           {SKELETON_LINE_WIDTHS.map((width, index) => (
@@ -62,7 +57,7 @@ export function PartTextSection({ partId }: { partId: string }): ReactNode {
       ) : (
         <PartTextInput partId={partId} label={title} minHeight={isOnlyPart ? 144 : 72} />
       )}
-    </View>
+    </Section>
   );
 }
 
@@ -97,16 +92,6 @@ function PartTextInput({ partId, label, minHeight }: PartTextInputProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  section: { gap: spacing.sm },
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-    paddingHorizontal: 2,
-  },
-  caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   spinner: { transform: [{ scale: 0.75 }] },
   skeleton: { gap: 10, paddingVertical: 17 },
 });
