@@ -6,6 +6,7 @@ import type { StorageSeed } from '@dev/seed/seedStorage';
 
 import { type AppDriver, test } from '../support/appFixture';
 import { chooseScan, searchHistory, swipeHistoryRow } from '../support/historyActions';
+import { openSavedScan } from '../support/resultActions';
 
 const LONG_NAME =
   '北海道産じゃがいもと三種のチーズを使ったごろごろ具材の贅沢グラタンコロッケ弁当大';
@@ -122,6 +123,13 @@ test('load error and loading', async ({ app }) => {
   });
   await app.pressButton(app.t('common.retry'));
   await app.captureScreenshot('history-loading');
+});
+
+test('choosing with only one scan', async ({ app }) => {
+  await app.launch({ scans: FAMILY_SEED.scans?.slice(0, 1) });
+  await openSavedScan(app, 'いちごクリームビスケット');
+  await app.pressButton(app.t('result.compare'));
+  await app.captureScreenshot('history-choosing-needs-another');
 });
 
 test('choosing and comparing', async ({ app }) => {

@@ -7,7 +7,8 @@ export const history: typeof japanese = {
   today: 'Today',
   yesterday: 'Yesterday',
   row: {
-    counts: 'Allergens\u00a0{{allergenCount}}, additives\u00a0{{additiveCount}}',
+    allergenCount: 'Allergens {{number}},\u00a0',
+    additiveCount: 'additives {{number}}',
     hitCount_one: '{{count}} on the avoid list',
     hitCount_other: '{{count}} on the avoid list',
     notSaved: 'Not saved',

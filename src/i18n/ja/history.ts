@@ -5,7 +5,9 @@ export const history = {
   today: '今日',
   yesterday: '昨日',
   row: {
-    counts: 'アレルゲン {{allergenCount}}・添加物 {{additiveCount}}',
+    /** The two halves of one line, which can wrap only between them. */
+    allergenCount: 'アレルゲン {{number}}・',
+    additiveCount: '添加物 {{number}}',
     hitCount_one: '避けたいもの {{count}}件',
     hitCount_other: '避けたいもの {{count}}件',
     notSaved: '保存できていません',

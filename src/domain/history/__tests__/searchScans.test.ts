@@ -45,6 +45,7 @@ it.each([
   ['着色料', '原材料名 米、食塩（着色料不使用）'],
   ['着色料', '原材料名 米、食塩\n保存料・着色料は使用していません。'],
   ['保存料', '原材料名 米、食塩\n保存料、着色料無添加'],
+  ['香料', '原材料名 米、食塩（無香料）'],
   ['発色剤', '原材料名 豚肉、食塩\n発色剤不使用'],
 ])('does not find by %s the claim in %j', (query, rawText) => {
   expect(isFound(query, rawText)).toBe(false);

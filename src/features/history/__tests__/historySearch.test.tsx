@@ -107,3 +107,33 @@ describe('while the history is loading', () => {
     expect(listVisibleNames()).toEqual(['おかゆ']);
   });
 });
+
+describe('when only the newest scans have loaded', () => {
+  async function searchPartialHistory(query: string, readOlderScans: () => Promise<never>) {
+    const { keyValueStorage } = await renderApp({
+      scans: [...SCANS, ...Array(50).fill({ rawText: '食塩' })],
+    });
+    await openTab('履歴');
+    jest.spyOn(keyValueStorage, 'multiGet').mockImplementation(readOlderScans);
+    jest.spyOn(keyValueStorage, 'getItem').mockImplementation(readOlderScans);
+    await typeQuery(query);
+  }
+
+  it('says that the number of results is not final', async () => {
+    await searchPartialHistory('しらす', () => new Promise(() => undefined));
+
+    expect(screen.getByRole('heading', { name: '1件・検索中…' })).toBeOnTheScreen();
+  });
+
+  it('says that the results are partial after the rest fails to load', async () => {
+    await searchPartialHistory('しらす', () => Promise.reject(new Error('Unavailable')));
+
+    expect(screen.getByText(/表示しているのは一部です/)).toBeOnTheScreen();
+  });
+
+  it('reports that failure instead of no results', async () => {
+    await searchPartialHistory('メロン', () => Promise.reject(new Error('Unavailable')));
+
+    expect(screen.getByRole('heading', { name: '履歴を読み込めませんでした' })).toBeOnTheScreen();
+  });
+});

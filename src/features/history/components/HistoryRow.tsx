@@ -55,14 +55,12 @@ export const HistoryRow = memo(function HistoryRow({
   const hitCount = findAvoidHits(analysis, avoidList).length;
   const excerpt = findSearchExcerpt(analysis, searchTerms);
   const name = scan.productName ?? t('common.unnamedLabel');
-  const counts = t('history.row.counts', {
-    allergenCount: analysis.allergens.length,
-    additiveCount: analysis.additives.length,
-  });
+  const allergenLabel = t('history.row.allergenCount', { number: analysis.allergens.length });
+  const additiveLabel = t('history.row.additiveCount', { number: analysis.additives.length });
   const spokenParts = [
     name,
     hitCount > 0 && t('history.row.hitCount', { count: hitCount }),
-    excerpt?.match ?? counts,
+    excerpt?.match ?? allergenLabel + additiveLabel,
     timeLabel,
     hasSaveFailed && t('history.row.notSaved'),
   ];
@@ -113,9 +111,14 @@ export const HistoryRow = memo(function HistoryRow({
               {excerpt.after}
             </AppText>
           ) : (
-            <AppText variant="label" color="textSecondary" style={styles.lineText}>
-              {counts}
-            </AppText>
+            <View style={styles.counts}>
+              <AppText variant="label" color="textSecondary">
+                {allergenLabel}
+              </AppText>
+              <AppText variant="label" color="textSecondary">
+                {additiveLabel}
+              </AppText>
+            </View>
           )}
           {hitCount > 0 && (
             <View style={styles.hitCount}>
@@ -154,6 +157,7 @@ const useStyles = createUseStyles((theme) => ({
     gap: spacing.sm,
   },
   lineText: { flexShrink: 1 },
+  counts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
   time: { flexShrink: 0, alignSelf: 'flex-start', paddingTop: 3 },
   match: { backgroundColor: theme.colors.primaryContainer },
   hitCount: {
