@@ -14,6 +14,8 @@ describe('precautionary statements', () => {
     '原料の小魚はえび、かにが混ざる漁法でとっています',
     '原料の魚は、えび・かにを食べています。',
     'えび、かにの生息域で採取しています。',
+    'えび.かにを使用した設備で製造',
+    '貝には、えび、かにが共生しています。',
     'えびやかにが入っている場合があります',
     '本品製造工場ではえび、かに',
   ])('reads %s as precautionary', (statement) => {
@@ -35,6 +37,15 @@ describe('precautionary statements', () => {
   ])('keeps the adjoining list declared in %s', (text) => {
     expect(getMatchTypes(text)).toEqual({ egg: 'declared', peanut: 'precautionary' });
   });
+});
+
+describe('sentences that name a contained allergen', () => {
+  it.each(['卵を使用しています。', '卵が入っています。', '本品には卵が含まれています。'])(
+    'reads %s as declared',
+    (sentence) => {
+      expect(getMatchTypes(`原材料名 米\n内容量 10g\n${sentence}`)).toEqual({ egg: 'declared' });
+    },
+  );
 });
 
 describe('free-from claims', () => {

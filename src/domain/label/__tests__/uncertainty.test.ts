@@ -60,6 +60,7 @@ describe('misread allergens', () => {
     ['（一部に卯を含む）', 'egg', '卵'],
     ['（一部に落花牛を含む）', 'peanut', '落花生'],
     ['香料（大立由来）', 'soybean', '大豆'],
+    ['香料（大互由米）', 'soybean', '大豆'],
   ])('reports %s as uncertain %s and offers %s', (text, allergenId, expectedReplacement) => {
     expect(getMatchTypes(text)).toEqual({ [allergenId]: 'uncertain' });
     expect(getReplacements(text)).toEqual([expectedReplacement]);
@@ -122,6 +123,7 @@ describe('the truncated warning', () => {
     '米/香料、（一部に卵を含む）、',
     'たれ（みそ、米/香料、（一部に卵を含む）',
     '米、卵不使用',
+    '米、（一部に卵を念お）',
     '米\n色が変わることがありますが、問題ありません。',
     '原材料名 米\n栄養成分表示（1袋当たり',
   ])('is not raised for %j', (text) => {

@@ -28,7 +28,7 @@ function getQuotedName(ingredient: Ingredient, next: Ingredient | undefined): In
 export function collectAdditives(list: NormalizedText, ingredients: Ingredient[]): AdditiveMatch[] {
   const usesWithSubstance = new Set(
     ingredients
-      .filter(({ entry, parent }) => entry && isUse(parent?.entry))
+      .filter(({ entry, parent }) => entry && !isUse(entry) && isUse(parent?.entry))
       .map(({ parent }) => parent),
   );
   // A use that one photo cuts off before its substance is whole in the other.
@@ -56,7 +56,12 @@ export function collectAdditives(list: NormalizedText, ingredients: Ingredient[]
     };
     matchesByEntryId.set(entry.id, match);
     match.ranges.push(toSourceRange(list, ingredient));
-    if (parent?.entry && isUse(parent.entry) && !match.useEntryIds.includes(parent.entry.id)) {
+    if (
+      parent?.entry &&
+      isUse(parent.entry) &&
+      !isUse(entry) &&
+      !match.useEntryIds.includes(parent.entry.id)
+    ) {
       match.purpose = match.useEntryIds.length === 0 ? parent.entry.purpose : match.purpose;
       match.useEntryIds.push(parent.entry.id);
     }

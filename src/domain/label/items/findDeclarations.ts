@@ -12,8 +12,9 @@ export interface Declaration extends Span {
 
 const OPENER = /(?:原材料|原料)?の?一部に(?:は,)?|(?<=\()(?:一部|.?部に|一.に)/;
 const CLOSER =
-  /由来の?(?:原材料|原料|成分)を含む|[等をが]{0,2}含(?:む|みます|んでいます|まれて?い?ます)|を(?:含.?|.?む)?(?=\))|由来/;
+  /由来の?(?:原材料|原料|成分)を含む|[等をが]{0,2}含(?:む|みます|んでいます|まれて?い?ます)|を(?:含.?|.?む)?(?=\))|由来|由[^()](?=\))/;
 const CUE_PATTERN = toKeyPattern(new RegExp(`(${OPENER.source})|${CLOSER.source}`, 'g'));
+const MISREAD_CLOSER_PATTERN = toKeyPattern(/を.{1,3}\)$/);
 const REMAINDER_PREFIX_PATTERN = toKeyPattern(/^その他/);
 
 /** Returns where the names after 一部に must end, at `maxEnd` or before it. */
@@ -34,6 +35,12 @@ function findParagraphEnd(text: NormalizedText, { start, end }: Span): number {
   return gapOffset === -1 ? end : start + gapOffset;
 }
 
+/** After 一部に, a を shortly before the closing bracket can only have been を含む. */
+function findMisreadCloser({ key }: NormalizedText, { start, end }: Span): Span | null {
+  const match = MISREAD_CLOSER_PATTERN.exec(key.slice(start, end + 1));
+  return match && { start: start + match.index, end };
+}
+
 function readCollective(
   text: NormalizedText,
   opener: Span,
@@ -46,8 +53,10 @@ function readCollective(
     nextCue?.index === limit &&
     nextCue[1] === undefined &&
     !text.key.slice(paragraphEnd, limit).includes('(');
-  const closer = isClosed ? getMatchSpan(nextCue) : null;
-  const namesEnd = isClosed ? limit : paragraphEnd;
+  const closer = isClosed
+    ? getMatchSpan(nextCue)
+    : findMisreadCloser(text, { start: opener.end, end: limit });
+  const namesEnd = closer?.start ?? paragraphEnd;
   return {
     start: opener.start,
     end: closer?.end ?? namesEnd,
@@ -70,7 +79,7 @@ function readIndividual(text: NormalizedText, closer: Span, minStart: number): D
     start,
     end: closer.end,
     names: { start: start + prefix.length, end: closer.start },
-    form: text.key.startsWith('由来', closer.start) ? 'derived' : 'contains',
+    form: text.key.startsWith('由', closer.start) ? 'derived' : 'contains',
     isComplete: true,
   };
 }

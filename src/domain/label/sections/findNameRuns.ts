@@ -20,7 +20,9 @@ function getConnector(text: ScannedText, start: number, end: number): Connector 
     return null;
   }
   if (start === end) {
-    return 'none';
+    // Normalization removes a period, which OCR yields for both 、 and ・.
+    const removed = text.source.slice(text.sourceEnds[start - 1], text.sourceStarts[end]);
+    return /[.．]/.test(removed) ? 'comma' : 'none';
   }
   const between = text.key.slice(start, end);
   if (COMMA_PATTERN.test(between)) {

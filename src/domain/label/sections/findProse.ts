@@ -13,7 +13,7 @@ import {
 const SENTENCE_OPENER =
   /本[製商]?品|この[製商]品|当工場|開[封栓]後|直射日光|高温多湿|要冷[蔵凍]|お好みで|万一|写真は/;
 const SENTENCE_ENDING =
-  /[いしりきれえげみめちて]ま(?:す|した)|ません|ください|下さい|です(?!り)|(?<=(?:設備|ライン|施設|工場)で)(?:製造|生産)/;
+  /[いしりきれえげみめちて]ま(?:す|した)|ません|ください|下さい|です(?!り)|は(?=[、,])|(?<=(?:設備|ライン|施設|工場)で)(?:製造|生産)/;
 const CONJUNCTION = /(?:ので|から|[がら](?=[、,]))?[、,]?/;
 const OTHER_CUE =
   /株式会社|有限会社|\([株有]\)|工場|〒|TEL|電話|お客様|https?:|www|[市区郡町村][^\d,、()]{0,8}\d+[-−ー丁番]|[をは]避け|をさけ|[でて]保存(?!料)|召し?上が|乳児用|月(?:頃|ごろ|から)|に記載/;
@@ -68,6 +68,11 @@ export function extendToSentence(text: ScannedText, statement: Span): Span {
   };
 }
 
+/** A comma inside a sentence would otherwise look like a cut in the list. */
+function includeComma(text: ScannedText, start: number): number {
+  return text.key.charAt(start - 1) === ',' && !hasGapBefore(text, start) ? start - 1 : start;
+}
+
 /** Finds the clauses that are instructions, company names or addresses, under any heading. */
 export function findProse(text: ScannedText): Span[] {
   const cues = findMatches(text.plain, CUE_PATTERN);
@@ -77,7 +82,7 @@ export function findProse(text: ScannedText): Span[] {
     const { start, end } = getMatchSpan(cue);
     const nextCueStart = cues[cueIndex + 1]?.index ?? text.key.length;
     const span = {
-      start: opener ? start : findProseStart(text, start, previousEnd),
+      start: opener ? start : includeComma(text, findProseStart(text, start, previousEnd)),
       end: ending ? end : findProseEnd(text, end, nextCueStart),
     };
     previousEnd = span.end;

@@ -25,9 +25,9 @@ const NO_ADDITIVE_PATTERN = toKeyPattern(/^(?:は?無添加|ゼロ)/);
 
 /** A particle, then the rest of the sentence as far as a word for shared equipment or bycatch. */
 const PRECAUTION_PATTERN = toKeyPattern(
-  /^(?:類|等|など)?(?:[をがも],?|と(?=同|共)|の(?=混入|生息|製))/,
+  /^(?:類|等|など)?(?:[をがも],?|と(?=同|共)|の(?=混入|生息|製|輸送))/,
   /(?:(?!本品|本製品|この製品|製造[者所]|ます|おり|(?<=含む)(?:同|当|製造工場))[^,/:。()[\]])*/,
-  /工場|設備|ライン|施設|工程|同じ|同一|共[通用有]|(?:含む|含んだ|使用した|使った)(?:他の)?(?:製(?!造)|商品)|漁法|混[ざじ入獲]|食べて[いおま]|捕食|餌|エサ|生息|付着|可能性|場合が|おそれ|恐れ|ことがあ/,
+  /工場|設備|ライン|施設|工程|同じ|同一|共[通用有]|(?:含む|含んだ|使用した|使った|とする)(?:他の)?(?:製(?!造)|商品)|漁法|混[ざじ入獲]|食べて[いおま]|(?<=を)食(?![塩品用物])|捕食|餌|エサ|生息|共生|輸送|付着|可能性|場合が|おそれ|恐れ|ことがあ/,
 );
 const FACILITY_LEAD_PATTERN = toKeyPattern(
   /(?:工場|設備|ライン|施設|工程)内?(?:では?|には|にて|は),?$/,
@@ -35,7 +35,7 @@ const FACILITY_LEAD_PATTERN = toKeyPattern(
 const DISTANT_FACILITY_PATTERN = toKeyPattern(/(?:工場|設備|ライン)では(?:(?!ます|料名)[^(/。])*$/);
 const COLLECTIVE_LEAD_PATTERN = toKeyPattern(/一部に$/);
 const CONTAINS_PATTERN = toKeyPattern(
-  /^(?:等|など)?(?:[をが]含(?:む|みます|んでいます|まれて?い?ます)|(?=を使(?:用し|っ)て[いお]))/,
+  /^(?:等|など)?(?:[をが]含(?:む|みます|んでいます|まれて?い?ます)|(?=[をが](?:使用し|使っ|使われ|使用され|入っ|配合し)て[いお]))/,
 );
 
 /** The context of a name ends at a blank line, where the text of another photo can start. */

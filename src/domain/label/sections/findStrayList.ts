@@ -54,12 +54,9 @@ function isWidelyPrinted(text: ScannedText, { start, word }: WordMatch): boolean
 
 /** Tests for the start of a recipe's sentence: キャベツ、豚肉、 before 卵を加えてください. */
 function continuesAsSentence(text: ScannedText, { end }: Span): boolean {
-  const nextWord = text.wordByStart[end];
+  const nextWord = text.wordByStart[end + 1];
   return (
-    text.key.charAt(end - 1) === ',' &&
-    !isLineStart(text, end) &&
-    nextWord !== undefined &&
-    isFollowedByParticle(text, nextWord)
+    text.key.charAt(end) === ',' && nextWord !== undefined && isFollowedByParticle(text, nextWord)
   );
 }
 

@@ -76,7 +76,7 @@ function isDamagedSeasoning({ key, end, item, position }: Ingredient): boolean {
     position !== 'beforeSlash' &&
     key.length <= SEASONING_KEY.length + 1 &&
     subgroup !== undefined &&
-    isSeasoningSubgroup(subgroup.key)
+    (isSeasoningSubgroup(subgroup.key) || subgroup.key.startsWith('アミノ'))
   );
 }
 
