@@ -1,6 +1,6 @@
 const { format } = require('node:util');
 
-const { cleanup, configure } = require('@testing-library/react-native/pure');
+const { cleanupAsync, configure } = require('@testing-library/react-native/pure');
 const { useLocales } = require('expo-localization');
 const { Dimensions } = require('react-native');
 
@@ -9,7 +9,7 @@ const { resetDeviceState } = require('./deviceState');
 configure({ asyncUtilTimeout: 15_000 });
 
 // The library's own cleanup waits a tick first, in which a navigator's timer can fire outside `act`.
-afterEach(() => cleanup());
+afterEach(() => cleanupAsync());
 
 let consoleMessages = [];
 
