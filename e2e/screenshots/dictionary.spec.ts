@@ -13,7 +13,7 @@ test('dictionary', async ({ app }) => {
   await page.getByRole('searchbox').fill('からめる');
   await app.captureScreenshot('dictionary-no-results-in-filter');
 
-  await app.pressButton(t('dictionary.searchAll'));
+  await page.getByRole('radio', { name: t('dictionary.filters.all'), exact: true }).tap();
   await app.captureScreenshot('dictionary-search');
 
   await page.getByRole('searchbox').fill('たらこ');

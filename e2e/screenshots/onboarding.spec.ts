@@ -4,6 +4,8 @@ test('onboarding', async ({ app }) => {
   const { page, t } = app;
   await app.launch({ settings: { hasCompletedOnboarding: false } });
   await app.captureScreenshot('onboarding-welcome');
+  await page.getByLabel(t('onboarding.welcome.previewLabel')).scrollIntoViewIfNeeded();
+  await app.captureScreenshot('onboarding-preview');
 
   await app.pressButton(t('onboarding.welcome.next'));
   await app.pressButton(t('onboarding.child.next'));

@@ -73,7 +73,7 @@ test('profiles and the editor', async ({ app }) => {
   await app.captureScreenshot('profile-editor-invalid');
   await app.pressButton(t('common.close'));
   await app.captureScreenshot('profile-discard');
-  await app.pressButton(t('profiles.discard.cancel'));
+  await app.pressButton(t('common.discard.cancel'));
   await page.getByRole('dialog').waitFor({ state: 'detached' });
 
   await page.evaluate(() => {

@@ -10,7 +10,6 @@ export const dictionary: typeof japanese = {
   noResults: 'Not found in the dictionary',
   noResultsHint: 'Try part of the name, in English or Japanese.',
   noResultsInFilter: 'Nothing under {{filter}}',
-  otherResults_one: 'There is {{count}} match in another group.',
-  otherResults_other: 'There are {{count}} matches in other groups.',
-  searchAll: 'Search all groups',
+  otherResults_one: 'Showing {{count}} match from another group.',
+  otherResults_other: 'Showing {{count}} matches from other groups.',
 };

@@ -8,7 +8,6 @@ export const dictionary = {
   noResults: '辞書に見つかりませんでした',
   noResultsHint: 'ひらがなや、名前の一部でも探せます。',
   noResultsInFilter: '「{{filter}}」にはありません',
-  otherResults_one: 'ほかの分類に{{count}}件あります。',
-  otherResults_other: 'ほかの分類に{{count}}件あります。',
-  searchAll: 'すべてから探す',
+  otherResults_one: 'ほかの分類の{{count}}件を表示しています。',
+  otherResults_other: 'ほかの分類の{{count}}件を表示しています。',
 };

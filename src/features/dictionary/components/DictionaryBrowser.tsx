@@ -34,12 +34,7 @@ export function DictionaryBrowser(resultsProps: DictionaryBrowserProps): ReactEl
         selectedFilter={filter}
         onSelect={setFilter}
       />
-      <DictionaryResults
-        {...resultsProps}
-        query={deferredQuery}
-        filter={filter}
-        onSelectFilter={setFilter}
-      />
+      <DictionaryResults {...resultsProps} query={deferredQuery} filter={filter} />
     </KeyboardAvoidingView>
   );
 }

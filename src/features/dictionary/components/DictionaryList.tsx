@@ -15,10 +15,11 @@ const PAGE_SIZE = 60;
 export interface DictionaryListProps {
   items: DictionaryItem[];
   renderRow: (item: DictionaryItem) => ReactElement;
+  header?: ReactElement;
 }
 
 /** Rows that together look like one card. New `items` start again from the top. */
-export function DictionaryList({ items, renderRow }: DictionaryListProps): ReactElement {
+export function DictionaryList({ items, renderRow, header }: DictionaryListProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
@@ -56,6 +57,7 @@ export function DictionaryList({ items, renderRow }: DictionaryListProps): React
           </View>
         </View>
       )}
+      ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
       onEndReached={loadNextPage}
       onEndReachedThreshold={2}
       maintainVisibleContentPosition={{ disabled: true }}
@@ -68,6 +70,7 @@ export function DictionaryList({ items, renderRow }: DictionaryListProps): React
 
 const useStyles = createUseStyles(({ colors }) => ({
   column: contentColumn,
+  header: { ...contentColumn, paddingBottom: spacing.md },
   row: {
     paddingHorizontal: spacing.lg,
     backgroundColor: colors.surface,

@@ -1,13 +1,11 @@
 import { memo, type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
+import { InlineNotice } from '@/components/InlineNotice';
 import { useLanguage } from '@/i18n/useLanguage';
-import { contentColumn, spacing } from '@/theme/tokens';
 
 import { DictionaryList, type DictionaryListProps } from './DictionaryList';
+import { NoResults } from './NoResults';
 import { type DictionaryFilter, type DictionaryScope, matchesFilter } from '../dictionaryFilter';
 import { useFilterName } from '../hooks/useFilterName';
 import { listItems } from '../listItems';
@@ -16,15 +14,14 @@ export interface DictionaryResultsProps extends Pick<DictionaryListProps, 'rende
   scope: DictionaryScope;
   query: string;
   filter: DictionaryFilter;
-  onSelectFilter: (filter: DictionaryFilter) => void;
   noResultsHint: string;
 }
 
+/** When `filter` would hide every match, shows them all below a notice. */
 export const DictionaryResults = memo(function DictionaryResults({
   scope,
   query,
   filter,
-  onSelectFilter,
   noResultsHint,
   renderRow,
 }: DictionaryResultsProps): ReactElement {
@@ -32,34 +29,27 @@ export const DictionaryResults = memo(function DictionaryResults({
   const getFilterName = useFilterName();
   const language = useLanguage();
   const matches = useMemo(() => listItems(query, scope, language), [query, scope, language]);
-  const items = useMemo(
+  const filteredMatches = useMemo(
     () => matches.filter((item) => matchesFilter(item, filter)),
     [matches, filter],
   );
 
-  if (items.length > 0) {
-    return <DictionaryList items={items} renderRow={renderRow} />;
+  if (matches.length === 0) {
+    return <NoResults hint={noResultsHint} />;
+  }
+  if (filteredMatches.length > 0) {
+    return <DictionaryList items={filteredMatches} renderRow={renderRow} />;
   }
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.emptyBody}>
-      {matches.length === 0 ? (
-        <EmptyState title={t('dictionary.noResults')} message={noResultsHint} />
-      ) : (
-        <EmptyState
+    <DictionaryList
+      items={matches}
+      renderRow={renderRow}
+      header={
+        <InlineNotice
           title={t('dictionary.noResultsInFilter', { filter: getFilterName(filter) })}
-          message={t('dictionary.otherResults', { count: matches.length })}
-        >
-          <Button
-            label={t('dictionary.searchAll')}
-            variant="secondary"
-            onPress={() => onSelectFilter('all')}
-          />
-        </EmptyState>
-      )}
-    </ScrollView>
+          detail={t('dictionary.otherResults', { count: matches.length })}
+        />
+      }
+    />
   );
-});
-
-const styles = StyleSheet.create({
-  emptyBody: { ...contentColumn, flexGrow: 1, paddingBottom: spacing.xl },
 });

@@ -51,8 +51,8 @@ function EntryRow({ entry, ...rowProps }: RowProps & { entry: DictionaryEntry })
       {...rowProps}
       title={name}
       detail={joinDetails([
-        category !== name && category,
         otherLabelName,
+        category !== name && category,
         entry.insNumbers.length > 0 &&
           t('dictionary.insNumbers', { insNumbers: entry.insNumbers.join(', ') }),
       ])}

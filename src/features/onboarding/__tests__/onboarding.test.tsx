@@ -35,6 +35,8 @@ function queryScanTab() {
   return screen.queryByRole('tab', { name: 'スキャン', selected: true });
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 describe('the welcome step', () => {
   it('shows the medical disclaimer', async () => {
     await renderWelcomeStep();
@@ -146,11 +148,7 @@ describe('the child step', () => {
 });
 
 describe('the privacy step', () => {
-  afterEach(() => jest.useRealTimers());
-
   it('ignores the second press of a double tap on the previous step', async () => {
-    jest.useFakeTimers();
-
     await renderPrivacyStep();
 
     expect(screen.getByRole('button', { name: 'つづける' })).toBeDisabled();

@@ -6,7 +6,7 @@ import { renderProfileEditor, saveProfile } from '@dev/testing/profileActions';
 import { performSystemBack } from '@dev/testing/systemBack';
 import { enterText, pressButton, pressControl } from '@dev/testing/userActions';
 
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.useFakeTimers({ now: new Date('2027-03-01T00:00') }));
 
 it.each(['なまえ', '体重（任意）', '言葉を入力'])(
   're-renders no section while %s is typed',
@@ -150,7 +150,6 @@ describe('additives', () => {
   });
 
   it('removes one chip when a double tap also hits the next', async () => {
-    jest.useFakeTimers();
     const services = await renderProfileEditor({ avoidPurposes: ['colour', 'sweetener'] });
     const chips = screen.getAllByRole('button', { name: /すべてを外す/ });
 
@@ -245,7 +244,6 @@ describe('birth month', () => {
 
   describe('in March', () => {
     beforeEach(async () => {
-      jest.useFakeTimers({ now: new Date(2027, 2, 1) });
       await renderProfileEditor();
       await pressButton(/生まれた月/);
     });

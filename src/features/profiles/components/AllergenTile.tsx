@@ -1,17 +1,15 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { AvoidFlag } from '@/components/AvoidFlag';
 import type { IconComponent } from '@/components/iconComponent';
 import { Touchable } from '@/components/Touchable';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { createUseStyles } from '@/theme/createUseStyles';
 import { useTheme } from '@/theme/theme';
 import { corners, iconSizes, spacing } from '@/theme/tokens';
-
-/** Below this window width, カシューナッツ fits one of three columns only in the smallest type. */
-const NARROW_WINDOW_WIDTH = 360;
 
 interface AllergenTileProps {
   name: string;
@@ -29,7 +27,8 @@ export function AllergenTile({
   const { colors } = useTheme();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH && !isLargeText;
+  // In a narrow window, カシューナッツ fits one of three columns only in the smallest type.
+  const isNarrow = useIsNarrowWindow() && !isLargeText;
 
   return (
     <Touchable

@@ -28,7 +28,7 @@ function NameField({ isSelf }: { isSelf: boolean }): ReactElement {
   );
 }
 
-function WeightField({ autoFocus }: { autoFocus: boolean }): ReactElement {
+function WeightField(): ReactElement {
   const { t } = useTranslation();
   const inputProps = useTextInputProps('weightText');
   return (
@@ -38,20 +38,17 @@ function WeightField({ autoFocus }: { autoFocus: boolean }): ReactElement {
       unit={t('profiles.fields.weightUnit')}
       inputMode="decimal"
       enterKeyHint="done"
-      autoFocus={autoFocus}
     />
   );
 }
 
 interface NameAndWeightFieldsProps extends PropsWithChildren {
   isSelf?: boolean;
-  focusesWeight?: boolean;
 }
 
 /** Two columns with their errors at full width. The children are further fields of the group. */
 export function NameAndWeightFields({
   isSelf = false,
-  focusesWeight = false,
   children,
 }: NameAndWeightFieldsProps): ReactElement {
   const isStacked = useIsLargeText();
@@ -64,7 +61,7 @@ export function NameAndWeightFields({
             {isStacked && <FormFieldError name="name" />}
           </View>
           <View style={!isStacked && styles.column}>
-            <WeightField autoFocus={focusesWeight} />
+            <WeightField />
           </View>
         </View>
         {!isStacked && <FormFieldError name="name" />}

@@ -5,9 +5,13 @@ import { useShowSnackbar } from '@/components/snackbar/snackbarContext';
 import { playHaptic } from '@/device/haptics';
 import type { Profile } from '@/domain/profile/profile';
 import { useGoBack } from '@/hooks/useGoBack';
+import type { RootStackParamList } from '@/navigation/routes';
 import { useStores } from '@/stores/storesContext';
 
 import { type ProfileForm, useProfileForm } from './useProfileForm';
+
+/** Outlasts the screen transition. `autoFocus` would fire while the closing sheet still holds the focus. */
+const FOCUS_DELAY_MS = 400;
 
 export interface ProfileEditor extends ProfileForm {
   /** As it was when the editor opened. Undefined for a new profile. */
@@ -17,17 +21,26 @@ export interface ProfileEditor extends ProfileForm {
   deleteProfile: (profileId: string) => Promise<void>;
 }
 
-export function useProfileEditor(profileId: string | undefined): ProfileEditor {
+export function useProfileEditor(params: RootStackParamList['ProfileEditor']): ProfileEditor {
   const { t } = useTranslation();
   const stores = useStores();
   const showSnackbar = useShowSnackbar();
   const goBack = useGoBack();
   const [profile] = useState(() =>
-    stores.profiles.getState().profiles.find(({ id }) => id === profileId),
+    stores.profiles.getState().profiles.find(({ id }) => id === params?.profileId),
   );
   const [isDeleted, setIsDeleted] = useState(false);
   const profileForm = useProfileForm(profile);
   const isFinished = isDeleted || profileForm.saveStatus === 'saved';
+
+  const { setFocus } = profileForm.form;
+  useEffect(() => {
+    if (!params?.focusesWeight) {
+      return undefined;
+    }
+    const timeout = setTimeout(() => setFocus('weightText'), FOCUS_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, [params?.focusesWeight, setFocus]);
 
   // An effect, so that the unsaved-changes guard is already off when the screen closes.
   const closeEditor = useEffectEvent(() => goBack());
@@ -37,9 +50,9 @@ export function useProfileEditor(profileId: string | undefined): ProfileEditor {
     }
   }, [isFinished]);
 
-  async function deleteProfile(deletedProfileId: string): Promise<void> {
+  async function deleteProfile(profileId: string): Promise<void> {
     try {
-      await stores.profiles.getState().deleteProfile(deletedProfileId);
+      await stores.profiles.getState().deleteProfile(profileId);
       setIsDeleted(true);
     } catch {
       playHaptic('error');

@@ -15,14 +15,14 @@ const Stack = createNativeStackNavigator<EditorParamList>();
 
 /** A stack of its own, so that the form and the additive picker share the unsaved values. */
 export function ProfileEditorScreen({ route }: RootScreenProps<'ProfileEditor'>): ReactElement {
-  const editor = useProfileEditor(route.params?.profileId);
+  const editor = useProfileEditor(route.params);
   const screenOptions = useStackScreenOptions();
 
   return (
     <FormProvider {...editor.form}>
       <Stack.Navigator screenOptions={screenOptions}>
         <Stack.Screen name="ProfileForm">
-          {() => <ProfileFormScreen editor={editor} focusesWeight={route.params?.focusesWeight} />}
+          {() => <ProfileFormScreen editor={editor} />}
         </Stack.Screen>
         <Stack.Screen name="AdditivePicker" component={AdditivePickerScreen} />
       </Stack.Navigator>

@@ -16,12 +16,7 @@ import { SaveFailedNotice } from '../components/SaveFailedNotice';
 import { WordsSection } from '../components/WordsSection';
 import type { ProfileEditor } from '../hooks/useProfileEditor';
 
-interface ProfileFormScreenProps {
-  editor: ProfileEditor;
-  focusesWeight?: boolean;
-}
-
-export function ProfileFormScreen({ editor, focusesWeight }: ProfileFormScreenProps): ReactElement {
+export function ProfileFormScreen({ editor }: { editor: ProfileEditor }): ReactElement {
   const { t } = useTranslation();
   const { profile, saveStatus, saveProfile, deleteProfile } = editor;
   const isSelf = profile?.isSelf ?? false;
@@ -45,9 +40,7 @@ export function ProfileFormScreen({ editor, focusesWeight }: ProfileFormScreenPr
       }
       footer={saveStatus === 'failed' && <SaveFailedNotice />}
     >
-      <NameAndWeightFields isSelf={isSelf} focusesWeight={focusesWeight}>
-        {!isSelf && <BirthMonthField />}
-      </NameAndWeightFields>
+      <NameAndWeightFields isSelf={isSelf}>{!isSelf && <BirthMonthField />}</NameAndWeightFields>
       <AvoidListSection title={t('profiles.allergens.title')} listNames={['avoidAllergenIds']}>
         <AllergenPicker />
       </AvoidListSection>

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { EmptyState } from '@/components/EmptyState';
+import { contentColumn, spacing } from '@/theme/tokens';
+
+/** Drops the illustration while the keyboard is open, so that the text stays above it. */
+export function NoResults({ hint }: { hint: string }): ReactElement {
+  const { t } = useTranslation();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+
+  return (
+    <ScrollView contentContainerStyle={styles.body}>
+      <EmptyState
+        title={t('dictionary.noResults')}
+        message={hint}
+        hasIllustration={!isKeyboardVisible}
+      />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { ...contentColumn, flexGrow: 1, paddingBottom: spacing.xl },
+});
