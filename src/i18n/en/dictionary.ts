@@ -9,7 +9,7 @@ export const dictionary: typeof japanese = {
   insNumbers: 'INS\u00a0{{insNumbers}}',
   noResults: 'Not found in the dictionary',
   noResultsHint: 'Try part of the name, in English or Japanese.',
-  noResultsInFilter: 'Nothing under {{filter}}',
+  noResultsInFilter: 'No matching name in this group',
   otherResults_one: 'Showing {{count}} match from another group.',
   otherResults_other: 'Showing {{count}} matches from other groups.',
 };

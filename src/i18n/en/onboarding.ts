@@ -4,7 +4,7 @@ export const onboarding: typeof japanese = {
   progress: '{{stepNumber}} / {{stepCount}}',
   progressLabel: 'Step {{stepNumber}} of {{stepCount}}',
   welcome: {
-    title: 'Additives and allergens,\nfrom one photo.',
+    title: 'Additives and allergens, at a glance.',
     previewLabel: 'An example result, with an avoided ingredient flagged',
     previewHeading: 'Ingredients',
     previewBadge: 'Found it!',

@@ -7,7 +7,7 @@ export const dictionary = {
   insNumbers: 'INS\u00a0{{insNumbers}}',
   noResults: '辞書に見つかりませんでした',
   noResultsHint: 'ひらがなや、名前の一部でも探せます。',
-  noResultsInFilter: '「{{filter}}」にはありません',
+  noResultsInFilter: '選んだ分類には、一致する名前がありません',
   otherResults_one: 'ほかの分類の{{count}}件を表示しています。',
   otherResults_other: 'ほかの分類の{{count}}件を表示しています。',
 };

@@ -60,7 +60,7 @@ describe('when no match belongs to the filter', () => {
   });
 
   it('says so', () => {
-    expect(screen.getByText('「着色料」にはありません')).toBeOnTheScreen();
+    expect(screen.getByText('選んだ分類には、一致する名前がありません')).toBeOnTheScreen();
   });
 
   it('lists the matches of the other groups', () => {

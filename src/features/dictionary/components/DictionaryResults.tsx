@@ -7,7 +7,6 @@ import { useLanguage } from '@/i18n/useLanguage';
 import { DictionaryList, type DictionaryListProps } from './DictionaryList';
 import { NoResults } from './NoResults';
 import { type DictionaryFilter, type DictionaryScope, matchesFilter } from '../dictionaryFilter';
-import { useFilterName } from '../hooks/useFilterName';
 import { listItems } from '../listItems';
 
 export interface DictionaryResultsProps extends Pick<DictionaryListProps, 'renderRow'> {
@@ -26,7 +25,6 @@ export const DictionaryResults = memo(function DictionaryResults({
   renderRow,
 }: DictionaryResultsProps): ReactElement {
   const { t } = useTranslation();
-  const getFilterName = useFilterName();
   const language = useLanguage();
   const matches = useMemo(() => listItems(query, scope, language), [query, scope, language]);
   const filteredMatches = useMemo(
@@ -46,7 +44,7 @@ export const DictionaryResults = memo(function DictionaryResults({
       renderRow={renderRow}
       header={
         <InlineNotice
-          title={t('dictionary.noResultsInFilter', { filter: getFilterName(filter) })}
+          title={t('dictionary.noResultsInFilter')}
           detail={t('dictionary.otherResults', { count: matches.length })}
         />
       }

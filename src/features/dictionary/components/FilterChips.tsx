@@ -1,14 +1,16 @@
 import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/Chip';
 import { PURPOSE_ICONS } from '@/components/PurposeTile';
 import { playHaptic } from '@/device/haptics';
+import { PURPOSE_NAMES } from '@/domain/dictionary/purposeNames';
+import { useLanguage } from '@/i18n/useLanguage';
 import { useTheme } from '@/theme/theme';
 import { contentColumn, spacing } from '@/theme/tokens';
 
 import { type DictionaryFilter, isPurposeFilter } from '../dictionaryFilter';
-import { useFilterName } from '../hooks/useFilterName';
 
 interface FilterChipsProps {
   filters: DictionaryFilter[];
@@ -22,7 +24,8 @@ export const FilterChips = memo(function FilterChips({
   onSelect,
 }: FilterChipsProps): ReactElement {
   const { colors } = useTheme();
-  const getFilterName = useFilterName();
+  const { t } = useTranslation();
+  const language = useLanguage();
 
   return (
     <ScrollView
@@ -40,7 +43,11 @@ export const FilterChips = memo(function FilterChips({
             key={filter}
             role="radio"
             aria-checked={isSelected}
-            label={getFilterName(filter)}
+            label={
+              isPurposeFilter(filter)
+                ? PURPOSE_NAMES[filter][language]
+                : t(`dictionary.filters.${filter}`)
+            }
             icon={isPurposeFilter(filter) ? PURPOSE_ICONS[filter] : undefined}
             colorPair={
               isSelected

@@ -6,12 +6,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
+import type { IconComponent } from '@/components/iconComponent';
 import { IconTile } from '@/components/IconTile';
 import { StateIllustration } from '@/components/illustrations/StateIllustration';
 import { ListCard } from '@/components/ListCard';
-import { ListRow } from '@/components/ListRow';
+import { ListRow, type ListRowProps } from '@/components/ListRow';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { AnalyticsSwitchRow } from '@/features/settings';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { spacing } from '@/theme/tokens';
 
 import { OnboardingHeader } from '../components/OnboardingHeader';
@@ -23,6 +25,12 @@ export function PrivacyStep(): ReactElement {
   const { t } = useTranslation();
   const isCompact = useIsCompactLayout();
   const { hasTrackingPrompt, status, completeOnboarding } = useOnboardingCompletion();
+  const isNarrow = useIsNarrowWindow();
+
+  // A narrow row has no room for both a tile and the switch.
+  function getIconProps(icon: IconComponent): Pick<ListRowProps, 'icon' | 'leading'> {
+    return isNarrow ? { icon } : { leading: <IconTile icon={icon} /> };
+  }
 
   return (
     <ScrollScreen
@@ -48,18 +56,15 @@ export function PrivacyStep(): ReactElement {
       )}
       <ListCard>
         <AnalyticsSwitchRow
-          leading={<IconTile icon={ChartColumn} />}
+          {...getIconProps(ChartColumn)}
           detail={t('onboarding.privacy.analyticsDetail')}
         />
         <ListRow
-          leading={<IconTile icon={ImageOff} />}
+          {...getIconProps(ImageOff)}
           title={t('onboarding.privacy.noContent.title')}
           detail={t('onboarding.privacy.noContent.detail')}
         />
-        <ListRow
-          leading={<IconTile icon={MegaphoneOff} />}
-          title={t('onboarding.privacy.noAccount')}
-        />
+        <ListRow {...getIconProps(MegaphoneOff)} title={t('onboarding.privacy.noAccount')} />
       </ListCard>
     </ScrollScreen>
   );

@@ -11,6 +11,7 @@ import { Chip } from '@/components/Chip';
 import { ChipList } from '@/components/ChipList';
 import { Touchable } from '@/components/Touchable';
 import { type AvoidList, countAvoidedItems, type Profile } from '@/domain/profile/profile';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { createUseStyles } from '@/theme/createUseStyles';
 import { useTheme } from '@/theme/theme';
 import { iconSizes, spacing } from '@/theme/tokens';
@@ -36,6 +37,7 @@ export function ProfileCard({ profile, name, onPress }: ProfileCardProps): React
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
+  const isNarrow = useIsNarrowWindow();
   const getItemName = useAvoidedItemName();
 
   const { weightKg } = profile;
@@ -45,7 +47,7 @@ export function ProfileCard({ profile, name, onPress }: ProfileCardProps): React
     avoidedCount === 0
       ? t('profiles.nothingAvoided')
       : t('profiles.avoidedCount', { count: avoidedCount }),
-  ].join(' · ');
+  ].join(isNarrow ? '\n' : ' · ');
   const shownItems = LIST_NAMES.flatMap((listName) =>
     profile[listName].map((value) => ({ listName, value })),
   ).slice(0, Math.max(MAX_CHIP_COUNT, profile.avoidAllergenIds.length));

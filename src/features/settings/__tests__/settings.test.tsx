@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import Constants from 'expo-constants';
 
 import type { Settings, TrackingStatus } from '@/domain/settings/settings';
 import { createTestServices, type TestServices } from '@dev/testing/createTestServices';
@@ -8,6 +7,8 @@ import { renderApp } from '@dev/testing/renderApp';
 import { scanLabel } from '@dev/testing/scanActions';
 import { readStoredSettings } from '@dev/testing/storedState';
 import { openTab, pressButton, pressControl } from '@dev/testing/userActions';
+
+jest.mock('expo-constants', () => ({ expoConfig: { version: '9.8.7' } }));
 
 async function renderSettings(overrides: Partial<TestServices> = {}, settings?: Partial<Settings>) {
   const services = await renderApp({
@@ -163,10 +164,6 @@ it('shows the dictionary version and its count of listed additives', async () =>
 });
 
 it('shows the version of the build', async () => {
-  jest
-    .spyOn(Constants, 'expoConfig', 'get')
-    .mockReturnValue({ name: 'app', slug: 'app', version: '9.8.7' });
-
   await renderSettings();
 
   expect(screen.getByText('ラベルみっけ 9.8.7')).toBeOnTheScreen();
