@@ -4,6 +4,9 @@ import type { Point } from '@/domain/image/geometry';
 
 const STEP_COUNT = 20;
 
+/** A finger that lifts while moving starts a fling, and Chromium drops the tap that follows one. */
+const HOLD_DURATION_MS = 150;
+
 /** Drags one finger between two points that are relative to the element's top left corner. */
 export async function dragByTouch(element: Locator, start: Point, end: Point): Promise<void> {
   const page = element.page();
@@ -19,5 +22,6 @@ export async function dragByTouch(element: Locator, start: Point, end: Point): P
     const type = step === 0 ? 'touchStart' : 'touchMove';
     await session.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x, y }] });
   }
+  await page.waitForTimeout(HOLD_DURATION_MS);
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }

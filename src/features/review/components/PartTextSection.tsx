@@ -3,7 +3,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, type DimensionValue, StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { InputBox } from '@/components/InputBox';
 import { Section } from '@/components/Section';
