@@ -1,6 +1,8 @@
-/** Copies the browser preview's OCR engine and model out of node_modules, so that it needs no CDN. */
-import { copyFileSync, mkdirSync } from 'node:fs';
+/** Copies the browser preview's OCR engine and models out of node_modules, so that it needs no CDN. */
+import { cpSync } from 'node:fs';
 import path from 'node:path';
+
+import { OCR_MODELS } from './ocrModels';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '..', 'public', 'ocr');
 
@@ -9,10 +11,15 @@ const ASSET_MODULE_PATHS = [
   'tesseract.js-core/tesseract-core-lstm.wasm.js',
   'tesseract.js-core/tesseract-core-simd-lstm.wasm.js',
   'tesseract.js-core/tesseract-core-relaxedsimd-lstm.wasm.js',
-  '@tesseract.js-data/jpn/4.0.0/jpn.traineddata.gz',
 ];
 
-mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 for (const modulePath of ASSET_MODULE_PATHS) {
-  copyFileSync(require.resolve(modulePath), path.join(OUTPUT_DIRECTORY, path.basename(modulePath)));
+  cpSync(require.resolve(modulePath), path.join(OUTPUT_DIRECTORY, path.basename(modulePath)));
+}
+for (const { directoryName } of OCR_MODELS) {
+  const modelPath = `${directoryName}/jpn.traineddata.gz`;
+  cpSync(
+    require.resolve(`@tesseract.js-data/jpn/${modelPath}`),
+    path.join(OUTPUT_DIRECTORY, modelPath),
+  );
 }

@@ -16,7 +16,7 @@ const CHARACTER_SIZE = 32;
 const BAND_HEIGHT = 1.25;
 const MARGIN_PIXELS = 10;
 /** Turns the faint texture of the background white. */
-const BRIGHTNESS_GAIN = 1.25;
+const BRIGHTNESS_GAIN = 1.08;
 /** In gray levels. */
 const MIN_INK_DARKENING = 25;
 
@@ -66,7 +66,8 @@ function isDarkerThanSurroundings({ pixels, width }: GrayImage, line: TracedLine
     innerValues.push(...[-0.3, -0.15, 0, 0.15, 0.3].map(getValue));
     outerValues.push(getValue(-BAND_HEIGHT / 2), getValue(BAND_HEIGHT / 2));
   }
-  const background = getQuantile(outerValues, 0.5);
+  // In a tight table cell the outer pixels are rules, and only the inner ones show the background.
+  const background = Math.max(getQuantile(outerValues, 0.5), getQuantile(innerValues, 0.5));
   const darkening = background - getQuantile(innerValues, 0.1);
   const lightening = getQuantile(innerValues, 0.9) - background;
   return darkening > Math.max(lightening * 2, MIN_INK_DARKENING);

@@ -6,17 +6,19 @@ import type { TextRecognizer } from '@/services/textRecognition/textRecognizer';
 import { cleanLineText } from './cleanLineText';
 import { findLineImages } from './findLineImages';
 import { loadBitmap, toPgmBlob } from './grayImage';
+import { mergeReadings } from './mergeReadings';
+import { OCR_MODELS, type OcrModel } from './ocrModels';
 
 /** Bounds the time spent on a patterned background. The shortest lines are the ones left out. */
 const MAX_LINE_COUNT = 120;
 
-async function startWorker(): Promise<Worker> {
+async function startWorker({ directoryName }: OcrModel): Promise<Worker> {
   const assetUrl = `${location.origin}/ocr`;
   const worker = await new Promise<Worker>((resolve, reject) => {
     createWorker('jpn', OEM.LSTM_ONLY, {
       workerPath: `${assetUrl}/worker.min.js`,
       corePath: assetUrl,
-      langPath: assetUrl,
+      langPath: `${assetUrl}/${directoryName}`,
       cacheMethod: 'none',
       // When the model cannot be loaded, createWorker calls this and never settles.
       errorHandler: reject,
@@ -32,17 +34,24 @@ async function startWorker(): Promise<Worker> {
 
 /** Tesseract's own layout analysis expects a flat scan, so it gets one straightened line at a time. */
 export function createTesseractTextRecognizer(): TextRecognizer {
-  let workerPromise: Promise<Worker> | undefined;
+  const workerPromises = new Map<OcrModel, Promise<Worker>>();
+
+  async function readLine(image: Blob, model: OcrModel): Promise<string> {
+    const workerPromise = workerPromises.get(model) ?? startWorker(model);
+    workerPromises.set(model, workerPromise);
+    // The next scan tries a failed start again.
+    workerPromise.catch(() => workerPromises.delete(model));
+    const { data } = await (await workerPromise).recognize(image);
+    return cleanLineText(data.text, data.confidence, model);
+  }
+
   return {
     async recognizeText(imageUri) {
       const lines: RecognizedLine[] = [];
       for (const lineImage of findLineImages(await loadBitmap(imageUri)).slice(0, MAX_LINE_COUNT)) {
-        workerPromise ??= startWorker().catch((error: unknown) => {
-          workerPromise = undefined;
-          throw error;
-        });
-        const { data } = await (await workerPromise).recognize(toPgmBlob(lineImage));
-        lines.push({ text: cleanLineText(data.text, data.confidence), corners: lineImage.corners });
+        const image = toPgmBlob(lineImage);
+        const readings = await Promise.all(OCR_MODELS.map((model) => readLine(image, model)));
+        lines.push({ text: mergeReadings(readings), corners: lineImage.corners });
       }
       return lines.filter(({ text }) => text !== '');
     },

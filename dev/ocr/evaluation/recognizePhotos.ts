@@ -38,7 +38,7 @@ async function openRecognitionPage(browser: Browser): Promise<Page> {
   await context.route(`${ORIGIN}/`, (route) =>
     route.fulfill({ contentType: 'text/html', body: '' }),
   );
-  await context.route(`${ORIGIN}/ocr/*`, (route, request) =>
+  await context.route(`${ORIGIN}/ocr/**`, (route, request) =>
     route.fulfill({ path: path.join(PUBLIC_DIRECTORY, new URL(request.url()).pathname) }),
   );
   const page = await context.newPage();
