@@ -1,19 +1,15 @@
 const { format } = require('node:util');
 
-const { cleanupAsync, configure } = require('@testing-library/react-native/pure');
 const { useLocales } = require('expo-localization');
 const { Dimensions } = require('react-native');
 
 const { resetDeviceState } = require('./deviceState');
 
-configure({ asyncUtilTimeout: 15_000 });
-
-// The library's own cleanup waits a tick first, in which a navigator's timer can fire outside `act`.
-afterEach(() => cleanupAsync());
-
 let consoleMessages = [];
 
 beforeEach(() => {
+  // A timer then fires only while a test waits, so no result depends on the machine's speed.
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
   jest.clearAllMocks();
   resetDeviceState();
   useLocales.mockReturnValue([{ languageCode: 'ja' }]);

@@ -1,6 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-// The package root would register its cleanup hook ahead of the one in configureTests.js.
-import { act } from '@testing-library/react-native/pure';
+import { act } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 
 const appStateListeners = new Set<(status: AppStateStatus) => void>();

@@ -18,7 +18,6 @@ const defaultErrorHandler = jest.fn();
 let requests: string[];
 
 beforeEach(() => {
-  jest.useFakeTimers();
   requests = [];
   async function recordRequest(...parts) {
     requests.push(JSON.stringify(parts));

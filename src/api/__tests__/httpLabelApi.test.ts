@@ -30,7 +30,6 @@ function waitForAbort({ signal }) {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   axios.defaults.adapter = transport.mockResolvedValue({
     status: 200,
     data: { text: '砂糖', id: 'report-1' },

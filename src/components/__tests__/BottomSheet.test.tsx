@@ -39,8 +39,6 @@ async function dragSheet(translationY) {
   await act(() => jest.advanceTimersByTimeAsync(0));
 }
 
-beforeEach(() => jest.useFakeTimers());
-
 it("closes on Android's back button", async () => {
   render(<TwoSheets />);
 

@@ -27,7 +27,7 @@ function queryRow(name: RegExp) {
   return screen.queryByRole('button', { name });
 }
 
-beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-09T12:00') }));
+beforeEach(() => jest.setSystemTime(new Date('2027-01-09T12:00')));
 
 describe('the list', () => {
   function buildDatedSeeds(...localTimes: string[]) {

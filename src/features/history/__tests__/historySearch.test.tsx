@@ -30,8 +30,6 @@ function listVisibleNames() {
   return SCANS.map(({ productName }) => productName).filter((name) => screen.queryByText(name));
 }
 
-beforeEach(() => jest.useFakeTimers());
-
 describe('acceptance check 10', () => {
   it('lists only the scans that contain a colouring for 着色料', async () => {
     await searchHistory('着色料');

@@ -35,8 +35,6 @@ function queryScanTab() {
   return screen.queryByRole('tab', { name: 'スキャン', selected: true });
 }
 
-beforeEach(() => jest.useFakeTimers());
-
 describe('the welcome step', () => {
   it('shows the medical disclaimer', async () => {
     await renderWelcomeStep();

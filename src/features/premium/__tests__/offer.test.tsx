@@ -8,8 +8,7 @@ import { openPremium, START_TRIAL } from './openPremium';
 
 const SUBSCRIBE = 'プレミアムをはじめる';
 
-beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-31T09:41') }));
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.setSystemTime(new Date('2027-01-31T09:41')));
 
 describe('the plans', () => {
   it("show the store's prices, with the yearly plan selected", async () => {

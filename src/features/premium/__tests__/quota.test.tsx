@@ -10,8 +10,7 @@ import { pressButton } from '@dev/testing/userActions';
 const LABEL_TEXT = '砂糖、小麦粉／乳化剤';
 const NEXT_MORNING = new Date('2027-01-10T08:00');
 
-beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-09T23:50') }));
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.setSystemTime(new Date('2027-01-09T23:50')));
 
 function queryCounter() {
   return screen.queryByRole('button', { name: /^今日はあと/ });

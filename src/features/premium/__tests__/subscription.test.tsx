@@ -11,8 +11,7 @@ import { openPremium, START_TRIAL } from './openPremium';
 const ACTIVE_TITLE = 'プレミアムをご利用中です';
 const PENDING_NOTICE = '購入の承認を待っています';
 
-beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-09T09:41') }));
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.setSystemTime(new Date('2027-01-09T09:41')));
 
 describe('Subscribe', () => {
   it('starts the trial of the selected plan', async () => {

@@ -6,7 +6,7 @@ import { renderProfileEditor, saveProfile } from '@dev/testing/profileActions';
 import { performSystemBack } from '@dev/testing/systemBack';
 import { enterText, pressButton, pressControl } from '@dev/testing/userActions';
 
-beforeEach(() => jest.useFakeTimers({ now: new Date('2027-03-01T00:00') }));
+beforeEach(() => jest.setSystemTime(new Date('2027-03-01T00:00')));
 
 it.each(['なまえ', '体重（任意）', '言葉を入力'])(
   're-renders no section while %s is typed',

@@ -7,14 +7,6 @@ import { enterText, openTab, pressButton } from '@dev/testing/userActions';
 
 import { ResultScreen } from '../screens/ResultScreen';
 
-/** The tab navigator sets state 32 ms after a change of tab. */
-const TAB_TRANSITION_MS = 50;
-
-async function pressButtonThatOpensTab(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await act(() => new Promise((resolve) => setTimeout(resolve, TAB_TRANSITION_MS)));
-}
-
 describe('acceptance check 5', () => {
   beforeEach(async () => {
     await scanLabel(await renderApp(), '砂糖、小麦粉/乳化剤、無水ケイ酸');
@@ -193,7 +185,7 @@ describe('a scan that is not in memory', () => {
   it('leads to History when it does not exist', async () => {
     await openScanById('deleted-scan');
 
-    await pressButtonThatOpensTab('履歴を見る');
+    await pressButton('履歴を見る');
 
     expect(screen.getByRole('tab', { name: '履歴', selected: true })).toBeOnTheScreen();
   });
@@ -219,7 +211,7 @@ describe('leaving the result', () => {
   it('starts a comparison with this scan chosen', async () => {
     await renderResult('砂糖', { scans: [{ rawText: '食塩' }] });
 
-    await pressButtonThatOpensTab('くらべる');
+    await pressButton('くらべる');
 
     expect(
       await screen.findByRole('checkbox', { name: /^おやつ/, checked: true }),
@@ -229,7 +221,7 @@ describe('leaving the result', () => {
   it('returns to the camera for another scan', async () => {
     await renderResult('砂糖');
 
-    await pressButtonThatOpensTab('つづけてスキャン');
+    await pressButton('つづけてスキャン');
 
     expect(screen.getByRole('tab', { name: 'スキャン', selected: true })).toBeOnTheScreen();
   });

@@ -20,7 +20,7 @@ function waitForBatch() {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers({ now: 1_800_000_000_000 });
+  jest.setSystemTime(1_800_000_000_000);
   axios.defaults.adapter = transport.mockResolvedValue({ status: 200 });
 });
 
