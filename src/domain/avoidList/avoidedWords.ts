@@ -1,11 +1,25 @@
-import { getAllergen } from '@/domain/dictionary/allergens';
+import { type Allergen, getAllAllergens, getAllergen } from '@/domain/dictionary/allergens';
 import { getEntry } from '@/domain/dictionary/entries';
 import type { AdditiveMatch, AllergenMatch, LabelAnalysis } from '@/domain/label/labelAnalysis';
 import { foldCharacter } from '@/domain/label/text/characterFolding';
+import type { AvoidList } from '@/domain/profile/profile';
 import { toSearchKey } from '@/domain/text/searchKey';
 
 import type { AdditiveAvoidHit, AllergenAvoidHit, WordAvoidHit } from './avoidHit';
 import { memoizeByIdentity } from './memoizeByIdentity';
+
+/** Names of only some foods of an allergen, which someone can avoid while eating the others. */
+const PARTIAL_ALLERGEN_NAMES = [
+  'あひる卵',
+  'うずら卵',
+  'バター',
+  'バターオイル',
+  'チーズ',
+  'アイスクリーム',
+];
+
+const LEADING_KANJI_PATTERN = /^[一-鿿]/;
+const KANA_PAIR_PATTERN = /^[ぁ-ー]{2}$/;
 
 /** Also folds look-alike characters, so that ヘーゼルナッツ is found when its ー is read as the kanji 一. */
 function toWordKey(text: string): string {
@@ -25,6 +39,19 @@ const getIngredientKeys = memoizeByIdentity(({ ingredients }: LabelAnalysis) => 
   return { keys, joinedKeys: keys.join('\n') };
 });
 
+/** A kana that continues a kana word is not a misread kanji: 一味 is not in カレー味. */
+function containsKanjiWord(text: string, wordKey: string): boolean {
+  const unfoldedText = toSearchKey(text);
+  const textKey = toWordKey(text);
+  return textKey
+    .split('')
+    .some(
+      (_, index) =>
+        textKey.startsWith(wordKey, index) &&
+        !KANA_PAIR_PATTERN.test(unfoldedText.substring(index - 1, index + 1)),
+    );
+}
+
 export function findWordHits(analysis: LabelAnalysis, words: string[]): WordAvoidHit[] {
   if (words.length === 0) {
     return [];
@@ -32,12 +59,30 @@ export function findWordHits(analysis: LabelAnalysis, words: string[]): WordAvoi
   const { keys, joinedKeys } = getIngredientKeys(analysis);
   return getWordKeys(words)
     .filter(({ key }) => joinedKeys.includes(key))
-    .map(({ key, word }) => {
-      const ingredients = analysis.ingredients.filter((_, index) => keys[index]?.includes(key));
+    .map(({ key, word }): WordAvoidHit => {
+      const ingredients = analysis.ingredients
+        .filter((_, index) => keys[index]?.includes(key))
+        .filter(({ text }) => !LEADING_KANJI_PATTERN.test(word) || containsKanjiWord(text, key));
       const ranges = ingredients.map(({ range }) => range);
       return { type: 'word', id: `word:${key}`, word, key, ingredients, ranges };
-    });
+    })
+    .filter(({ ingredients }) => ingredients.length > 0);
 }
+
+const getSynonymKeys = memoizeByIdentity((allergen: Allergen) =>
+  [...allergen.names, ...allergen.spellingVariants, ...allergen.kanaAliases, allergen.englishName]
+    .filter((name) => !PARTIAL_ALLERGEN_NAMES.includes(name))
+    .map(toWordKey),
+);
+
+/** Includes an allergen that a word names, so that the word ピーナッツ also finds 落花生. */
+export const getAvoidedAllergenIds = memoizeByIdentity((avoidList: AvoidList) => {
+  const wordKeys = new Set(avoidList.avoidWords.map(toWordKey));
+  const namedAllergens = getAllAllergens().filter((allergen) =>
+    getSynonymKeys(allergen).some((key) => wordKeys.has(key)),
+  );
+  return new Set([...avoidList.avoidAllergenIds, ...namedAllergens.map(({ id }) => id)]);
+});
 
 function listNames(match: AllergenMatch | AdditiveMatch): string[] {
   if ('entryId' in match) {

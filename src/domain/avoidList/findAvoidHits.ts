@@ -2,12 +2,12 @@ import type { LabelAnalysis } from '@/domain/label/labelAnalysis';
 import type { AvoidList } from '@/domain/profile/profile';
 
 import { getAdditiveAvoidance } from './avoidedAdditives';
-import { findWordHits, namesItem, occursOnlyIn } from './avoidedWords';
+import { findWordHits, getAvoidedAllergenIds, namesItem, occursOnlyIn } from './avoidedWords';
 import type { AdditiveAvoidHit, AllergenAvoidHit, AvoidHit } from './avoidHit';
 
 function findAllergenHits(analysis: LabelAnalysis, avoidList: AvoidList): AllergenAvoidHit[] {
   return analysis.allergens
-    .filter(({ allergenId }) => avoidList.avoidAllergenIds.includes(allergenId))
+    .filter(({ allergenId }) => getAvoidedAllergenIds(avoidList).has(allergenId))
     .map((match) => ({
       type: 'allergen',
       id: match.allergenId,

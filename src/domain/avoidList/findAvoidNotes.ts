@@ -3,6 +3,7 @@ import type { LabelAnalysis } from '@/domain/label/labelAnalysis';
 import type { AvoidList } from '@/domain/profile/profile';
 
 import { findOverlappingEntries, isNameOfUse } from './avoidedAdditives';
+import { getAvoidedAllergenIds } from './avoidedWords';
 import { findAvoidHits } from './findAvoidHits';
 
 /** A printed name such as 乳化剤, which can stand for additives on the avoid list. */
@@ -24,7 +25,7 @@ export type AvoidNote = RelatedFoodNote | CollectiveNameNote;
 function findRelatedFoodNotes(analysis: LabelAnalysis, avoidList: AvoidList): RelatedFoodNote[] {
   const allergenIdsByText = new Map<string, string[]>();
   for (const { text, allergenId } of analysis.relatedFoods) {
-    if (avoidList.avoidAllergenIds.includes(allergenId)) {
+    if (getAvoidedAllergenIds(avoidList).has(allergenId)) {
       allergenIdsByText.set(text, [...(allergenIdsByText.get(text) ?? []), allergenId]);
     }
   }

@@ -118,6 +118,9 @@ describe('own words', () => {
     ['ｍｃｔ オイル', 'MCTオイル'],
     ['ヘーゼルナッツ', 'ヘーゼル\nナッツ'],
     ['たらこ', 'ソース（たらこ、食塩）'],
+    ['一味', 'ゆず一味'],
+    ['一味', 'ー味唐辛子'],
+    ['一味', 'カレー味の一味'],
   ])('finds %s in %j', (word, printedText) => {
     expect(findHits(`砂糖、${printedText}、食塩`, { avoidWords: [word] })).toMatchObject([
       { type: 'word', word },
@@ -136,6 +139,27 @@ describe('own words', () => {
     ['two neighboring ingredients', 'すけそうたら、こんぶ'],
   ])('does not find a word in %s', (_, text) => {
     expect(findHits(text, { avoidWords: ['たらこ'] })).toEqual([]);
+  });
+
+  it.each([
+    ['一味', 'カレー味パウダー'],
+    ['三つ葉', 'ハチミツ葉酸グミ'],
+  ])('does not find the kanji word %s within the kana of %s', (word, text) => {
+    expect(findHits(text, { avoidWords: [word] })).toEqual([]);
+  });
+
+  it.each([
+    ['ピーナッツ', '落花生', 'peanut'],
+    ['たまご', '全卵', 'egg'],
+    ['牛乳', '脱脂粉乳', 'milk'],
+    ['Sesame', 'すりごま', 'sesame'],
+    ['そば', '米\n本品はそばを含む製品と共通の設備で製造しています。', 'buckwheat'],
+  ])('takes the word %s for its allergen in %j', (word, text, expectedId) => {
+    expect(findHitIds(text, { avoidWords: [word] })).toEqual([expectedId]);
+  });
+
+  it('does not take the word チーズ for all milk', () => {
+    expect(findHits('脱脂粉乳', { avoidWords: ['チーズ'] })).toEqual([]);
   });
 
   it.each(['.*', '(', '[', '\\', '{{name}}', '', '　'])('treats %j as plain text', (word) => {

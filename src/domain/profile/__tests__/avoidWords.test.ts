@@ -15,6 +15,28 @@ it('splits at a space between a Japanese and a Latin word', () => {
   expect(appendAvoidWords([], 'たらこ DHA そば茶')).toEqual(['たらこ', 'DHA', 'そば茶']);
 });
 
+it.each([
+  'ビタミン C',
+  'ビタミン Ｂ１２',
+  'カゼイン Na',
+  '赤色 102 号',
+  'pH 調整剤',
+  'L- カルニチン',
+])('keeps %s as one word', (text) => {
+  expect(appendAvoidWords([], text)).toEqual([text]);
+});
+
+it('ends a word after its letter', () => {
+  expect(appendAvoidWords([], 'ビタミン C たらこ')).toEqual(['ビタミン C', 'たらこ']);
+});
+
+it.each(['「たらこ」「魚卵」', '●たらこ ●魚卵', 'たらこ（魚卵）', 'たらこ  魚卵'])(
+  'leaves the punctuation of %s out of the words',
+  (text) => {
+    expect(appendAvoidWords([], text)).toEqual(['たらこ', '魚卵']);
+  },
+);
+
 it('appends after the existing words', () => {
   expect(appendAvoidWords(['たらこ'], 'そば茶')).toEqual(['たらこ', 'そば茶']);
 });
