@@ -52,6 +52,22 @@ it('finds honey in a product name that the user typed', () => {
   });
 });
 
+it.each([
+  '本品ははちみつを使用していますので、1歳未満の乳児には与えないでください。',
+  'はちみつが入っています。',
+])('finds honey that only the sentence %s names', (sentence) => {
+  expect(findGuidance(`原材料名 米、たれ\n※${sentence}`)).toMatchObject({
+    printedText: 'はちみつ',
+  });
+});
+
+it.each(['はちみつを使用していません。', 'お好みではちみつをかけてください。'])(
+  'ignores the sentence %s',
+  (sentence) => {
+    expect(findGuidance(`原材料名 米、たれ\n※${sentence}`)).toBeNull();
+  },
+);
+
 it("ignores the manufacturer's name", () => {
   expect(findGuidance('原材料名 砂糖、水あめ\n製造者 ハニー製菓株式会社')).toBeNull();
 });
