@@ -10,7 +10,8 @@ export function findScansContaining(item: DictionaryItem, scans: Scan[]): Scan[]
     return scans.filter(({ allergenIds }) => allergenIds.includes(item.id));
   }
   const entryIds = new Set([item.id, ...(item.entry.isCollective ? [] : item.entry.covers)]);
-  return scans.filter(({ matchedAdditiveIds }) =>
-    matchedAdditiveIds.some((id) => entryIds.has(id)),
+  return scans.filter(
+    ({ matchedAdditiveIds, useEntryIds }) =>
+      useEntryIds.includes(item.id) || matchedAdditiveIds.some((id) => entryIds.has(id)),
   );
 }

@@ -29,3 +29,10 @@ it('finds a collective name only where it is printed', () => {
 
   expect(findScanTexts(item)).toEqual(['砂糖／膨張剤']);
 });
+
+it('finds a collective name that is printed before its substance', () => {
+  const item = { type: 'entry', id: 'acidulant', entry: getEntry('acidulant') };
+  const scan = buildScan({ rawText: '砂糖／酸味料（クエン酸）' });
+
+  expect(findScansContaining(item, [scan])).toEqual([scan]);
+});
