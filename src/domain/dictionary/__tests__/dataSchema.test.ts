@@ -20,7 +20,8 @@ import { PURPOSES } from '../purpose';
 const PUBLIC_BODY_HOST = /(\.go\.jp|\.lg\.jp|\.metro\.tokyo\.jp|\.who\.int|\.europa\.eu)$/;
 const JOURNAL_HOST = /^(doi\.org|www\.jstage\.jst\.go\.jp)$/;
 // The EFSA Journal and the Food Safety Commission's journal publish those bodies' own reports.
-const OWN_REPORT_PATH = /^\/(10\.2903\/j\.efsa\.|article\/foodsafetyfscj\/)/;
+const OWN_REPORT_PATH =
+  /^\/(10\.2903\/j\.efsa\.|10\.14252\/foodsafetyfscj\.|article\/foodsafetyfscj\/)/;
 const STATUSES_WITH_VALUE = ['numeric', 'mtdi', 'pmtdi', 'ptwi', 'twi'];
 
 const publicBodyUrl = z.url({ protocol: /^https?$/ }).refine((url) => {
@@ -92,6 +93,11 @@ const classRecord = entryRecord.refine(
   'a class must cover at least 2 substances',
 );
 
+const collectiveRecord = classRecord.refine(
+  (record) => record.evidence.covers !== 'derived',
+  'the members of a collective name must be read in a source',
+);
+
 const evaluationRecord = z
   .strictObject({
     entryIds: createSetSchema(substanceId),
@@ -129,7 +135,7 @@ describe('dictionary data files', () => {
     ['designatedAdditives', z.array(entryRecord).length(476), designatedAdditives],
     ['existingAdditives', z.array(entryRecord).length(357), existingAdditives],
     ['generalFoodAdditives', z.array(entryRecord).length(106), generalFoodAdditives],
-    ['collectiveNames', z.array(classRecord).length(14), collectiveNames],
+    ['collectiveNames', z.array(collectiveRecord).length(14), collectiveNames],
     ['classNames', z.array(classRecord), classNames],
     ['useNames', z.array(entryRecord), useNames],
     ['unlistedNames', z.array(entryRecord), unlistedNames],

@@ -106,6 +106,14 @@ describe('getEntry', () => {
     });
   });
 
+  it.each([
+    ['agar', 'thickener'],
+    ['smoke_flavouring', 'flavouring'],
+    ['carbon_dioxide', 'other'],
+  ])('groups %s under %s', (entryId, expectedPurpose) => {
+    expect(getEntry(entryId).purpose).toBe(expectedPurpose);
+  });
+
   it('links to the evaluation behind its ADI', () => {
     expect(getEntry('advantame').sources[0]).toMatchObject({
       title: { ja: '安全性の評価（2013年）' },
