@@ -75,7 +75,7 @@ function buildSubstanceGuide(substances: Substance[], weightKg: number | null): 
     return { type: 'notInDictionary' };
   }
   const differingEvaluations = findDifferingEvaluations(evaluation, evaluations);
-  const { adiMgPerKg, status, groupId } = evaluation;
+  const { adiMgPerKg, status, groupId, component } = evaluation;
   if (adiMgPerKg === null) {
     const type = GUIDE_TYPE_BY_STATUS[status] ?? 'otherConclusion';
     return { type, evaluation, differingEvaluations };
@@ -87,7 +87,9 @@ function buildSubstanceGuide(substances: Substance[], weightKg: number | null): 
     differingEvaluations,
     adiMgPerKg,
     mgPerDay:
-      weightKg === null ? null : Number((adiMgPerKg * weightKg).toPrecision(SIGNIFICANT_DIGITS)),
+      weightKg === null || component !== null
+        ? null
+        : Number((adiMgPerKg * weightKg).toPrecision(SIGNIFICANT_DIGITS)),
     isGroupAdi: groupId !== null,
     groupEntryIds: findGroupEntryIds(evaluation).filter((id) => !ownEntryIds.includes(id)),
   };

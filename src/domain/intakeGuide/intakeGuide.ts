@@ -11,7 +11,7 @@ interface EvaluatedGuide {
 export interface NumericGuide extends EvaluatedGuide {
   type: 'numeric';
   adiMgPerKg: number;
-  /** ADI × weight, or null without a weight. */
+  /** ADI × weight. Null without a weight, and for a component, whose ADI is not the additive’s. */
   mgPerDay: number | null;
   /** True when the ADI is one allowance for a group of substances. */
   isGroupAdi: boolean;

@@ -1,6 +1,7 @@
 import type { DictionaryEntry } from '@/domain/dictionary/dictionaryEntry';
 import { getInfantAdiSource, type Source } from '@/domain/dictionary/sources';
 import type { IntakeGuide } from '@/domain/intakeGuide/intakeGuide';
+import { listComputableGuides } from '@/domain/intakeGuide/listComputableGuides';
 
 /** Returns the entry's own sources, then those of every figure and caveat in its guide. */
 export function listCardSources(entry: DictionaryEntry, intakeGuide: IntakeGuide): Source[] {
@@ -14,7 +15,7 @@ export function listCardSources(entry: DictionaryEntry, intakeGuide: IntakeGuide
   const sources = [
     ...entry.sources,
     ...evaluations.map(({ source }) => source),
-    ...(guides.some(({ type }) => type === 'numeric') ? [getInfantAdiSource()] : []),
+    ...(listComputableGuides(intakeGuide).length > 0 ? [getInfantAdiSource()] : []),
   ];
   return [...new Map(sources.map((source) => [source.url, source])).values()];
 }

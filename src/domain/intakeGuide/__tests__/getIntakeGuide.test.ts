@@ -144,10 +144,10 @@ describe('the guide of a name for several substances', () => {
     },
   );
 
-  it('gives each component of an additive its own guide', () => {
+  it('reports the ADI of each component without multiplying it', () => {
     expect(getGuide('turmeric_colour')).toMatchObject({
       members: [
-        { name: { ja: 'クルクミン' }, entryId: null, guide: { mgPerDay: 30 } },
+        { name: { ja: 'クルクミン' }, entryId: null, guide: { adiMgPerKg: 3, mgPerDay: null } },
         { name: { ja: 'ウコンオレオレジン' }, entryId: null, guide: { type: 'notAllocated' } },
       ],
     });

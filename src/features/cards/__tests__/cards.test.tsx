@@ -122,6 +122,13 @@ it('keeps its content during the exit animation', async () => {
   await waitFor(() => expect(screen.queryByText('50 mg/日')).not.toBeOnTheScreen());
 });
 
+it('announces no guide when only a component has an ADI', async () => {
+  await openCard('ウコン色素');
+
+  expect(screen.getByText('ADI 3 mg/kg体重/日')).toBeOnTheScreen();
+  expect(screen.queryByText('はるとの体重での目安')).not.toBeOnTheScreen();
+});
+
 it('states the date of a delisting', async () => {
   await openCard('シソ抽出物');
 

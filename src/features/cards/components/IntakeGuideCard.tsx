@@ -5,7 +5,8 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
-import type { IntakeGuide, NumericGuide } from '@/domain/intakeGuide/intakeGuide';
+import type { IntakeGuide } from '@/domain/intakeGuide/intakeGuide';
+import { listComputableGuides } from '@/domain/intakeGuide/listComputableGuides';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useLanguage } from '@/i18n/useLanguage';
 import { createUseStyles } from '@/theme/createUseStyles';
@@ -22,13 +23,6 @@ const MULTIPLICATION_SIGN = '×';
 interface IntakeGuideCardProps {
   guide: Exclude<IntakeGuide, { type: 'collective' }>;
   onAddWeight: (profileId: string) => void;
-}
-
-function listNumericMemberGuides(guide: IntakeGuide): NumericGuide[] {
-  const members = guide.type === 'perMember' ? guide.members : [];
-  return members
-    .map((member) => member.guide)
-    .filter((memberGuide) => memberGuide.type === 'numeric');
 }
 
 function Formula({ adiMgPerKg }: { adiMgPerKg: number }): ReactElement {
@@ -67,9 +61,9 @@ function Calculation({ guide, onAddWeight }: IntakeGuideCardProps): ReactElement
   const { t } = useTranslation();
   const { isTooYoung } = useGuideProfile();
   const isSingleValue = guide.type === 'numeric';
-  const hasForeignMemberValue = listNumericMemberGuides(guide).some(
-    ({ evaluation }) => evaluation.isForeignBody,
-  );
+  const hasForeignMemberValue =
+    !isSingleValue &&
+    listComputableGuides(guide).some(({ evaluation }) => evaluation.isForeignBody);
   return (
     <>
       <GuideHeader
@@ -106,11 +100,11 @@ function Conclusion({ guide }: Pick<IntakeGuideCardProps, 'guide'>): ReactElemen
 
 export function IntakeGuideCard({ guide, onAddWeight }: IntakeGuideCardProps): ReactElement {
   const styles = useStyles();
-  const hasNumericAdi = guide.type === 'numeric' || listNumericMemberGuides(guide).length > 0;
+  const isComputable = listComputableGuides(guide).length > 0;
 
   return (
     <Card style={styles.card}>
-      {hasNumericAdi ? (
+      {isComputable ? (
         <Calculation guide={guide} onAddWeight={onAddWeight} />
       ) : (
         <Conclusion guide={guide} />
