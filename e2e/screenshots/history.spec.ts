@@ -95,7 +95,7 @@ test('the list, search and deletion', async ({ app }) => {
   });
   await app.pressButton(t('common.delete'));
   await app.captureScreenshot('history-undo');
-  await app.pressButton(t('history.deletion.undo'));
+  await app.pressButton(t('common.undo'));
   await app.captureScreenshot('history-save-failed');
 });
 
@@ -128,7 +128,7 @@ test('load error and loading', async ({ app }) => {
 test('choosing with only one scan', async ({ app }) => {
   await app.launch({ scans: FAMILY_SEED.scans?.slice(0, 1) });
   await openSavedScan(app, 'いちごクリームビスケット');
-  await app.pressButton(app.t('result.compare'));
+  await app.pressButton(app.t('common.compare'));
   await app.captureScreenshot('history-choosing-needs-another');
 });
 
@@ -136,7 +136,7 @@ test('choosing and comparing', async ({ app }) => {
   const { t } = app;
   async function compareAgain(firstName: string, secondName: string): Promise<void> {
     await app.pressButton(t('common.back'));
-    await app.pressButton(t('history.compare'));
+    await app.pressButton(t('common.compare'));
     await chooseScan(app, firstName);
     await chooseScan(app, secondName);
     await app.pressButton(t('history.selection.confirm'));
@@ -144,7 +144,7 @@ test('choosing and comparing', async ({ app }) => {
   await app.launch(FAMILY_SEED);
   await app.openTab('History');
 
-  await app.pressButton(t('history.compare'));
+  await app.pressButton(t('common.compare'));
   await chooseScan(app, 'いちごクリームビスケット');
   await app.captureScreenshot('history-choosing-one');
   await chooseScan(app, 'やさいせんべい');

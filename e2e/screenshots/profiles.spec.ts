@@ -90,7 +90,7 @@ test('no family yet, and an unreadable profile', async ({ app }) => {
   await app.launch();
   await app.openTab('Profiles');
   await app.captureScreenshot('profiles-only-me');
-  await app.pressButton(app.t('profiles.addProfile'));
+  await app.pressButton(app.t('common.addProfile'));
   await app.captureScreenshot('profile-editor-new');
 
   await app.page.evaluate(() => localStorage.setItem('profile:corrupt', '{'));

@@ -67,7 +67,7 @@ test('hits, no hits and failures', async ({ app }) => {
   await app.captureScreenshot('result-empty-avoid-list');
   await selectProfile(app, 'はると');
   await captureSection(app, t('result.additives.title'), 'result-additives');
-  await captureSection(app, t('result.readText.title'), 'result-read-text');
+  await captureSection(app, t('common.readText'), 'result-read-text');
 
   await switchScan(app, 'ミニウインナー');
   await app.captureScreenshot('result-warnings');

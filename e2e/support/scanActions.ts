@@ -29,7 +29,7 @@ export async function pickCorruptPhoto(app: AppDriver): Promise<void> {
   });
 }
 
-export function getTextField(app: AppDriver, name: string = app.t('review.readText')): Locator {
+export function getTextField(app: AppDriver, name: string = app.t('common.readText')): Locator {
   return app.page.getByRole('textbox', { name, exact: true });
 }
 

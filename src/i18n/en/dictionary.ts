@@ -5,7 +5,6 @@ export const dictionary: typeof japanese = {
   searchPlaceholder: 'Name or INS number',
   filters: { all: 'All', allergen: 'Allergens', collective: 'Collective names' },
   allergenDetail: 'Allergen · {{tier}}',
-  collectiveName: 'Collective name',
   insNumbers: 'INS\u00a0{{insNumbers}}',
   noResults: 'Not found in the dictionary',
   noResultsHint: 'Try part of the name, in English or Japanese.',

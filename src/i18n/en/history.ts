@@ -1,16 +1,12 @@
 import type { history as japanese } from '../ja/history';
 
 export const history: typeof japanese = {
-  title: 'History',
   openDictionary: 'Open the dictionary',
-  compare: 'Compare',
-  today: 'Today',
-  yesterday: 'Yesterday',
   row: {
-    allergenCount: 'Allergens {{number}},\u00a0',
-    additiveCount: 'additives {{number}}',
-    hitCount_one: '{{count}} on the avoid list',
-    hitCount_other: '{{count}} on the avoid list',
+    allergenCount_one: '{{count}} allergen,\u00a0',
+    allergenCount_other: '{{count}} allergens,\u00a0',
+    additiveCount_one: '{{count}} additive',
+    additiveCount_other: '{{count}} additives',
     notSaved: 'Not saved',
   },
   profileMenu: {
@@ -34,11 +30,8 @@ export const history: typeof japanese = {
   scan: 'Scan a label',
   deletion: {
     deleted: 'Scan deleted',
-    undo: 'Undo',
-    failed: "Couldn't delete the scan. Try again.",
   },
   loadFailed: {
-    title: "Couldn't load your history",
     message: 'Your saved scans are still there.',
     partialMessage: 'This is only part of it. Your saved scans are still there.',
   },
@@ -50,7 +43,7 @@ export const history: typeof japanese = {
   saveFailed: {
     title_one: "{{count}} scan isn't saved",
     title_other: "{{count}} scans aren't saved",
-    message: "Anything unsaved is lost when the app closes. Check your phone's free space.",
+    message: 'Anything unsaved is lost when the app closes. Check the storage on your phone.',
     retry: 'Save again',
   },
   selection: {

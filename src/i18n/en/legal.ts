@@ -26,7 +26,7 @@ export const legal: typeof japanese = {
       },
       analytics: {
         title: 'Anonymous usage data',
-        body: 'The app sends which features were used and when, their outcomes and counts, the type and location of a crash, the app version and the kind of OS. It never includes photos, label text, names, weights, avoid lists or a device identifier. You can turn it off in Settings at any time.',
+        body: 'The app sends which features were used and when, their outcomes and counts, the type and location of a crash, the app version and the operating system. It never includes photos, label text, names, weights, avoid lists or a device identifier. You can turn it off in Settings at any time.',
       },
       recognizer: {
         title: 'Text recognition (Google ML Kit)',
@@ -51,7 +51,7 @@ export const legal: typeof japanese = {
       },
       freePlan: {
         title: 'Free plan',
-        body: 'You get 3 scans to start with, plus 1 every day. Re-reading, corrections, history and the dictionary do not count.',
+        body: 'You get 3 scans to start with, plus 1 every day. Re-reading, editing, history and the dictionary do not count.',
       },
       subscription: {
         title: 'Premium',

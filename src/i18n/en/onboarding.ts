@@ -8,8 +8,8 @@ export const onboarding: typeof japanese = {
     previewLabel: 'An example result, with an avoided ingredient flagged',
     previewHeading: 'Ingredients',
     previewBadge: 'Found it!',
-    privacy: { title: 'Scans stay with you', detail: 'Sent only when you confirm' },
-    misreads: { title: 'Always check the pack', detail: 'Words can be misread' },
+    privacy: { title: 'Scans stay on this phone', detail: 'Sent only when you confirm' },
+    misreads: { title: 'Check the actual label', detail: 'Words can be misread' },
     medical: {
       title: 'Not medical advice',
       detail: 'Ask a doctor if in doubt',
@@ -26,10 +26,10 @@ export const onboarding: typeof japanese = {
   privacy: {
     title: 'Either way,\neverything works',
     titleWithoutPrompt: 'About your privacy',
-    message: "Next, you'll be asked about tracking. Declining changes no feature.",
+    message: "Next, you'll be asked about tracking. Every feature works if you decline.",
     analyticsDetail: 'Includes crash reports',
-    noContent: { title: 'No photos or text in it', detail: "What's on a label is never collected" },
-    noAccount: 'No ads and no account',
+    noContent: { title: 'No photos or label text', detail: "What's on a label is never collected" },
+    noAccount: 'No ads, no account',
     next: 'Continue',
   },
 };

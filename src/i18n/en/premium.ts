@@ -11,8 +11,8 @@ export const premium: typeof japanese = {
     remaining_one: '{{count}} left',
     remaining_other: '{{count}} left',
     explanationTitle: 'About free scans',
-    lifetimeTitle: 'Your first {{scanCount}}',
-    lifetimeDetail: 'Used first, never expire',
+    lifetimeTitle: '{{scanCount}} to start with',
+    lifetimeDetail: 'These never expire',
     dailyTitle: '{{scanCount}} every day',
     dailyDetail: 'Resets at midnight',
     countingTitle: 'Only a new result counts',
@@ -35,7 +35,6 @@ export const premium: typeof japanese = {
   monthlyEquivalent: 'About {{price}}/mo',
   renewsMonthly: 'Renews monthly',
   timeline: {
-    today: 'Today',
     trialStarts: 'Free trial starts',
     deadline: 'Cancel by {{time}}\nto pay nothing',
     firstPayment: 'First payment',
@@ -51,8 +50,7 @@ export const premium: typeof japanese = {
   },
   subscribe: 'Subscribe',
   renewalTerms:
-    'Renews automatically unless you cancel in the store at least {{hourCount}} hours before.',
-  terms: 'Terms of use',
+    'Renews automatically unless you cancel in the store at least {{hourCount}} hours in advance.',
   privacy: 'Privacy',
   reloadPlans: 'Load again',
   plansErrors: {
@@ -70,7 +68,7 @@ export const premium: typeof japanese = {
     offline: { title: '$t(common.needsConnection)', detail: 'Connect, then try again.' },
     pending: {
       title: 'Waiting for approval',
-      detail: "Premium starts by itself once it's approved or paid.",
+      detail: 'Premium starts once the payment goes through.',
     },
     purchaseFailed: {
       title: "Couldn't complete the purchase",

@@ -1,13 +1,9 @@
 import type { profiles as japanese } from '../ja/profiles';
 
 export const profiles: typeof japanese = {
-  addProfile: 'Add a person',
-  storedOnDevice: 'Family details stay on this phone',
+  storedOnDevice: 'Family profiles stay on this phone',
   weight: '{{weightKg}} kg',
-  noWeight: 'No weight',
-  avoidedCount_one: '{{count}} to avoid',
-  avoidedCount_other: '{{count}} to avoid',
-  nothingAvoided: 'No avoid list',
+  noWeight: 'Weight not set',
   moreItems_one: '{{count}} more',
   moreItems_other: '{{count}} more',
   wholePurpose: 'All {{purpose}}',
@@ -16,7 +12,7 @@ export const profiles: typeof japanese = {
   unreadable: {
     title_one: "Couldn't load {{count}} family profile",
     title_other: "Couldn't load {{count}} family profiles",
-    detail: "What they avoid isn't being flagged. Please add it again under Family.",
+    detail: "What they avoid isn't being flagged. Add them again under Family.",
     dismiss: 'Dismiss this notice',
     dismissTitle: 'Added everything again?',
     dismissMessage: "Check that everyone's avoid list is complete before you dismiss the notice.",
@@ -26,7 +22,7 @@ export const profiles: typeof japanese = {
     title: 'Edit profile',
     saveFailed: "Couldn't save",
     saveFailedDetail:
-      "What you entered is still here. Check your phone's free space and try again.",
+      'What you entered is still here. Check the storage on your phone and try again.',
   },
   fields: {
     name: 'Name',
@@ -70,15 +66,14 @@ export const profiles: typeof japanese = {
     title: 'Additives to avoid',
     pickFromDictionary: 'From dictionary',
     pickByPurpose: 'By purpose',
-    purposeHint: 'Every additive with a chosen purpose gets flagged.',
-    noResultsHint: 'You can add a food under "Words to avoid" on the previous screen.',
+    purposeHint: 'Every additive with a chosen purpose is flagged.',
+    noResultsHint: 'You can add a food under “Words to avoid” on the previous screen.',
   },
   words: {
-    title: 'Words to avoid',
     label: 'Type a word',
     placeholder: 'e.g. たらこ, そば茶',
     add: 'Add',
-    hint: 'Flagged when the ingredients contain the word, so type it in Japanese as labels print it. Up to {{maxWordCount}} words of {{maxWordLength}} characters.',
+    hint: 'Flagged when the ingredients contain the word, so type it in Japanese as labels print it. Up to {{maxWordCount}} words, {{maxWordLength}} characters each.',
   },
   deletion: {
     button: 'Delete {{name}}',
@@ -86,6 +81,5 @@ export const profiles: typeof japanese = {
     message:
       "Their details and avoid list will be removed, and this can't be undone. Your scan history stays.",
     confirm: 'Delete',
-    failed: "Couldn't delete. Please try again.",
   },
 };

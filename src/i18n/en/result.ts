@@ -8,7 +8,7 @@ export const result: typeof japanese = {
   productName: 'Product name',
   saveFailed: {
     title: "Couldn't save to History",
-    detail: 'This result stays until you close the app. Check the free space on your phone.',
+    detail: 'This result stays until you close the app. Check the storage on your phone.',
   },
   missing: {
     title: "Couldn't find this scan",
@@ -20,7 +20,6 @@ export const result: typeof japanese = {
     message: 'Everything you saved is still here.',
   },
   profileSelector: 'Whose avoid list to show',
-  addProfile: 'Add family',
   hitCount_one: '{{count}} item to avoid',
   hitCount_other: '{{count}} items to avoid',
   banner: {
@@ -37,23 +36,21 @@ export const result: typeof japanese = {
   hitLabels: {
     uncertain: '{{name}} (possible misread)',
     implied: '{{name}} (implied)',
-    precautionary: '{{name}} (shared equipment)',
-    possible: '{{name}} (may be)',
+    precautionary: '{{name}} (shared facility)',
+    possible: '{{name}} (possible)',
   },
   notes: {
     collectiveName: '“{{printedText}}” is a label name that can also stand for {{names}}',
-    relatedFood:
-      '“{{printedText}}” is not an allergen declaration, but can be related to: {{names}}',
+    relatedFood: '“{{printedText}}” is not an allergen statement, but may be related to {{names}}',
   },
   honey: {
-    title: 'Honey is for after the first birthday',
+    title: 'No honey before age 1',
     infants: 'Under 12 months: {{names}}',
-    found: 'The ingredients or the name mention honey: {{printedText}}',
+    found: 'The label mentions honey: {{printedText}}',
     guidance:
       "To prevent infant botulism, Japan's health ministry advises giving babies under 12 months no honey, and no food or drink that contains it. Ordinary cooking does not remove the risk.",
   },
   nothingFound: 'None found in the text we read',
-  words: { title: 'Words to avoid' },
   allergens: {
     title: 'Allergens',
     count_one: '{{count}} found',
@@ -67,14 +64,13 @@ export const result: typeof japanese = {
     count_one: '{{count}} found',
     count_other: '{{count}} found, by purpose',
     collective: 'Collective',
-    possible: 'May be',
+    possible: 'Possible',
   },
   readText: {
-    title: 'Text we read',
     legend: {
       avoided: 'To avoid',
       allergen: 'Allergen',
-      indirect: 'Implied or equipment',
+      indirect: 'Implied or shared facility',
       additive: 'Additive',
     },
   },
@@ -87,8 +83,6 @@ export const result: typeof japanese = {
     omitted: 'and {{omittedCount}} more',
     fix: 'Fix',
     fixed: 'Changed to “{{replacement}}”',
-    undo: 'Undo',
   },
-  compare: 'Compare',
   scanAnother: 'Scan another',
 };

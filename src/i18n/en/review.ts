@@ -6,10 +6,9 @@ export const review: typeof japanese = {
   rotateFailed: "Couldn't rotate the photo",
   reread: 'Re-read area',
   analyze: 'Analyse',
-  readText: 'Text we read',
-  tapToEdit: 'Tap to correct',
-  reading: 'Reading on device…',
-  freeNote: 'Re-reading and correcting are free',
+  tapToEdit: 'Tap to edit',
+  reading: 'Reading on this phone…',
+  freeNote: 'Re-reading and editing are free',
   textTooLong: 'The limit is {{limit, number}} characters. This text has {{length, number}}.',
   textKept: 'Your text is unchanged.',
   uploadPreview: 'The image to be sent',
@@ -37,7 +36,7 @@ export const review: typeof japanese = {
   },
   missingPhoto: {
     title: "Couldn't open the saved photo",
-    detail: 'The text is still here, and you can correct it by hand.',
+    detail: 'The text is still here, and you can edit it.',
   },
   scanUnavailable: {
     title: "Couldn't open this scan",
@@ -46,7 +45,7 @@ export const review: typeof japanese = {
   },
   lostAllergens: {
     title: 'In the earlier text but not in this one: {{names}}',
-    detail: 'This read may have missed something. Compare it with the label.',
+    detail: 'Something may have been missed. Compare the text with the label.',
     restore: 'Restore the earlier text',
   },
   photos: {
@@ -55,15 +54,15 @@ export const review: typeof japanese = {
     typedText: 'Typed text',
     remove: 'Delete this photo',
     removeTitle: 'Delete this photo?',
-    removeMessage: 'Its text goes with it. Other photos and their text stay.',
+    removeMessage: 'Its text is deleted too. Other photos and their text stay.',
   },
   replaceEdits: {
-    title: 'Replace your corrections?',
-    message: 'The newly read text will replace the text you corrected by hand.',
+    title: 'Replace your edits?',
+    message: 'The newly read text will replace the text you edited.',
     confirm: 'Replace',
   },
   typed: {
-    editTitle: 'Correct the text',
+    editTitle: 'Edit text',
     productName: 'Product name (optional)',
     ingredients: 'Ingredients',
     placeholder: 'e.g. 小麦粉、砂糖／乳化剤、香料',

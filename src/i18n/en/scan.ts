@@ -26,7 +26,7 @@ export const scan: typeof japanese = {
     failed: {
       title: "Couldn't start the camera",
       message: 'Another app may be using it. You can also read a photo.',
-      action: 'Try again',
+      action: '$t(common.retry)',
     },
   },
   tips: {

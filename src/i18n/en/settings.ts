@@ -10,12 +10,8 @@ export const settings: typeof japanese = {
   analyticsDetail: 'Never includes photos or label content',
   tracking: 'Tracking',
   trackingStatuses: { notAsked: 'Not asked', granted: 'Allowed', denied: 'Not allowed' },
-  systemSettingsFailed: "Couldn't open your phone's settings",
   storageNote:
-    "History and family details live on this phone alone. They don't carry over to a new phone or a reinstall.",
-  privacy: 'Disclaimer and privacy',
-  terms: 'Terms of use',
-  sources: 'Sources and licences',
+    "History and family profiles are stored only on this phone. They don't carry over to a new phone or a reinstall.",
   dictionary: 'Browse the dictionary',
   dictionaryVersion: 'Dictionary version',
   dictionarySummary_one: '{{version}} · {{count}} additive',

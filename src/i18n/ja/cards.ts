@@ -2,18 +2,20 @@ export const cards = {
   sentenceSeparator: '',
   backToCard: '{{name}}に戻る',
   allergen: 'アレルゲン',
-  collectiveName: '一括名',
   printedAs: 'このラベルの表示',
   otherNames: '別名',
   insNumber: 'INS番号',
   delisted: '{{date}}に、既存添加物の名簿から削除されました',
   collective: {
     title: 'いくつかの物質をまとめて表示できる名前です',
-    detail: 'どれが使われているかは、この名前からはわかりません。そのため1日の目安は表示しません。',
+    useNameTitle: '物質ではなく、用途を表す名前です',
+    detail:
+      'どの物質が使われているかは、この名前からはわかりません。そのため1日の目安は表示しません。',
   },
   members: {
     complete: 'この名前で表示できるもの',
     examples: 'この名前で表示できるものの例',
+    useExamples: 'この用途で使われるものの例',
     differ: 'ADI（許容一日摂取量）の評価は、物質ごとに異なります',
   },
   showAll: 'すべて見る（{{total}}件）',
@@ -40,7 +42,7 @@ export const cards = {
       notSpecified: '数値の上限は不要との評価です',
       notAllocated: 'ADIは設定されていません',
       notAnAdi: 'ADIとは別の指標があります',
-      otherConclusion: '数値のADIはありません',
+      otherConclusion: '数値以外の評価があります',
     },
     origin: '{{body}} {{year}}年',
     basis: '・{{substance}}として',
@@ -48,7 +50,7 @@ export const cards = {
     expressedAs: '{{substance}}としての量です。',
     group: '同じグループの物質を合わせた量です。',
     groupWithNames: '{{names}}など、同じグループの物質を合わせた量です。',
-    counterpart: '評価されたのはもっとも近い物質で、日本の規格と同じとは限りません。',
+    counterpart: '評価の対象はこれに近い物質で、日本の規格と同じとは限りません。',
     foreignMemberValues: '国外の機関による値は、日本の評価とは異なることがあります。',
     foreignBody: '日本の評価とは異なることがあります。',
   },
@@ -58,9 +60,9 @@ export const cards = {
     recommended:
       '表示が推奨されている「特定原材料に準ずるもの」です。義務ではないため、含まれていても表示されないことがあります。',
     formerlyRecommended:
-      '以前は表示が推奨されていた品目です。いまは対象外のため、含まれていても表示されないことがあります。',
+      '以前は表示が推奨されていた品目です。今は対象外のため、含まれていても表示されないことがあります。',
   },
-  wordsFound: 'このラベルで見つかった語',
+  wordsFound: 'このラベルで見つかった表示',
   matchTypes: {
     declared: '原材料に記載',
     uncertain: '読み違いの可能性',
@@ -71,7 +73,6 @@ export const cards = {
   ownScans: {
     title: '見つかったスキャン',
     otherTitle: 'ほかに見つかったスキャン',
-    loadFailed: '履歴を読み込めませんでした',
   },
   sources: '出典',
   avoid: {

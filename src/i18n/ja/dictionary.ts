@@ -3,7 +3,6 @@ export const dictionary = {
   searchPlaceholder: '名前・よみ・INS番号で検索',
   filters: { all: 'すべて', allergen: 'アレルゲン', collective: '一括名' },
   allergenDetail: 'アレルゲン · {{tier}}',
-  collectiveName: '一括名',
   insNumbers: 'INS\u00a0{{insNumbers}}',
   noResults: '辞書に見つかりませんでした',
   noResultsHint: 'ひらがなや、名前の一部でも探せます。',

@@ -1,15 +1,11 @@
 export const history = {
-  title: '履歴',
   openDictionary: '辞書を開く',
-  compare: 'くらべる',
-  today: '今日',
-  yesterday: '昨日',
   row: {
     /** The two halves of one line, which can wrap only between them. */
-    allergenCount: 'アレルゲン {{number}}・',
-    additiveCount: '添加物 {{number}}',
-    hitCount_one: '避けたいもの {{count}}件',
-    hitCount_other: '避けたいもの {{count}}件',
+    allergenCount_one: 'アレルゲン {{count}}・',
+    allergenCount_other: 'アレルゲン {{count}}・',
+    additiveCount_one: '添加物 {{count}}',
+    additiveCount_other: '添加物 {{count}}',
     notSaved: '保存できていません',
   },
   profileMenu: {
@@ -33,11 +29,8 @@ export const history = {
   scan: 'スキャンする',
   deletion: {
     deleted: '1件を削除しました',
-    undo: '元に戻す',
-    failed: '削除できませんでした。もう一度お試しください',
   },
   loadFailed: {
-    title: '履歴を読み込めませんでした',
     message: '保存した履歴は消えていません。',
     partialMessage: '表示しているのは一部です。保存した履歴は消えていません。',
   },

@@ -1,12 +1,12 @@
 export const onboarding = {
   progress: '{{stepNumber}} / {{stepCount}}',
-  progressLabel: '{{stepCount}}ステップ中の{{stepNumber}}',
+  progressLabel: '全{{stepCount}}ステップの{{stepNumber}}つ目',
   welcome: {
     title: 'ラベルを撮るだけ。\n添加物もアレルゲンも。',
     previewLabel: '結果の例。原材料の中の避けたいものに印がつきます',
     previewHeading: '原材料名',
     previewBadge: 'みっけ！',
-    privacy: { title: '写真と文字は端末の中に', detail: '送るのは、あなたが確認したときだけ' },
+    privacy: { title: '写真と文字は端末の中に', detail: '確認なしに送ることはありません' },
     misreads: { title: '実物の表示も必ず確認を', detail: '読み違いや読み落としがあります' },
     medical: { title: '医療上の助言はしません', detail: '気になることは医師にご相談ください' },
     next: '確認してつぎへ',

@@ -12,7 +12,7 @@ export const premium = {
     lifetimeTitle: 'はじめの{{scanCount}}回',
     lifetimeDetail: '期限はありません',
     dailyTitle: '毎日{{scanCount}}回',
-    dailyDetail: '0時に元に戻ります',
+    dailyDetail: '0時にリセットされます',
     countingTitle: '数えるのは新しく調べたときだけ',
     countingDetail: '再読み取りや修正は数えません。\n履歴と辞書はいつでも使えます。',
     exhaustedTitle: '今日の無料スキャンは使いきりました',
@@ -33,7 +33,6 @@ export const premium = {
   monthlyEquivalent: '月あたり約{{price}}',
   renewsMonthly: '1か月ごとに更新',
   timeline: {
-    today: '今日',
     trialStarts: '無料体験を開始',
     deadline: '{{time}}までに\n解約すれば無料',
     firstPayment: '初回のお支払い',
@@ -48,8 +47,7 @@ export const premium = {
     month_other: '{{count}}か月無料ではじめる',
   },
   subscribe: 'プレミアムをはじめる',
-  renewalTerms: '更新の{{hourCount}}時間前までにストアで解約しないと自動更新します',
-  terms: '利用規約',
+  renewalTerms: '更新の{{hourCount}}時間前までにストアで解約しないと自動更新されます',
   privacy: 'プライバシー',
   reloadPlans: 'もう一度読み込む',
   plansErrors: {
@@ -73,7 +71,7 @@ export const premium = {
     },
     pending: {
       title: '購入の承認を待っています',
-      detail: '承認やお支払いが済むと、使えます。',
+      detail: '承認やお支払いが済みしだい使えます。',
     },
     purchaseFailed: {
       title: '購入を完了できませんでした',

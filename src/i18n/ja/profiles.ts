@@ -1,11 +1,7 @@
 export const profiles = {
-  addProfile: '家族を追加',
   storedOnDevice: '家族の情報は、この端末にだけ保存されます',
   weight: '{{weightKg}} kg',
   noWeight: '体重は未登録',
-  avoidedCount_one: '避けたいもの {{count}}件',
-  avoidedCount_other: '避けたいもの {{count}}件',
-  nothingAvoided: '避けたいものは未登録',
   moreItems_one: 'ほか{{count}}件',
   moreItems_other: 'ほか{{count}}件',
   wholePurpose: '{{purpose}}すべて',
@@ -35,17 +31,17 @@ export const profiles = {
   },
   errors: {
     nameRequired: 'なまえを入力してください',
-    nameTooLong: 'なまえは{{maxNameLength}}文字までで入力してください',
+    nameTooLong: 'なまえは{{maxNameLength}}文字以内で入力してください',
     weightInvalid: '体重は{{minWeightKg}}〜{{maxWeightKg}} kg、小数第1位までで入力してください',
     birthMonthInFuture: '生まれた月は、今月までの中から選んでください',
-    wordTooLong: '言葉は1つ{{maxWordLength}}文字までで入力してください',
+    wordTooLong: '言葉は1つ{{maxWordLength}}文字以内で入力してください',
     tooManyWords: '登録できる言葉は{{maxWordCount}}個までです',
   },
   birthMonth: {
     label: '生まれた月（任意）',
     title: '生まれた月',
     notSet: '未登録',
-    hint: '1歳になるまで、はちみつの表示をお知らせします。',
+    hint: '1歳になるまで、はちみつの表示が見つかるとお知らせします。',
     previousYear: '前の年',
     nextYear: '次の年',
     clear: '未登録に戻す',
@@ -74,7 +70,6 @@ export const profiles = {
     noResultsHint: '食品の名前は、前の画面の\n「避けたい言葉」に登録できます。',
   },
   words: {
-    title: '避けたい言葉',
     label: '言葉を入力',
     placeholder: '例：たらこ、そば茶',
     add: '追加',
@@ -85,6 +80,5 @@ export const profiles = {
     title: '{{name}}を削除しますか？',
     message: '登録した内容が消え、元に戻せません。\nスキャンの履歴は残ります。',
     confirm: '削除する',
-    failed: '削除できませんでした。もう一度お試しください',
   },
 };

@@ -18,7 +18,6 @@ export const result = {
     message: '保存した内容は、そのまま残っています。',
   },
   profileSelector: 'だれの避けたいものを見るか',
-  addProfile: '家族を追加',
   hitCount_one: '避けたいもの{{count}}件',
   hitCount_other: '避けたいもの{{count}}件',
   banner: {
@@ -41,7 +40,7 @@ export const result = {
   notes: {
     collectiveName: '「{{printedText}}」は{{names}}にも使われる表示名です',
     relatedFood:
-      '「{{printedText}}」は、{{names}}の表示ではありませんが、関連することのある原材料です',
+      '「{{printedText}}」は、{{names}}のアレルゲン表示ではありませんが、関連する可能性があります',
   },
   honey: {
     title: 'はちみつは1歳を過ぎてから',
@@ -51,7 +50,6 @@ export const result = {
       '厚生労働省は、乳児ボツリヌス症を防ぐため、1歳未満の赤ちゃんには、はちみつやはちみつ入りの食品・飲料を与えないよう案内しています。通常の加熱や調理では防げません。',
   },
   nothingFound: '読み取った文字からは見つかりませんでした',
-  words: { title: '避けたい言葉' },
   allergens: {
     title: 'アレルゲン',
     count_one: '{{count}}品目',
@@ -68,7 +66,6 @@ export const result = {
     possible: '可能性あり',
   },
   readText: {
-    title: '読み取った文字',
     legend: {
       avoided: '避けたいもの',
       allergen: 'アレルゲン',
@@ -85,8 +82,6 @@ export const result = {
     omitted: 'ほか{{omittedCount}}語',
     fix: '直す',
     fixed: '「{{replacement}}」に直しました',
-    undo: '元に戻す',
   },
-  compare: 'くらべる',
   scanAnother: 'つづけてスキャン',
 };

@@ -4,11 +4,10 @@ export const review = {
   rotateFailed: '写真を回転できませんでした',
   reread: '範囲を再読み取り',
   analyze: 'この内容で調べる',
-  readText: '読み取った文字',
   tapToEdit: 'タップして修正',
   reading: '端末で読み取り中…',
   freeNote: '再読み取りと修正は無料です',
-  textTooLong: '文字は{{limit, number}}文字までです（いま{{length, number}}文字）',
+  textTooLong: '{{limit, number}}文字以内にしてください（現在{{length, number}}文字）',
   textKept: '文字はそのまま残っています。',
   uploadPreview: '送信する画像',
   crop: {
@@ -28,14 +27,14 @@ export const review = {
   },
   unreadable: {
     title: 'ラベルを読み取れませんでした',
-    message: '範囲を文字に合わせて、もう一度どうぞ。',
+    message: '範囲を文字に合わせてお試しください。',
     aiReadDetail: 'かすれた文字に。送る前に確認します',
     typeDetail: 'ラベルを見ながら入力します',
     reportDetail: '匿名で、読み取りの改善に役立てます',
   },
   missingPhoto: {
     title: '保存した写真を開けませんでした',
-    detail: '文字は残っていて、手で直せます。',
+    detail: '文字は残っていて、修正もできます。',
   },
   scanUnavailable: {
     title: 'このスキャンを開けませんでした',
@@ -57,7 +56,7 @@ export const review = {
   },
   replaceEdits: {
     title: '修正した文字を置きかえますか？',
-    message: '手で直した文字は、新しく読み取った文字に置きかわります。',
+    message: '修正した内容は消え、新しく読み取った文字になります。',
     confirm: '置きかえる',
   },
   typed: {

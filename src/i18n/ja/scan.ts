@@ -24,7 +24,7 @@ export const scan = {
     failed: {
       title: 'カメラを起動できませんでした',
       message: 'ほかのアプリが使用中かもしれません。\n写真からも読み取れます。',
-      action: 'もう一度試す',
+      action: '$t(common.retry)',
     },
   },
   tips: {

@@ -9,12 +9,8 @@ export const settings = {
   analyticsDetail: '写真やラベルの内容は含みません',
   tracking: 'トラッキング',
   trackingStatuses: { notAsked: '未選択', granted: '許可', denied: '許可しない' },
-  systemSettingsFailed: '端末の設定を開けませんでした',
   storageNote:
-    '履歴と家族の情報は、この端末にだけ保存されます。機種変更やアプリの削除をすると、引き継がれません。',
-  privacy: '免責事項とプライバシー',
-  terms: '利用規約',
-  sources: '出典とライセンス',
+    '履歴と家族の情報は、この端末にだけ保存されます。機種変更では引き継がれず、アプリを削除すると消えます。',
   dictionary: '辞書を見る',
   dictionaryVersion: '辞書のバージョン',
   dictionarySummary_one: '{{version}} · 添加物{{count}}品目',

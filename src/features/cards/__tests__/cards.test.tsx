@@ -129,6 +129,13 @@ it('announces no guide when only a component has an ADI', async () => {
   expect(screen.queryByText('はるとの体重での目安')).not.toBeOnTheScreen();
 });
 
+it('does not present the name of a use as a collective name', async () => {
+  await openCard('消泡剤');
+
+  expect(screen.getByText('物質ではなく、用途を表す名前です')).toBeOnTheScreen();
+  expect(screen.getByText('この用途で使われるものの例')).toBeOnTheScreen();
+});
+
 it('states the date of a delisting', async () => {
   await openCard('シソ抽出物');
 

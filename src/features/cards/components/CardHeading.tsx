@@ -51,7 +51,7 @@ export function CardOverline({ subject }: { subject: CardSubject }): ReactElemen
       maxFontSizeMultiplier={LARGE_FONT_SCALE}
       style={{ color: purposeColors[purpose].foreground }}
     >
-      {entry.isCollective ? t('cards.collectiveName') : purposeName[language]}
+      {entry.isCollective ? t('common.collectiveName') : purposeName[language]}
     </AppText>
   );
 }

@@ -66,7 +66,7 @@ export function EntryDetails({
           isAnnounced={false}
           icon={Layers}
           colorPair={purposeColors[purpose]}
-          title={t('cards.collective.title')}
+          title={t(entry.isCollective ? 'cards.collective.title' : 'cards.collective.useNameTitle')}
           detail={t('cards.collective.detail')}
         />
       ) : (

@@ -89,10 +89,10 @@ export function MemberList({ entry, guide, onOpenMember }: MemberListProps): Rea
   if (members.length === 0) {
     return null;
   }
+  const examplesKey =
+    entry.kind === 'useName' ? 'cards.members.useExamples' : 'cards.members.examples';
   return (
-    <Section
-      title={t(entry.isCoversComplete ? 'cards.members.complete' : 'cards.members.examples')}
-    >
+    <Section title={t(entry.isCoversComplete ? 'cards.members.complete' : examplesKey)}>
       <ExpandableList
         items={members}
         renderItem={(member, index) => (

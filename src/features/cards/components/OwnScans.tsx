@@ -53,7 +53,7 @@ export function OwnScans({
       {status === 'failed' && (
         <InlineNotice
           tone="error"
-          title={t('cards.ownScans.loadFailed')}
+          title={t('common.historyLoadFailed')}
           action={{ label: t('common.retry'), onPress: retryLoad }}
         />
       )}

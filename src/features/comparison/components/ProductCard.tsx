@@ -38,8 +38,8 @@ export function ProductCard({
   const hitCount = findAvoidHits(analysis, selectedProfile).length;
   const hasHits = hitCount > 0;
   const summary = hasHits
-    ? t('comparison.hitCount', { count: hitCount })
-    : t(countAvoidedItems(selectedProfile) > 0 ? 'comparison.noHits' : 'comparison.emptyAvoidList');
+    ? t('common.avoidedCount', { count: hitCount })
+    : t(countAvoidedItems(selectedProfile) > 0 ? 'comparison.noHits' : 'common.emptyAvoidList');
 
   return (
     <Touchable

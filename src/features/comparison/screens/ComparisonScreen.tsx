@@ -34,7 +34,7 @@ export function ComparisonScreen(): ReactElement {
     setCardItemId,
     openResult,
   } = useComparison();
-  const header = <NavigationHeader title={t('comparison.title')} />;
+  const header = <NavigationHeader title={t('common.compare')} />;
 
   if (!hasBothProducts) {
     return (

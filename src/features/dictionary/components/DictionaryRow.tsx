@@ -45,7 +45,7 @@ function EntryRow({ entry, ...rowProps }: RowProps & { entry: DictionaryEntry })
   const language = useLanguage();
   const name = getEntryName(entry, language);
   const otherLabelName = entry.names.find((labelName) => labelName !== name);
-  const category = entry.isCollective ? t('dictionary.collectiveName') : entry.use?.name[language];
+  const category = entry.isCollective ? t('common.collectiveName') : entry.use?.name[language];
   return (
     <ListRow
       {...rowProps}

@@ -37,13 +37,13 @@ export function HistoryHeader({
   }
   return (
     <TabHeader
-      title={t('history.title')}
+      title={t('common.tabs.History')}
       actions={
         <>
           {canCompare && (
             <CompareButton
               icon={Columns2}
-              label={t('history.compare')}
+              label={t('common.compare')}
               onPress={selection.startSelection}
             />
           )}

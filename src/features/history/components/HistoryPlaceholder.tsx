@@ -36,7 +36,7 @@ export function HistoryPlaceholder({
     return (
       <EmptyState
         icon={RotateCw}
-        title={t('history.loadFailed.title')}
+        title={t('common.historyLoadFailed')}
         message={t('history.loadFailed.message')}
       >
         <Button label={t('common.retry')} onPress={onRetry} style={styles.button} />

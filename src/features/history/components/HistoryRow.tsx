@@ -55,11 +55,11 @@ export const HistoryRow = memo(function HistoryRow({
   const hitCount = findAvoidHits(analysis, avoidList).length;
   const excerpt = findSearchExcerpt(analysis, searchTerms);
   const name = scan.productName ?? t('common.unnamedLabel');
-  const allergenLabel = t('history.row.allergenCount', { number: analysis.allergens.length });
-  const additiveLabel = t('history.row.additiveCount', { number: analysis.additives.length });
+  const allergenLabel = t('history.row.allergenCount', { count: analysis.allergens.length });
+  const additiveLabel = t('history.row.additiveCount', { count: analysis.additives.length });
   const spokenParts = [
     name,
-    hitCount > 0 && t('history.row.hitCount', { count: hitCount }),
+    hitCount > 0 && t('common.avoidedCount', { count: hitCount }),
     excerpt?.match ?? allergenLabel + additiveLabel,
     timeLabel,
     hasSaveFailed && t('history.row.notSaved'),

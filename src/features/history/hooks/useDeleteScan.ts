@@ -20,11 +20,11 @@ export function useDeleteScan(): (scanId: string) => void {
       }
       deleteScan(scanId).catch(() => {
         playHaptic('error');
-        showSnackbar({ message: t('history.deletion.failed') });
+        showSnackbar({ message: t('common.deleteFailed') });
       });
       showSnackbar({
         message: t('history.deletion.deleted'),
-        action: { label: t('history.deletion.undo'), onPress: () => void undoDeletion(scanId) },
+        action: { label: t('common.undo'), onPress: () => void undoDeletion(scanId) },
         onExpire: () => void finishDeletion(scanId),
       });
     },

@@ -38,7 +38,7 @@ export function useHistoryItems(scans: Scan[], isGroupedByDay: boolean): History
   function formatDay(createdAt: string): string {
     const recency = getDayRecency(new Date(createdAt), today);
     return recency === 'today' || recency === 'yesterday'
-      ? t(`history.${recency}`)
+      ? t(`common.${recency}`)
       : formatDate(createdAt, DATE_PATTERNS[recency]);
   }
 

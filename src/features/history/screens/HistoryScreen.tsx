@@ -27,7 +27,7 @@ export function HistoryScreen(): ReactElement {
       {status === 'failed' && (
         <InlineNotice
           tone="error"
-          title={t('history.loadFailed.title')}
+          title={t('common.historyLoadFailed')}
           detail={t('history.loadFailed.partialMessage')}
           action={{ label: t('common.retry'), onPress: retryLoad }}
         />

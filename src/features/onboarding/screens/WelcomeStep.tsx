@@ -40,7 +40,7 @@ export function WelcomeStep(): ReactElement {
             onPress={() => navigation.navigate('ChildStep')}
           />
           <Button
-            label={t('settings.privacy')}
+            label={t('legal.privacy.title')}
             variant="text"
             size="small"
             onPress={() => navigation.navigate('Privacy')}

@@ -10,7 +10,7 @@ import type { RootNavigation } from '@/navigation/routes';
 import { MIN_TOUCH_TARGET, spacing } from '@/theme/tokens';
 
 const LEGAL_LINKS = [
-  { route: 'Terms', labelKey: 'premium.terms' },
+  { route: 'Terms', labelKey: 'legal.terms.title' },
   { route: 'Privacy', labelKey: 'premium.privacy' },
 ] as const;
 

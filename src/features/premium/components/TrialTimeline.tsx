@@ -44,7 +44,7 @@ export function TrialTimeline({ firstBillingDate }: { firstBillingDate: Date }):
   const steps = [
     {
       marker: <StepMarker icon={LockOpen} isCurrent />,
-      date: t('premium.timeline.today'),
+      date: t('common.today'),
       caption: t('premium.timeline.trialStarts'),
     },
     {

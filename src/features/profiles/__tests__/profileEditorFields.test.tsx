@@ -218,7 +218,7 @@ describe('own words', () => {
 
     await addWords('あ'.repeat(31));
 
-    expect(screen.getByText('言葉は1つ30文字までで入力してください')).toBeOnTheScreen();
+    expect(screen.getByText('言葉は1つ30文字以内で入力してください')).toBeOnTheScreen();
   });
 });
 

@@ -45,8 +45,8 @@ export function ProfileCard({ profile, name, onPress }: ProfileCardProps): React
   const summary = [
     weightKg === null ? t('profiles.noWeight') : t('profiles.weight', { weightKg }),
     avoidedCount === 0
-      ? t('profiles.nothingAvoided')
-      : t('profiles.avoidedCount', { count: avoidedCount }),
+      ? t('common.emptyAvoidList')
+      : t('common.avoidedCount', { count: avoidedCount }),
   ].join(isNarrow ? '\n' : ' · ');
   const shownItems = LIST_NAMES.flatMap((listName) =>
     profile[listName].map((value) => ({ listName, value })),

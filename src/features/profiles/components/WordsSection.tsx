@@ -58,7 +58,7 @@ export function WordsSection(): ReactElement {
   const { t } = useTranslation();
   const { items } = useListField('avoidWords');
   return (
-    <AvoidListSection title={t('profiles.words.title')} listNames={['avoidWords']}>
+    <AvoidListSection title={t('common.avoidWords')} listNames={['avoidWords']}>
       <RemovableChipList items={items} />
       <WordInput />
       <FormFieldError name="pendingWordsText" />

@@ -56,7 +56,7 @@ export function useProfileEditor(params: RootStackParamList['ProfileEditor']): P
       setIsDeleted(true);
     } catch {
       playHaptic('error');
-      showSnackbar({ message: t('profiles.deletion.failed') });
+      showSnackbar({ message: t('common.deleteFailed') });
     }
   }
 

@@ -25,7 +25,7 @@ export function ProfileFormScreen({ editor }: { editor: ProfileEditor }): ReactE
     <ScrollScreen
       header={
         <NavigationHeader
-          title={t(profile ? 'profiles.editor.title' : 'profiles.addProfile')}
+          title={t(profile ? 'profiles.editor.title' : 'common.addProfile')}
           dismissal="close"
           action={
             <HeaderButton

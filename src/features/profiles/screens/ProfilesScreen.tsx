@@ -57,7 +57,7 @@ export function ProfilesScreen({ navigation }: TabScreenProps<'Profiles'>): Reac
         />
       ))}
       <Button
-        label={t('profiles.addProfile')}
+        label={t('common.addProfile')}
         icon={Plus}
         variant="secondary"
         onPress={() => navigation.navigate('ProfileEditor')}

@@ -22,7 +22,7 @@ export function ReadTextSection(props: AnnotatedTextProps): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
   return (
-    <Section title={t('result.readText.title')}>
+    <Section title={t('common.readText')}>
       <Card style={styles.card}>
         <AnnotatedText {...props} />
         <Divider />

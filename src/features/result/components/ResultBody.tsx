@@ -58,7 +58,7 @@ export const ResultBody = memo(function ResultBody(props: ResultBodyProps): Reac
               size="small"
               variant="text"
               icon={Plus}
-              label={t('result.addProfile')}
+              label={t('common.addProfile')}
               onPress={result.addProfile}
             />
           )}
@@ -85,7 +85,7 @@ export const ResultBody = memo(function ResultBody(props: ResultBodyProps): Reac
             size="small"
             variant="secondary"
             icon={Columns2}
-            label={t('result.compare')}
+            label={t('common.compare')}
             onPress={result.startComparison}
           />
           <Button

@@ -15,10 +15,7 @@ export function WordSection({ hits }: { hits: WordAvoidHit[] }): ReactElement {
   const describeItem = useDescribeItem();
 
   return (
-    <Section
-      title={t('result.words.title')}
-      caption={t('common.itemCount', { count: hits.length })}
-    >
+    <Section title={t('common.avoidWords')} caption={t('common.itemCount', { count: hits.length })}>
       <Card style={styles.card}>
         {hits.map(({ id, word, ingredients }) => {
           const printedText = [...new Set(ingredients.map(({ text }) => text))].join(

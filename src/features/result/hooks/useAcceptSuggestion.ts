@@ -28,7 +28,7 @@ export function useAcceptSuggestion(scan: Scan): (suggestion: SpellingSuggestion
     setEditedText(acceptSuggestion(getScanText(scan), suggestion));
     showSnackbar({
       message: t('result.unmatched.fixed', { replacement: suggestion.replacement }),
-      action: { label: t('result.unmatched.undo'), onPress: () => setEditedText(scan.editedText) },
+      action: { label: t('common.undo'), onPress: () => setEditedText(scan.editedText) },
     });
   };
 }

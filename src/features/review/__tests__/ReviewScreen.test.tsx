@@ -78,7 +78,7 @@ describe('Analyse', () => {
 
     await enterText('読み取った文字', '卵'.repeat(20_001));
 
-    expect(screen.getByText('文字は20,000文字までです（いま20,001文字）')).toBeOnTheScreen();
+    expect(screen.getByText('20,000文字以内にしてください（現在20,001文字）')).toBeOnTheScreen();
     expect(getAnalyzeButton()).toBeDisabled();
   });
 });

@@ -34,7 +34,7 @@ export function PartTextSection({ partId }: { partId: string }): ReactNode {
     photoNumber === 0
       ? t('review.photos.typedText')
       : t('review.photos.text', { number: photoNumber });
-  const title = isOnlyPart ? t('review.readText') : partTitle;
+  const title = isOnlyPart ? t('common.readText') : partTitle;
   return (
     <Section
       title={title}

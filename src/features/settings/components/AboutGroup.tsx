@@ -21,17 +21,17 @@ export function AboutGroup(): ReactElement {
     <SettingsGroup title={t('settings.groups.about')}>
       <ListRow
         icon={FileText}
-        title={t('settings.privacy')}
+        title={t('legal.privacy.title')}
         onPress={() => navigation.navigate('Privacy')}
       />
       <ListRow
         icon={ScrollText}
-        title={t('settings.terms')}
+        title={t('legal.terms.title')}
         onPress={() => navigation.navigate('Terms')}
       />
       <ListRow
         icon={Landmark}
-        title={t('settings.sources')}
+        title={t('legal.sources.title')}
         onPress={() => navigation.navigate('Sources')}
       />
       <ListRow

@@ -49,7 +49,7 @@ export function useTrackingStatus(permission: TrackingPermission): TrackingSetti
         await openSystemSettings();
       }
     } catch {
-      showSnackbar({ message: t('settings.systemSettingsFailed') });
+      showSnackbar({ message: t('common.systemSettingsFailed') });
     }
   }
 
