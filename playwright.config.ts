@@ -3,6 +3,8 @@ import path from 'node:path';
 
 import { defineConfig, type Project } from '@playwright/test';
 
+import type { AppOptions } from './e2e/support/appFixture';
+
 const APP_URL = 'http://localhost:8081';
 const CAMERA_FEED_PATH = path.join(__dirname, 'e2e', 'support', 'cameraFeed.mjpeg');
 
@@ -12,17 +14,27 @@ process.env.TZ = TIME_ZONE;
 
 const VIEWPORTS = { regular: { width: 390, height: 844 }, small: { width: 320, height: 568 } };
 
-const screenshotProjects: Project[] = Object.entries(VIEWPORTS).flatMap(([sizeName, viewport]) =>
-  (['light', 'dark'] as const).flatMap((colorScheme) =>
-    ['ja', 'en'].map((locale) => ({
-      name: `screenshots-${sizeName}-${colorScheme}-${locale}`,
-      testDir: 'e2e/screenshots',
-      use: { viewport, colorScheme, locale, deviceScaleFactor: 2 },
-    })),
-  ),
-);
+function createScreenshotProject(
+  layoutName: string,
+  locale: string,
+  options: Project<AppOptions>['use'],
+): Project<AppOptions> {
+  return {
+    name: `screenshots-${layoutName}-${locale}`,
+    testDir: 'e2e/screenshots',
+    // A live camera keeps a core busy, so only the tests that show it grant its permission.
+    use: { locale, deviceScaleFactor: 2, permissions: [], ...options },
+  };
+}
 
-export default defineConfig({
+const screenshotProjects = [
+  ...Object.entries(VIEWPORTS).flatMap(([layoutName, viewport]) =>
+    ['ja', 'en'].map((locale) => createScreenshotProject(layoutName, locale, { viewport })),
+  ),
+  createScreenshotProject('large-text', 'ja', { fontScale: 2, colorSchemes: ['light'] }),
+];
+
+export default defineConfig<AppOptions>({
   timeout: 180_000,
   expect: { timeout: 30_000 },
   workers: 2,

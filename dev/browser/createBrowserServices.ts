@@ -21,6 +21,7 @@ export async function createBrowserServices(): Promise<DeviceServices> {
       window.alert(
         "A phone opens its settings here. In a browser, use the address bar's site settings.",
       ),
-    trackingPermission: browserTrackingPermission,
+    // Android has no tracking prompt.
+    trackingPermission: navigator.userAgent.includes('Android') ? null : browserTrackingPermission,
   };
 }

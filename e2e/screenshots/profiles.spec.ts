@@ -25,7 +25,7 @@ const LARGE_FAMILY: Partial<Profile>[] = [
     avoidWords: ['ヘーゼルナッツ', '{{name}}', '.*'],
   },
   { name: 'Maximiliana-Alexandrina Sophie', weightKg: 21 },
-  ...['そうた', 'ひまり', 'りく', 'おばあちゃん', '🐣'].map((name) => ({ name })),
+  ...['そうた', 'ひまり', 'りく', 'おばあちゃん', 'パパ'].map((name) => ({ name })),
 ];
 
 async function openEditor({ page }: AppDriver, name: string): Promise<void> {

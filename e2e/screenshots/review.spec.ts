@@ -1,8 +1,11 @@
 import { test } from '../support/appFixture';
+import { reserveKeyboardArea } from '../support/deviceSimulation';
 import { openSavedScan } from '../support/resultActions';
 import { getTextField, pickSample, pressShutter, waitForPreview } from '../support/scanActions';
 
 const CORS_HEADERS = { 'access-control-allow-origin': '*' };
+
+test.use({ permissions: ['camera'] });
 
 test('reading', async ({ app }) => {
   // The recognizer waits for its files for as long as the route goes unanswered.
@@ -126,4 +129,26 @@ test('a saved scan whose image is missing', async ({ app }) => {
   await app.pressButton(app.t('result.editText'));
   await getTextField(app).waitFor();
   await app.captureScreenshot('review-missing-photo');
+});
+
+test.describe('with the keyboard open', () => {
+  test.use({ hasKeyboardEvents: true, permissions: [] });
+
+  test('a saved scan', async ({ app }) => {
+    await app.launch({
+      scans: [
+        {
+          productName: 'ぶどうゼリー',
+          rawText: '砂糖（国内製造）、ぶどう果汁、りんご果汁、ゼラチン／ゲル化剤（増粘多糖類）',
+          imageFileNames: ['grape-jelly.jpg'],
+        },
+      ],
+    });
+    await reserveKeyboardArea(app.page);
+    await openSavedScan(app, 'ぶどうゼリー');
+    await app.pressButton(app.t('result.editText'));
+    await getTextField(app).focus();
+    await app.getButton(app.t('common.done')).waitFor();
+    await app.captureScreenshot('review-keyboard');
+  });
 });

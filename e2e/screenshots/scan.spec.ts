@@ -4,6 +4,8 @@ import { test } from '../support/appFixture';
 import { overrideCameraPermission, overrideCameraStart } from '../support/cameraStates';
 import { pickCorruptPhoto, pressShutter, waitForPreview } from '../support/scanActions';
 
+test.use({ permissions: ['camera'] });
+
 test('the live camera', async ({ app }) => {
   const { t, page } = app;
   await app.launch();
@@ -34,6 +36,9 @@ test('an exhausted quota', async ({ app }) => {
   await app.launch({ quota: EXHAUSTED_QUOTA });
   await waitForPreview(app);
   await app.captureScreenshot('scan-quota-exhausted');
+
+  await app.pressButton(app.t('premium.quota.remainingToday', { count: 0 }));
+  await app.captureScreenshot('scan-quota-explanation');
 });
 
 test('a starting camera, with Premium', async ({ app }) => {

@@ -5,12 +5,28 @@ import type { TFunction } from 'i18next';
 
 import { selectLanguage } from '@/domain/language';
 import { createI18n } from '@/i18n/createI18n';
+import type { ColorScheme } from '@/theme/theme';
 import { seedStorage, type StorageSeed } from '@dev/seed/seedStorage';
 import { createMemoryStorage } from '@dev/testing/memoryStorage';
 
+import {
+  BUNDLE_URL_PATTERN,
+  createFontScalePatches,
+  KEYBOARD_EVENTS_PATCH,
+  patchBundle,
+} from './deviceSimulation';
+
 const SCREENSHOT_DIRECTORY = path.join(__dirname, '..', '..', 'screenshots');
 const LOCAL_URL_PATTERN = /^(blob:|data:|http:\/\/(localhost|127\.0\.0\.1)[:/])/;
-const LONGEST_ANIMATION_MS = 600;
+const LONGEST_ANIMATION_MS = 500;
+
+export interface AppOptions {
+  /** The system's text size, where 1 is 100%. */
+  fontScale: number;
+  hasKeyboardEvents: boolean;
+  /** Each capture writes one screenshot per color scheme. */
+  colorSchemes: ColorScheme[];
+}
 
 /** The app as a user drives it. */
 export interface AppDriver {
@@ -25,7 +41,7 @@ export interface AppDriver {
   getText: (text: string | RegExp) => Locator;
   pressButton: (name: string | RegExp) => Promise<void>;
   openTab: (name: 'Scan' | 'History' | 'Profiles') => Promise<void>;
-  /** Writes screenshots/PROJECT/NAME.png. */
+  /** Writes screenshots/LAYOUT-SCHEME-LOCALE/NAME.png. */
   captureScreenshot: (name: string) => Promise<void>;
 }
 
@@ -36,6 +52,14 @@ async function emulateSafeArea(page: Page): Promise<void> {
   await session.send('Emulation.setSafeAreaInsetsOverride', {
     insets: hasNotch ? { top: 47, bottom: 34 } : { top: 20, bottom: 0 },
   });
+}
+
+async function applyColorScheme(page: Page, colorScheme: ColorScheme): Promise<void> {
+  await page.emulateMedia({ colorScheme });
+  // The media query's listeners run before the first frame, and React renders before the second.
+  await page.evaluate(
+    () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
+  );
 }
 
 async function launchApp(page: Page, seed: StorageSeed): Promise<void> {
@@ -51,7 +75,7 @@ async function launchApp(page: Page, seed: StorageSeed): Promise<void> {
   );
   await emulateSafeArea(page);
   const [bundleResponse] = await Promise.all([
-    page.waitForResponse(/index\.tsx\.bundle/, { timeout: 0 }),
+    page.waitForResponse(BUNDLE_URL_PATTERN, { timeout: 0 }),
     page.goto('/'),
   ]);
   if (!bundleResponse.ok()) {
@@ -61,9 +85,17 @@ async function launchApp(page: Page, seed: StorageSeed): Promise<void> {
 }
 
 /** Also fails a test in which the page throws, or sends a request that leaves this computer. */
-export const test = baseTest.extend<{ app: AppDriver }>({
-  app: async ({ page, context, locale }, runTest, testInfo) => {
+export const test = baseTest.extend<AppOptions & { app: AppDriver }>({
+  fontScale: [1, { option: true }],
+  hasKeyboardEvents: [false, { option: true }],
+  colorSchemes: [['light', 'dark'], { option: true }],
+  app: async (
+    { page, context, locale, fontScale, hasKeyboardEvents, colorSchemes },
+    runTest,
+    testInfo,
+  ) => {
     const t = createI18n(selectLanguage([locale ?? null])).t;
+    const colorSchemeOrder = [...colorSchemes];
     const externalUrls: string[] = [];
     const pageErrors: Error[] = [];
     context.on('request', (request) => {
@@ -74,6 +106,13 @@ export const test = baseTest.extend<{ app: AppDriver }>({
     page.on('pageerror', (error) => pageErrors.push(error));
     // Disconnects Fast Refresh, which would reload the page when a source file changes.
     await page.routeWebSocket(/\/(hot|message)/, () => undefined);
+    const bundlePatches = [
+      ...(fontScale === 1 ? [] : createFontScalePatches(fontScale)),
+      ...(hasKeyboardEvents ? [KEYBOARD_EVENTS_PATCH] : []),
+    ];
+    if (bundlePatches.length > 0) {
+      await patchBundle(page, bundlePatches);
+    }
 
     function getButton(name: string | RegExp): Locator {
       return page.getByRole('button', { name, exact: true }).last();
@@ -90,10 +129,19 @@ export const test = baseTest.extend<{ app: AppDriver }>({
         page.getByRole('tab', { name: t(`common.tabs.${name}`), exact: true }).tap(),
       async captureScreenshot(name) {
         await page.waitForTimeout(LONGEST_ANIMATION_MS);
-        const variantName = testInfo.project.name.replace('screenshots-', '');
-        await page.screenshot({
-          path: path.join(SCREENSHOT_DIRECTORY, variantName, `${name}.png`),
-        });
+        for (const colorScheme of colorSchemeOrder) {
+          await applyColorScheme(page, colorScheme);
+          const variantName = testInfo.project.name.replace(
+            /^screenshots-(.+)-(\w+)$/,
+            `$1-${colorScheme}-$2`,
+          );
+          await page.screenshot({
+            path: path.join(SCREENSHOT_DIRECTORY, variantName, `${name}.png`),
+            animations: 'disabled',
+          });
+        }
+        // The next capture starts in the current color scheme, which saves a render.
+        colorSchemeOrder.reverse();
       },
     });
 
