@@ -1,6 +1,5 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import { DiscardChangesSheet } from './sheet/DiscardChangesSheet';
 
@@ -21,7 +20,6 @@ export function DiscardGuard({ hasChanges, decideRemoval }: DiscardGuardProps): 
     if (decision === 'allow') {
       navigation.dispatch(action);
     } else if (decision === 'ask') {
-      Keyboard.dismiss();
       setBlockedAction(action);
       setIsOpen(true);
     }

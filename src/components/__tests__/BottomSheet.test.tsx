@@ -1,9 +1,12 @@
+import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { createI18n } from '@/i18n/createI18n';
+import { FakeModal } from '@dev/testing/FakeModal';
 import { pressButton } from '@dev/testing/userActions';
 
 import { Button } from '../Button';
@@ -14,15 +17,17 @@ function TwoSheets({ onFirstClosed }) {
   const closeSheet = () => setOpenSheet('none');
   return (
     <I18nextProvider i18n={createI18n('en')}>
-      <BottomSheet
-        title="First"
-        isOpen={openSheet === 'first'}
-        onClose={closeSheet}
-        onClosed={onFirstClosed}
-      >
-        <Button label="Next" onPress={() => setOpenSheet('second')} />
-      </BottomSheet>
-      <BottomSheet title="Second" isOpen={openSheet === 'second'} onClose={closeSheet} />
+      <NavigationContainer>
+        <BottomSheet
+          title="First"
+          isOpen={openSheet === 'first'}
+          onClose={closeSheet}
+          onClosed={onFirstClosed}
+        >
+          <Button label="Next" onPress={() => setOpenSheet('second')} />
+        </BottomSheet>
+        <BottomSheet title="Second" isOpen={openSheet === 'second'} onClose={closeSheet} />
+      </NavigationContainer>
     </I18nextProvider>
   );
 }
@@ -90,6 +95,28 @@ it('presents the second sheet once the first has closed', async () => {
   await finishAnimation();
 
   expect(screen.getByTestId('modal')).toHaveTextContent('Second');
+});
+
+it('presents the second sheet even when the dismissal of the first is never reported', async () => {
+  const modalSpy = jest
+    .spyOn(jest.requireMock('react-native/Libraries/Modal/Modal'), 'default')
+    .mockImplementation((props) => <FakeModal {...props} onDismiss={undefined} />);
+  render(<TwoSheets />);
+
+  await pressButton('Next');
+  await finishAnimation();
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+
+  expect(screen.getByTestId('modal')).toHaveTextContent('Second');
+  modalSpy.mockRestore();
+});
+
+it('dismisses the keyboard when it opens', () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  render(<TwoSheets />);
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });
 
 it('calls onClosed once after the sheet has left the screen', async () => {

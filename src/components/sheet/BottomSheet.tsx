@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useEffect } from 'react';
 import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
@@ -13,7 +14,16 @@ export interface BottomSheetProps extends SheetPanelProps {
 
 /** Keep it mounted and toggle `isOpen`. A sheet opened while another is showing waits for that one to close. */
 export function BottomSheet({ onClosed, ...panelProps }: BottomSheetProps): ReactElement {
-  const { isModalVisible, onModalDismiss } = useSheetPresentation(panelProps.isOpen, onClosed);
+  const { isOpen, onClose } = panelProps;
+  const isFocused = useIsFocused();
+  const { isModalVisible, onModalDismiss } = useSheetPresentation(isOpen && isFocused, onClosed);
+
+  // Android removes the modal of a covered screen without an event, which would block the queue.
+  useEffect(() => {
+    if (isOpen && !isFocused) {
+      onClose();
+    }
+  }, [isOpen, isFocused, onClose]);
 
   return (
     <Modal

@@ -1,9 +1,12 @@
 import { useEffect, useEffectEvent, useId, useState } from 'react';
-import { Platform } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 
 import { durationsMs } from '@/theme/tokens';
 
 import { dequeueSheet, enqueueSheet, usePresentedSheetId } from './sheetQueue';
+
+/** iOS may never report the dismissal of a modal that it failed to present, as under the photo picker. */
+const DISMISSAL_TIMEOUT_MS = 1000;
 
 /** `active` lasts from opening to the end of the exit animation; `dismissing` until iOS removes the modal. */
 type SheetPhase = 'closed' | 'active' | 'dismissing';
@@ -17,6 +20,7 @@ export function useSheetPresentation(isOpen: boolean, onClosed?: () => void): Sh
   const sheetId = useId();
   const isPresented = usePresentedSheetId() === sheetId;
   const [phase, setPhase] = useState<SheetPhase>('closed');
+  const isModalVisible = isPresented && phase === 'active';
 
   if (isOpen && phase === 'closed') {
     setPhase('active');
@@ -27,6 +31,7 @@ export function useSheetPresentation(isOpen: boolean, onClosed?: () => void): Sh
     if (!isQueued) {
       return undefined;
     }
+    Keyboard.dismiss();
     enqueueSheet(sheetId);
     return () => dequeueSheet(sheetId);
   }, [isQueued, sheetId]);
@@ -36,9 +41,9 @@ export function useSheetPresentation(isOpen: boolean, onClosed?: () => void): Sh
     onClosed?.();
   }
 
-  const hideModal = useEffectEvent(() => {
+  const advancePhase = useEffectEvent(() => {
     // Only iOS dismisses a modal asynchronously, and only iOS calls `onDismiss`.
-    if (Platform.OS === 'ios' && isPresented) {
+    if (Platform.OS === 'ios' && isModalVisible) {
       setPhase('dismissing');
     } else {
       completeDismissal();
@@ -46,16 +51,17 @@ export function useSheetPresentation(isOpen: boolean, onClosed?: () => void): Sh
   });
 
   const isExiting = !isOpen && phase === 'active';
+  const isDismissing = phase === 'dismissing';
   useEffect(() => {
-    if (!isExiting) {
+    if (!isExiting && !isDismissing) {
       return undefined;
     }
-    const timeout = setTimeout(hideModal, durationsMs.sheetOut);
+    const timeout = setTimeout(
+      advancePhase,
+      isExiting ? durationsMs.sheetOut : DISMISSAL_TIMEOUT_MS,
+    );
     return () => clearTimeout(timeout);
-  }, [isExiting]);
+  }, [isExiting, isDismissing]);
 
-  return {
-    isModalVisible: isPresented && phase === 'active',
-    onModalDismiss: phase === 'dismissing' ? completeDismissal : undefined,
-  };
+  return { isModalVisible, onModalDismiss: isDismissing ? completeDismissal : undefined };
 }

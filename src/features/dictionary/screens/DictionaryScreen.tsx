@@ -1,6 +1,5 @@
 import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { NavigationHeader } from '@/components/NavigationHeader';
 import { Screen } from '@/components/Screen';
@@ -19,15 +18,7 @@ export function DictionaryScreen(): ReactElement {
   useEffect(() => trackEvent({ name: 'dictionaryOpened' }), [trackEvent]);
 
   const renderRow = useCallback(
-    (item: DictionaryItem) => (
-      <DictionaryRow
-        item={item}
-        onPress={() => {
-          Keyboard.dismiss();
-          setOpenItemId(item.id);
-        }}
-      />
-    ),
+    (item: DictionaryItem) => <DictionaryRow item={item} onPress={() => setOpenItemId(item.id)} />,
     [],
   );
 

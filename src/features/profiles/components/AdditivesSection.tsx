@@ -26,11 +26,6 @@ export function AdditivesSection(): ReactElement {
     navigation.navigate('AdditivePicker');
   }
 
-  function openPurposeSheet(): void {
-    Keyboard.dismiss();
-    setIsPurposeSheetOpen(true);
-  }
-
   return (
     <AvoidListSection
       title={t('profiles.additives.title')}
@@ -50,7 +45,7 @@ export function AdditivesSection(): ReactElement {
           icon={LayoutGrid}
           variant="secondary"
           size="small"
-          onPress={openPurposeSheet}
+          onPress={() => setIsPurposeSheetOpen(true)}
         />
       </ButtonRow>
       <PurposeSheet isOpen={isPurposeSheetOpen} onClose={() => setIsPurposeSheetOpen(false)} />

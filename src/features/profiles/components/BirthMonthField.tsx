@@ -3,7 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactElement, useState } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ListRow } from '@/components/ListRow';
 import { parseBirthMonth } from '@/domain/profile/birthMonth';
@@ -25,11 +25,6 @@ export function BirthMonthField(): ReactElement {
   const { field } = useController<ProfileFormValues, 'birthMonth'>({ name: 'birthMonth' });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsSheetOpen(true);
-  }
-
   function selectBirthMonth(birthMonth: string | null): void {
     clearErrors('birthMonth');
     field.onChange(birthMonth);
@@ -48,7 +43,7 @@ export function BirthMonthField(): ReactElement {
               : formatDate(parseBirthMonth(field.value), 'yearMonth')
           }
           trailing={<ChevronDown color={colors.textSecondary} size={iconSizes.regular} />}
-          onPress={openSheet}
+          onPress={() => setIsSheetOpen(true)}
         />
       </View>
       <FormFieldError name="birthMonth" />

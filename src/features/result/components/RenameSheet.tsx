@@ -1,5 +1,6 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
@@ -7,6 +8,7 @@ import { TextField } from '@/components/TextField';
 import { MAX_PRODUCT_NAME_LENGTH } from '@/domain/scan/productNameLimit';
 import type { Scan } from '@/domain/scan/scan';
 import { useStores } from '@/stores/storesContext';
+import { durationsMs } from '@/theme/tokens';
 
 interface RenameSheetProps {
   scan: Scan;
@@ -19,6 +21,16 @@ export function RenameSheet({ scan, isOpen, onClose }: RenameSheetProps): ReactE
   const { t } = useTranslation();
   const stores = useStores();
   const [draftName, setDraftName] = useState<string | null>(null);
+  const inputRef = useRef<TextInput>(null);
+
+  // `autoFocus` runs before Android focuses the sheet's window, and then opens no keyboard.
+  useEffect(() => {
+    if (!isOpen) {
+      return undefined;
+    }
+    const timeout = setTimeout(() => inputRef.current?.focus(), durationsMs.sheetIn);
+    return () => clearTimeout(timeout);
+  }, [isOpen]);
 
   function closeWithoutDraft(): void {
     setDraftName(null);
@@ -50,7 +62,7 @@ export function RenameSheet({ scan, isOpen, onClose }: RenameSheetProps): ReactE
       }
     >
       <TextField
-        autoFocus
+        ref={inputRef}
         label={t('result.productName')}
         value={draftName ?? scan.productName ?? ''}
         placeholder={t('common.unnamedLabel')}
