@@ -5,6 +5,8 @@ import { View } from 'react-native';
 
 interface FakeCamera {
   permissionStatus: PermissionStatus;
+  /** Whether the system would prompt again after a denial. */
+  canAskAgain: boolean;
   /** The user's answer to the permission prompt. */
   promptAnswer: PermissionStatus;
   mountOutcome: 'ready' | 'pending' | 'error';
@@ -13,6 +15,7 @@ interface FakeCamera {
 
 const WORKING_CAMERA: FakeCamera = {
   permissionStatus: PermissionStatus.GRANTED,
+  canAskAgain: false,
   promptAnswer: PermissionStatus.GRANTED,
   mountOutcome: 'ready',
   takePicture: async () => ({ uri: 'file:///cache/capture.jpg' }),
@@ -30,7 +33,7 @@ async function getPermission(): Promise<PermissionResponse> {
   return {
     status,
     granted: status === PermissionStatus.GRANTED,
-    canAskAgain: status !== PermissionStatus.DENIED,
+    canAskAgain: status !== PermissionStatus.DENIED || fakeCamera.canAskAgain,
     expires: 'never',
   };
 }

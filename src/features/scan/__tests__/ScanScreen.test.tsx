@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { StatusBar } from 'react-native';
+import { Platform, StatusBar } from 'react-native';
 
 import { EXHAUSTED_QUOTA } from '@dev/seed/seedBilling';
 import { createTestServices } from '@dev/testing/createTestServices';
@@ -83,6 +83,19 @@ it('opens the photo tips', async () => {
   expect(await screen.findByText('光の反射を避ける')).toBeOnTheScreen();
 });
 
+it('closes the photo tips when a capture opens Review over them', async () => {
+  const capture = createDeferred();
+  fakeCamera.takePicture = () => capture.promise;
+  await renderApp();
+  await pressButton('ラベルを撮影');
+  await pressButton('きれいに読み取るコツ');
+
+  await act(async () => capture.resolve({ uri: 'file:///cache/capture.jpg' }));
+  await act(() => jest.advanceTimersByTimeAsync(300));
+
+  expect(screen.queryByTestId('modal', { includeHiddenElements: true })).toBeNull();
+});
+
 describe('the camera permission', () => {
   it('is requested after an explanation', async () => {
     fakeCamera.permissionStatus = 'undetermined';
@@ -92,6 +105,17 @@ describe('the camera permission', () => {
     await pressButton('つづける');
 
     expect(queryPreview()).toBeOnTheScreen();
+  });
+
+  it('is not requested again right after a refusal', async () => {
+    fakeCamera.permissionStatus = 'undetermined';
+    fakeCamera.promptAnswer = 'denied';
+    fakeCamera.canAskAgain = true;
+    await renderApp();
+
+    await pressButton('つづける');
+
+    expect(screen.getByRole('button', { name: '設定を開く' })).toBeOnTheScreen();
   });
 
   describe('when denied', () => {
@@ -106,6 +130,15 @@ describe('the camera permission', () => {
       await pressButton('設定を開く');
 
       expect(openSystemSettings).toHaveBeenCalledTimes(1);
+    });
+
+    it('is requested again on Android, where a one-time grant expires', async () => {
+      fakeCamera.canAskAgain = true;
+
+      await renderApp();
+
+      const expectedName = Platform.select({ android: 'つづける', ios: '設定を開く' });
+      expect(await screen.findByRole('button', { name: expectedName })).toBeOnTheScreen();
     });
 
     it('is read again on the return from the system settings', async () => {
@@ -154,6 +187,17 @@ describe('the shutter', () => {
     await pressButton('ラベルを撮影');
 
     expect(screen.getByText('撮影できませんでした。もう一度お試しください')).toBeOnTheScreen();
+  });
+
+  it('is enabled again after the camera stops during a capture that never settles', async () => {
+    fakeCamera.takePicture = () => createDeferred().promise;
+    await renderApp();
+    await pressButton('ラベルを撮影');
+
+    await changeAppState('background');
+    await changeAppState('active');
+
+    expect(screen.getByRole('button', { name: 'ラベルを撮影' })).toBeEnabled();
   });
 
   it('drops a capture that finishes after the user has left', async () => {

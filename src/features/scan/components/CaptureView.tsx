@@ -30,7 +30,7 @@ export function CaptureView({
   children,
 }: CaptureViewProps): ReactElement {
   const { canRun, problem, resolveProblem, reportFailure } = useCameraAccess();
-  const { isBusy, capturePhoto, choosePhoto } = usePhotoCapture(onPhoto);
+  const { isBusy, capturePhoto, choosePhoto } = usePhotoCapture(onPhoto, canRun);
   const sourceProps = {
     onChoosePhoto: onLockedPress ?? choosePhoto,
     onTypeText: onLockedPress ?? onTypeText,

@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { PermissionStatus } from 'expo';
+import { type PermissionResponse, PermissionStatus } from 'expo';
 import { useCameraPermissions } from 'expo-camera';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import { useShowSnackbar } from '@/components/snackbar/snackbarContext';
 import { useIsAppActive } from '@/hooks/useIsAppActive';
@@ -24,6 +25,15 @@ const PERMISSION_PROBLEMS: Record<PermissionStatus, CameraProblem | null> = {
   [PermissionStatus.DENIED]: 'denied',
 };
 
+/** Android reports an expired "Only this time" grant as denied, although it would prompt again. */
+function getPermissionProblem(
+  { status, canAskAgain }: PermissionResponse,
+  hasRequested: boolean,
+): CameraProblem | null {
+  const canPrompt = Platform.OS === 'android' && canAskAgain && !hasRequested;
+  return status === PermissionStatus.DENIED && canPrompt ? 'notAsked' : PERMISSION_PROBLEMS[status];
+}
+
 export function useCameraAccess(): CameraAccess {
   const { t } = useTranslation();
   const { openSystemSettings } = useServices();
@@ -31,7 +41,10 @@ export function useCameraAccess(): CameraAccess {
   const isAppActive = useIsAppActive();
   const [permission, requestPermission, getPermission] = useCameraPermissions({ get: false });
   const [hasFailed, setHasFailed] = useState(false);
-  const problem = hasFailed ? 'failed' : permission && PERMISSION_PROBLEMS[permission.status];
+  const [hasRequested, setHasRequested] = useState(false);
+  const problem = hasFailed
+    ? 'failed'
+    : permission && getPermissionProblem(permission, hasRequested);
 
   // The permission can change in the system settings, or on the other camera screen.
   const isFocused = useIsFocused();
@@ -46,7 +59,10 @@ export function useCameraAccess(): CameraAccess {
       openSystemSettings().catch(() => showSnackbar({ message: t('scan.settingsUnavailable') }));
     } else {
       setHasFailed(false);
-      requestPermission().catch(() => setHasFailed(true));
+      requestPermission().then(
+        () => setHasRequested(true),
+        () => setHasFailed(true),
+      );
     }
   }
 

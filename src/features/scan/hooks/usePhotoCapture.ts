@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import type { CameraView } from 'expo-camera';
-import { useRef, useState } from 'react';
+import type { CameraCapturedPicture, CameraView } from 'expo-camera';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useShowSnackbar } from '@/components/snackbar/snackbarContext';
@@ -28,7 +28,7 @@ interface PhotoCapture {
 }
 
 /** Obtains one upright, downsized photo at a time, from the camera or the photo library. */
-export function usePhotoCapture(onPhoto: OnPhoto): PhotoCapture {
+export function usePhotoCapture(onPhoto: OnPhoto, isCameraRunning: boolean): PhotoCapture {
   const { t } = useTranslation();
   const { imageEditor, imageStore, pickPhoto } = useServices();
   const navigation = useNavigation();
@@ -36,6 +36,14 @@ export function usePhotoCapture(onPhoto: OnPhoto): PhotoCapture {
   const [isBusy, setIsBusy] = useState(false);
   // The second press of a double tap can arrive before `isBusy` has rendered.
   const isBusyRef = useRef(false);
+  const rejectCaptureRef = useRef<(error: Error) => void>(null);
+
+  // On Android, a capture never settles once its camera has unmounted.
+  useEffect(() => {
+    if (!isCameraRunning) {
+      rejectCaptureRef.current?.(new Error('The camera stopped during the capture'));
+    }
+  }, [isCameraRunning]);
 
   async function runExclusively(task: () => Promise<void>, failureMessage: string): Promise<void> {
     if (isBusyRef.current || !navigation.isFocused()) {
@@ -70,7 +78,10 @@ export function usePhotoCapture(onPhoto: OnPhoto): PhotoCapture {
 
   async function takePicture(camera: CameraView, previewSize: Size): Promise<void> {
     playHaptic('shutter');
-    const { uri } = await camera.takePictureAsync();
+    const { uri } = await new Promise<CameraCapturedPicture>((resolve, reject) => {
+      rejectCaptureRef.current = reject;
+      camera.takePictureAsync().then(resolve, reject);
+    });
     // Not before the capture: on Android, pausing unbinds the camera and would cancel it.
     camera.pausePreview().catch(() => undefined);
     try {
