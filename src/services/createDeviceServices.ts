@@ -6,6 +6,7 @@ import { Linking, Platform } from 'react-native';
 import { createFileImageStore } from './images/fileImageStore';
 import { manipulatorImageEditor } from './images/manipulatorImageEditor';
 import { pickLibraryPhoto } from './images/pickLibraryPhoto';
+import { iosKeyValueStorage } from './iosKeyValueStorage';
 import type { DeviceServices } from './services';
 import { mlKitTextRecognizer } from './textRecognition/mlKitTextRecognizer';
 import { iosTrackingPermission } from './tracking/iosTrackingPermission';
@@ -16,7 +17,7 @@ export function createDeviceServices(): DeviceServices {
     Platform.OS === 'ios' && Constants.expoConfig?.extra?.hasTrackingPrompt === true;
 
   return {
-    keyValueStorage: AsyncStorage,
+    keyValueStorage: Platform.OS === 'ios' ? iosKeyValueStorage : AsyncStorage,
     generateId: randomUUID,
     textRecognizer: mlKitTextRecognizer,
     imageEditor: manipulatorImageEditor,

@@ -20,7 +20,7 @@ export type { ScanChanges, ScanInput, ScanPhoto, ScansState } from './scansState
 const READ_BATCH_SIZE = 50;
 const ANALYSIS_BATCH_SIZE = 5;
 
-/** On iOS, each write rewrites one file that holds every value of up to 1,024 characters. */
+/** Each batch is one storage transaction and one update of the list. */
 const WRITE_BATCH_SIZE = 100;
 
 export function createScansStore(
