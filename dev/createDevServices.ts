@@ -6,11 +6,13 @@ import type { DeviceServices, Services } from '@/services/services';
 
 import { createFakeBilling, type FakeBilling } from './billing/fakeBilling';
 import { resumeCachedSubscription } from './billing/resumeCachedSubscription';
+import { installAccessibilityInfo } from './browser/installAccessibilityInfo';
 import { createDevLabelApi } from './createDevLabelApi';
 
 /** Imported on demand, because each set has modules that throw on the other platform. */
 async function loadDeviceServices(): Promise<DeviceServices> {
   if (Platform.OS === 'web') {
+    installAccessibilityInfo();
     const { createBrowserServices } = await import('./browser/createBrowserServices');
     return createBrowserServices();
   }

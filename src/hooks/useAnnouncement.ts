@@ -5,7 +5,8 @@ import { AccessibilityInfo } from 'react-native';
 export function useAnnouncement(message: string | undefined): void {
   useEffect(() => {
     if (message !== undefined) {
-      AccessibilityInfo.announceForAccessibility(message);
+      // Without the queue, VoiceOver drops a warning as soon as the next notice is announced.
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
     }
   }, [message]);
 }

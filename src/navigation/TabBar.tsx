@@ -4,7 +4,7 @@ import ScanText from 'lucide-react-native/icons/scan-text';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, View } from 'react-native';
+import { Animated, Platform, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Touchable';
@@ -33,7 +33,8 @@ export function TabBar({
 
   return (
     <Animated.View
-      role="tablist"
+      // iOS has no trait for `tablist`, and Android rejects `tabbar`.
+      accessibilityRole={Platform.OS === 'ios' ? 'tabbar' : 'tablist'}
       style={[styles.bar, { paddingBottom: insets.bottom }, screenStyle]}
     >
       {TABS.map(({ name, Icon }) => {

@@ -8,6 +8,7 @@ import {
 } from 'react';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsScreenReaderEnabled } from '@/hooks/useIsScreenReaderEnabled';
 
 import {
   ShowSnackbarContext,
@@ -16,11 +17,17 @@ import {
 } from './snackbarContext';
 
 const SNACKBAR_DURATION_MS = 5000;
+/** A screen reader reaches the action last, after the whole screen. */
+const SCREEN_READER_DURATION_MS = 30_000;
 
 export function SnackbarProvider({ children }: PropsWithChildren): ReactElement {
   const [request, setRequest] = useState<SnackbarRequest | null>(null);
   // Changes before the next render, so each request gets exactly one of its two callbacks.
   const unsettledRequestRef = useRef<SnackbarRequest | null>(null);
+
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
+  const durationMs =
+    isScreenReaderEnabled && request?.action ? SCREEN_READER_DURATION_MS : SNACKBAR_DURATION_MS;
 
   const replaceRequest = useCallback(
     (nextRequest: SnackbarRequest | null): SnackbarRequest | null => {
@@ -45,9 +52,9 @@ export function SnackbarProvider({ children }: PropsWithChildren): ReactElement 
     if (request === null) {
       return undefined;
     }
-    const timeout = setTimeout(() => replaceRequest(null)?.onExpire?.(), SNACKBAR_DURATION_MS);
+    const timeout = setTimeout(() => replaceRequest(null)?.onExpire?.(), durationMs);
     return () => clearTimeout(timeout);
-  }, [request, replaceRequest]);
+  }, [request, durationMs, replaceRequest]);
 
   useAnnouncement(request?.message);
 

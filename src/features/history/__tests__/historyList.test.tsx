@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import type { StorageSeed } from '@dev/seed/seedStorage';
@@ -167,6 +168,16 @@ describe('deletion', () => {
     await act(() => jest.advanceTimersByTimeAsync(5000));
 
     expect([...services.imageStore.fileNames]).toEqual([]);
+  });
+
+  it('keeps offering the undo while a screen reader navigates to it', async () => {
+    jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValueOnce(true);
+    await openHistoryWithImage();
+    await deleteWithScreenReader(/^ビスケット/);
+
+    await act(() => jest.advanceTimersByTimeAsync(20_000));
+
+    expect(screen.getByRole('button', { name: '元に戻す' })).toBeOnTheScreen();
   });
 
   it('deletes the image when the app is closed during the undo', async () => {

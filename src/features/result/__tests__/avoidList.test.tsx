@@ -56,8 +56,9 @@ describe('with a hit of every kind', () => {
 it('announces the banner to a screen reader', async () => {
   await renderForHaruto('全粉乳');
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
     'はるとの避けたいもの 1件、乳',
+    { queue: true },
   );
 });
 
