@@ -23,7 +23,8 @@ export function App({ services }: { services: Services }): ReactElement {
       <StoresContext value={stores}>
         <GestureHandlerRootView>
           <SafeAreaProvider>
-            <KeyboardProvider>
+            {/* Preloading can flash the keyboard over the splash screen on iOS. */}
+            <KeyboardProvider preload={false}>
               <AppearanceProvider>
                 <AppErrorBoundary>
                   <StartupGate>

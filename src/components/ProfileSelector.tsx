@@ -82,7 +82,8 @@ const useStyles = createUseStyles(({ colors }) => ({
     borderRadius: MIN_TOUCH_TARGET / 2 + spacing.xs,
     backgroundColor: colors.surfaceSecondary,
   },
-  cell: { flexGrow: 1, minWidth: '33%', maxWidth: '100%' },
+  // Three in a row. Yoga includes the track's padding in the percentage's base, so 33% would wrap.
+  cell: { flexGrow: 1, minWidth: '30%', maxWidth: '100%' },
   // Leaves room for a second segment beside a long name.
   sharedRow: { maxWidth: '66%' },
   segment: {

@@ -41,7 +41,12 @@ export function RootNavigator(): ReactElement {
         {hasCompletedOnboarding ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
-            <Stack.Screen name="Review" component={ReviewScreen} />
+            <Stack.Screen
+              name="Review"
+              component={ReviewScreen}
+              // From iOS 26 the back swipe starts anywhere, so it would compete with the crop gesture.
+              options={{ fullScreenGestureEnabled: false }}
+            />
             <Stack.Screen name="Result" component={ResultScreen} />
             <Stack.Screen name="Comparison" component={ComparisonScreen} />
             <Stack.Screen name="Dictionary" component={DictionaryScreen} />

@@ -38,6 +38,8 @@ function WeightField(): ReactElement {
       unit={t('profiles.fields.weightUnit')}
       inputMode="decimal"
       enterKeyHint="done"
+      // The button above the iOS number pad is otherwise always in English.
+      inputAccessoryViewButtonLabel={t('common.done')}
     />
   );
 }

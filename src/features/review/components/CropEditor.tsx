@@ -105,6 +105,8 @@ const useStyles = createUseStyles(({ colors }) => ({
     inset: -SCRIM_WIDTH,
     borderColor: colors.scrim,
     borderWidth: SCRIM_WIDTH,
+    // Without clipping, iOS draws the border into a 45 MB bitmap at each frame of a resize.
+    overflow: 'hidden',
   },
   outline: { borderColor: fixedColors.onCameraControl, borderWidth: 1.5 },
 }));
