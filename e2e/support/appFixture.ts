@@ -18,6 +18,8 @@ import {
 
 const SCREENSHOT_DIRECTORY = path.join(__dirname, '..', '..', 'screenshots');
 const LOCAL_URL_PATTERN = /^(blob:|data:|http:\/\/(localhost|127\.0\.0\.1)[:/])/;
+/** The app ignores a second tap at the same position within this time. */
+const DOUBLE_TAP_INTERVAL_MS = 400;
 const LONGEST_ANIMATION_MS = 500;
 
 export interface AppOptions {
@@ -118,13 +120,21 @@ export const test = baseTest.extend<AppOptions & { app: AppDriver }>({
       return page.getByRole('button', { name, exact: true }).last();
     }
 
+    let lastPressTime = 0;
+
+    async function pressButton(name: string | RegExp): Promise<void> {
+      await page.waitForTimeout(Math.max(0, lastPressTime + DOUBLE_TAP_INTERVAL_MS - Date.now()));
+      await getButton(name).tap();
+      lastPressTime = Date.now();
+    }
+
     await runTest({
       page,
       t,
       launch: (seed = {}) => launchApp(page, seed),
       getButton,
       getText: (text) => page.getByText(text, { exact: true }).filter({ visible: true }).last(),
-      pressButton: (name) => getButton(name).tap(),
+      pressButton,
       openTab: (name) =>
         page.getByRole('tab', { name: t(`common.tabs.${name}`), exact: true }).tap(),
       async captureScreenshot(name) {

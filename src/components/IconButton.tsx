@@ -16,6 +16,7 @@ interface IconButtonProps {
   /** Replaces the outlined surface. */
   colorPair?: ColorPair;
   isDisabled?: boolean;
+  isRepeatable?: boolean;
 }
 
 export function IconButton({
@@ -24,6 +25,7 @@ export function IconButton({
   onPress,
   colorPair,
   isDisabled = false,
+  isRepeatable,
 }: IconButtonProps): ReactElement {
   const { colors } = useTheme();
   const surfaceStyle = colorPair
@@ -37,6 +39,7 @@ export function IconButton({
     <Touchable
       aria-label={label}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       onPress={() => onPress()}
       style={[styles.button, surfaceStyle]}
     >

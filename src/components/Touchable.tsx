@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
+import { useSingleTap } from '@/hooks/useSingleTap';
 import { durationsMs } from '@/theme/tokens';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
@@ -11,18 +12,30 @@ const PRESSED_OPACITY = 0.8;
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'onPressIn' | 'onPressOut'> {
   style?: StyleProp<ViewStyle>;
+  /** Accepts both taps of a double tap, as a key or a stepper must. */
+  isRepeatable?: boolean;
 }
 
 /** A `Pressable` that shows the press. Its role defaults to `button`. */
-export function Touchable({ style, ...pressableProps }: TouchableProps): ReactElement {
+export function Touchable({
+  style,
+  isRepeatable = false,
+  onPress,
+  ...pressableProps
+}: TouchableProps): ReactElement {
   const [isPressed, setIsPressed] = useState(false);
   const isMotionReduced = useReducedMotion();
+  const singleTap = useSingleTap(onPress);
 
   return (
     <AnimatedPressable
       role="button"
       {...pressableProps}
-      onPressIn={() => setIsPressed(true)}
+      onPress={isRepeatable ? onPress : singleTap.onPress}
+      onPressIn={(event) => {
+        singleTap.onPressIn(event);
+        setIsPressed(true);
+      }}
       onPressOut={() => setIsPressed(false)}
       style={[
         style,

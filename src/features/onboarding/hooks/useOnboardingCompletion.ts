@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 
 import type { TrackingStatus } from '@/domain/settings/settings';
 import { useUpdateSettings } from '@/hooks/useUpdateSettings';
@@ -6,12 +6,9 @@ import { useServices } from '@/services/servicesContext';
 import type { TrackingPermission } from '@/services/tracking/trackingPermission';
 import { useStores } from '@/stores/storesContext';
 
-/** A double tap on the previous step's button must not accept the analytics switch unseen. */
-const ACTIVATION_DELAY_MS = 400;
-
 interface OnboardingCompletion {
   hasTrackingPrompt: boolean;
-  status: 'appearing' | 'ready' | 'completing';
+  isCompleting: boolean;
   completeOnboarding: () => Promise<void>;
 }
 
@@ -30,25 +27,20 @@ export function useOnboardingCompletion(): OnboardingCompletion {
   const { trackingPermission } = useServices();
   const { trackEvent } = useStores();
   const updateSettings = useUpdateSettings();
-  const [status, setStatus] = useState<OnboardingCompletion['status']>('appearing');
+  const [isCompleting, setIsCompleting] = useState(false);
   const hasStartedRef = useRef(false);
-
-  useEffect(() => {
-    const timeout = setTimeout(() => setStatus('ready'), ACTIVATION_DELAY_MS);
-    return () => clearTimeout(timeout);
-  }, []);
 
   async function completeOnboarding(): Promise<void> {
     if (hasStartedRef.current) {
       return;
     }
     hasStartedRef.current = true;
-    setStatus('completing');
+    setIsCompleting(true);
     // Awaited before Scan opens, because iOS drops this prompt while the camera's prompt is showing.
     const trackingStatus = await requestTrackingStatus(trackingPermission);
     updateSettings({ trackingStatus, hasCompletedOnboarding: true });
     trackEvent({ name: 'onboardingCompleted' });
   }
 
-  return { hasTrackingPrompt: trackingPermission !== null, status, completeOnboarding };
+  return { hasTrackingPrompt: trackingPermission !== null, isCompleting, completeOnboarding };
 }

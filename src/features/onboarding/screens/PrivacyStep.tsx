@@ -24,7 +24,7 @@ import { useOnboardingCompletion } from '../hooks/useOnboardingCompletion';
 export function PrivacyStep(): ReactElement {
   const { t } = useTranslation();
   const isCompact = useIsCompactLayout();
-  const { hasTrackingPrompt, status, completeOnboarding } = useOnboardingCompletion();
+  const { hasTrackingPrompt, isCompleting, completeOnboarding } = useOnboardingCompletion();
   const isNarrow = useIsNarrowWindow();
 
   // A narrow row has no room for both a tile and the switch.
@@ -39,8 +39,7 @@ export function PrivacyStep(): ReactElement {
       footer={
         <Button
           label={t('onboarding.privacy.next')}
-          isDisabled={status === 'appearing'}
-          isBusy={status === 'completing'}
+          isBusy={isCompleting}
           onPress={() => void completeOnboarding()}
         />
       }

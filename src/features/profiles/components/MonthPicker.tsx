@@ -70,12 +70,14 @@ export function MonthPicker({ birthMonth, onSelect }: MonthPickerProps): ReactEl
     <>
       <View style={styles.stepper}>
         <IconButton
+          isRepeatable
           icon={ChevronLeft}
           label={t('profiles.birthMonth.previousYear')}
           onPress={() => setYear(year - 1)}
         />
         <AppText variant="title">{yearLabel}</AppText>
         <IconButton
+          isRepeatable
           icon={ChevronRight}
           label={t('profiles.birthMonth.nextYear')}
           isDisabled={year >= now.getFullYear()}

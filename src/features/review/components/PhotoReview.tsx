@@ -45,6 +45,7 @@ export function PhotoReview(): ReactElement {
           <>
             <ReviewHeader title={t('review.title')}>
               <IconButton
+                isRepeatable
                 icon={RotateCwSquare}
                 label={t('review.rotate')}
                 isDisabled={!canRead}

@@ -31,6 +31,7 @@ export function SeparatorKeys({
         {KEYS.map(({ name, character }) => (
           <Touchable
             key={name}
+            isRepeatable
             aria-label={t(`review.typed.keys.${name}`)}
             onPress={() => onInsert(character)}
             style={styles.key}
