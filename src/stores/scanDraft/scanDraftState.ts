@@ -17,6 +17,7 @@ export interface ScanDraftState {
 
   addPhoto: (photo: DraftPhoto) => void;
   removePart: (partId: string) => void;
+  /** Ignores typed text, because the photo's controls, deletion included, act on the selection. */
   selectPart: (partId: string) => void;
   setCrop: (partId: string, crop: Rect) => void;
   /** Turns the photo and its crop a quarter clockwise. Rejects when the image cannot be written. */

@@ -8,6 +8,7 @@ import {
   createDraftPart,
   type DraftPart,
   getDraftText,
+  getPhotoPartIds,
   type ScanDraft,
 } from '@/domain/scanDraft/scanDraft';
 import type { Services } from '@/services/services';
@@ -123,7 +124,10 @@ export function createScanDraftStore(
         }
       },
 
-      selectPart: (selectedPartId) => updateDraft((draft) => ({ ...draft, selectedPartId })),
+      selectPart: (partId) =>
+        updateDraft((draft) =>
+          getPhotoPartIds(draft).includes(partId) ? { ...draft, selectedPartId: partId } : draft,
+        ),
 
       setCrop(partId, crop) {
         const image = findPart(partId)?.photo?.image;
