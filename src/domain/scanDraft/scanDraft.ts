@@ -132,6 +132,10 @@ export function canAnalyzeDraft(draft: ScanDraft): boolean {
   return !isReading && text.trim() !== '' && text.length <= MAX_LABEL_TEXT_LENGTH;
 }
 
+export function hasUnsentReport({ parts }: ScanDraft): boolean {
+  return parts.some(({ reportText }) => reportText !== null);
+}
+
 /** False for a single untouched capture, so that retaking a photo asks no question. */
 export function hasUnsavedChanges(draft: ScanDraft): boolean {
   const { savedScan, parts } = draft;
@@ -139,8 +143,6 @@ export function hasUnsavedChanges(draft: ScanDraft): boolean {
     ? getDraftText(draft) !== getScanText(savedScan)
     : parts.length > 1 || draft.usedAi || parts.some(hasHandEdits);
   return (
-    hasTextChanges ||
-    draft.productName !== (savedScan?.productName ?? '') ||
-    parts.some(({ reportText }) => reportText !== null)
+    hasTextChanges || draft.productName !== (savedScan?.productName ?? '') || hasUnsentReport(draft)
   );
 }

@@ -11,4 +11,9 @@ export const report: typeof japanese = {
   sent: 'Report sent',
   failed: "Couldn't send the report",
   draftKept: 'Your draft is still here.',
+  unsent: {
+    title: 'Analyse without sending your report?',
+    message: 'The text you wrote for the report will be lost.',
+    confirm: 'Analyse without sending',
+  },
 };

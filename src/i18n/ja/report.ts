@@ -8,4 +8,9 @@ export const report = {
   sent: '報告を送りました',
   failed: '送信できませんでした',
   draftKept: '内容はそのまま残っています。',
+  unsent: {
+    title: '報告を送らずに調べますか？',
+    message: 'まだ送っていない報告の文字は消えます。',
+    confirm: '送らずに調べる',
+  },
 };

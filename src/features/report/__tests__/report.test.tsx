@@ -79,3 +79,26 @@ it('refuses more than 20,000 characters', async () => {
 
   expect(screen.getByRole('button', { name: '匿名で送信' })).toBeDisabled();
 });
+
+describe('Analyse with an edited, unsent report', () => {
+  beforeEach(async () => {
+    await openReport();
+    await enterText('いっしょに送る文字', '小麦粉');
+    await pressButton('キャンセル');
+    await pressButton('この内容で調べる');
+    await screen.findByText('報告を送らずに調べますか？');
+  });
+
+  it('shows the result once confirmed', async () => {
+    await pressButton('送らずに調べる');
+
+    expect(await screen.findByRole('heading', { name: '結果' })).toBeOnTheScreen();
+  });
+
+  it('keeps the report when canceled', async () => {
+    await pressButton('キャンセル');
+    await pressButton('このラベルを報告');
+
+    expect(await screen.findByLabelText('いっしょに送る文字')).toHaveDisplayValue('小麦粉');
+  });
+});

@@ -1,10 +1,11 @@
 import Search from 'lucide-react-native/icons/search';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { FieldError } from '@/components/FieldError';
-import { canAnalyzeDraft, getDraftText } from '@/domain/scanDraft/scanDraft';
+import { ConfirmationSheet } from '@/components/sheet/ConfirmationSheet';
+import { canAnalyzeDraft, getDraftText, hasUnsentReport } from '@/domain/scanDraft/scanDraft';
 import { useScanDraft } from '@/hooks/useScanDraft';
 import { useTextLengthError } from '@/hooks/useTextLengthError';
 
@@ -14,6 +15,8 @@ export function AnalyzeButton(): ReactElement {
   const { t } = useTranslation();
   const analyzeDraft = useAnalyzeDraft();
   const canAnalyze = useScanDraft(canAnalyzeDraft);
+  const wouldDiscardReport = useScanDraft(hasUnsentReport);
+  const [isConfirming, setIsConfirming] = useState(false);
 
   return (
     <>
@@ -22,7 +25,15 @@ export function AnalyzeButton(): ReactElement {
         icon={Search}
         label={t('review.analyze')}
         isDisabled={!canAnalyze}
-        onPress={analyzeDraft}
+        onPress={wouldDiscardReport ? () => setIsConfirming(true) : analyzeDraft}
+      />
+      <ConfirmationSheet
+        isOpen={isConfirming}
+        title={t('report.unsent.title')}
+        message={t('report.unsent.message')}
+        confirmLabel={t('report.unsent.confirm')}
+        onClose={() => setIsConfirming(false)}
+        onConfirm={analyzeDraft}
       />
     </>
   );
