@@ -11,7 +11,6 @@ export const scan: typeof japanese = {
   turnTorchOff: 'Turn the torch off',
   captureFailed: "Couldn't take the photo. Try again.",
   photoUnreadable: "Couldn't open the photo",
-  settingsUnavailable: "Couldn't open the phone's settings",
   camera: {
     notAsked: {
       title: 'Read labels with the camera',

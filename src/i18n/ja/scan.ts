@@ -9,7 +9,6 @@ export const scan = {
   turnTorchOff: 'ライトを消す',
   captureFailed: '撮影できませんでした。もう一度お試しください',
   photoUnreadable: '写真を開けませんでした',
-  settingsUnavailable: '設定を開けませんでした',
   camera: {
     notAsked: {
       title: 'ラベルをカメラで読み取ります',

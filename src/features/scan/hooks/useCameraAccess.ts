@@ -56,7 +56,7 @@ export function useCameraAccess(): CameraAccess {
 
   function resolveProblem(): void {
     if (problem === 'denied') {
-      openSystemSettings().catch(() => showSnackbar({ message: t('scan.settingsUnavailable') }));
+      openSystemSettings().catch(() => showSnackbar({ message: t('common.systemSettingsFailed') }));
     } else {
       setHasFailed(false);
       requestPermission().then(

@@ -114,7 +114,7 @@ describe('tracking', () => {
 
     await pressButton(/トラッキング/);
 
-    expect(screen.getByText('端末の設定を開けませんでした')).toBeOnTheScreen();
+    expect(screen.getByText('設定を開けませんでした')).toBeOnTheScreen();
   });
 
   it('stores a status that changed while the app was in the background', async () => {
