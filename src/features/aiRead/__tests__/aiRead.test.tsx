@@ -100,7 +100,7 @@ it('sends nothing when the connection drops at the preview', async () => {
 
   await pressButton('送信して読み取る');
 
-  expect(screen.getByText('何も送っていません。文字は手入力で修正できます。')).toBeOnTheScreen();
+  expect(screen.getByText('何も送っていません。文字は手で直せます。')).toBeOnTheScreen();
   expect(services.labelApi.transcribedImageUris).toEqual([]);
 });
 
