@@ -3,6 +3,7 @@ import type { history as japanese } from '../ja/history';
 export const history: typeof japanese = {
   openDictionary: 'Open the dictionary',
   row: {
+    allergenCount_zero: 'No allergens found,\u00a0',
     allergenCount_one: '{{count}} allergen,\u00a0',
     allergenCount_other: '{{count}} allergens,\u00a0',
     additiveCount_one: '{{count}} additive',

@@ -2,6 +2,7 @@ export const history = {
   openDictionary: '辞書を開く',
   row: {
     /** The two halves of one line, which can wrap only between them. */
+    allergenCount_zero: 'アレルゲン見つからず・',
     allergenCount_one: 'アレルゲン {{count}}・',
     allergenCount_other: 'アレルゲン {{count}}・',
     additiveCount_one: '添加物 {{count}}',
