@@ -15,6 +15,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useScrollOverflow } from '@/hooks/useScrollOverflow';
 import { createUseStyles } from '@/theme/createUseStyles';
 import { contentColumn, spacing } from '@/theme/tokens';
 
@@ -24,7 +25,7 @@ interface ScrollScreenProps extends PropsWithChildren {
   header?: ReactNode;
   /** Pinned to the bottom, or to the top of the keyboard. */
   footer?: ReactNode;
-  /** `bar` sets the footer off with a surface and a border. */
+  /** `bar` sets the footer off with a surface and a border; `plain` has a border only when the body scrolls. */
   footerVariant?: 'plain' | 'bar';
   /** Between the children. */
   gap?: number;
@@ -41,6 +42,7 @@ export function ScrollScreen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const { hasOverflow, scrollViewProps } = useScrollOverflow(spacing.lg);
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
 
   // The scroll view measures the field before the keyboard opens, and a screen can rearrange after that.
@@ -56,6 +58,7 @@ export function ScrollScreen({
       {header}
       <KeyboardAwareScrollView
         ref={scrollViewRef}
+        {...scrollViewProps}
         bottomOffset={(footer ? footerHeight : 0) + spacing.xl}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
@@ -68,7 +71,11 @@ export function ScrollScreen({
       {footer && (
         <KeyboardStickyView
           offset={{ opened: insets.bottom }}
-          style={[styles[footerVariant], { paddingBottom: insets.bottom }]}
+          style={[
+            styles[footerVariant],
+            hasOverflow && styles.divided,
+            { paddingBottom: insets.bottom },
+          ]}
         >
           <View
             style={styles.footer}
@@ -85,6 +92,11 @@ export function ScrollScreen({
 const useStyles = createUseStyles(({ colors }) => ({
   body: { ...contentColumn, flexGrow: 1, paddingTop: spacing.sm },
   footer: { ...contentColumn, gap: spacing.xs, paddingVertical: spacing.md },
-  plain: { backgroundColor: colors.background },
+  plain: {
+    backgroundColor: colors.background,
+    borderTopColor: colors.background,
+    borderTopWidth: 1,
+  },
+  divided: { borderTopColor: colors.border },
   bar: { backgroundColor: colors.surface, borderTopColor: colors.border, borderTopWidth: 1 },
 }));

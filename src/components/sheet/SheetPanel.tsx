@@ -7,6 +7,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useScrollOverflow } from '@/hooks/useScrollOverflow';
 import { createUseStyles } from '@/theme/createUseStyles';
 import { contentColumn, corners, spacing } from '@/theme/tokens';
 
@@ -43,6 +44,7 @@ export function SheetPanel({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { dragGesture, scrimStyle, panelStyle, onPanelLayout } = useSheetMotion(isOpen, onClose);
+  const { hasOverflow, scrollViewProps } = useScrollOverflow(spacing.sm);
 
   return (
     // Touches are ignored during the exit animation, so a double tap runs an action once.
@@ -85,12 +87,15 @@ export function SheetPanel({
           {/* The key returns the body to its top when the sheet moves on to another subject. */}
           <ScrollView
             key={title}
+            {...scrollViewProps}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.body}
           >
             {children}
           </ScrollView>
-          {actions && <View style={styles.actions}>{actions}</View>}
+          {actions && (
+            <View style={[styles.actions, hasOverflow && styles.divided]}>{actions}</View>
+          )}
         </Animated.View>
       </KeyboardAvoidingView>
     </View>
@@ -135,7 +140,10 @@ const useStyles = createUseStyles(({ colors }) => ({
   actions: {
     gap: spacing.xs,
     paddingHorizontal: spacing.screen,
-    paddingTop: spacing.sm,
+    paddingTop: spacing.md,
     paddingBottom: spacing.xs,
+    borderTopColor: colors.background,
+    borderTopWidth: 1,
   },
+  divided: { borderTopColor: colors.border },
 }));
