@@ -25,6 +25,9 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={TITLE_VARIANTS.includes(variant) ? LARGE_FONT_SCALE : MAX_FONT_SCALE}
+      // Both keep a lone character off the last line.
+      lineBreakStrategyIOS="push-out"
+      textBreakStrategy={align === 'center' ? 'balanced' : 'highQuality'}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}
     />

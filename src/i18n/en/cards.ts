@@ -47,7 +47,7 @@ export const cards: typeof japanese = {
     },
     origin: '{{body}} {{year}}',
     basis: ', as {{substance}}',
-    evaluatedIn: 'Evaluated in {{year}}.',
+    evaluation: '{{body}} evaluation ({{year}})',
     expressedAs: 'The amount is expressed as {{substance}}.',
     group: 'The amount is the total for a group of substances.',
     groupWithNames: 'The amount is the total for a group that also includes {{names}}.',

@@ -10,7 +10,7 @@ export const aiRead = {
   send: '送信して読み取る',
   failedTitle: '読み取れませんでした。もう一度お試しください',
   failureDetails: {
-    offline: '何も送っていません。文字は手入力で修正できます。',
+    offline: '何も送っていません。文字は手で直せます。',
     unreachable: 'サーバーにつながりませんでした。文字は手入力で修正できます。',
     failed: '文字はそのままです。手入力でも修正できます。',
   },

@@ -46,7 +46,7 @@ export const cards = {
     },
     origin: '{{body}} {{year}}年',
     basis: '・{{substance}}として',
-    evaluatedIn: '{{year}}年の評価です。',
+    evaluation: '{{body}}の評価（{{year}}年）',
     expressedAs: '{{substance}}としての量です。',
     group: '同じグループの物質を合わせた量です。',
     groupWithNames: '{{names}}など、同じグループの物質を合わせた量です。',

@@ -82,7 +82,7 @@ export const common = {
   },
   unexpectedError: {
     title: '画面を表示できませんでした',
-    message: '保存した履歴と家族の情報は、そのまま残っています。',
+    message: '保存した履歴と家族の情報は、\nそのまま残っています。',
     reopen: 'もう一度開く',
   },
 };

@@ -10,7 +10,7 @@ export const comparison = {
     uncertain: '要確認',
     implied: '推定',
     precautionary: '同じ設備',
-    possible: '可能性あり',
+    possible: '可能性',
     notFound: '見つかりませんでした',
   },
   spokenCell: '{{number}}つ目：{{presence}}',

@@ -80,11 +80,11 @@ export const premium = {
     restored: { title: '購入を復元しました', detail: 'この端末でも、何回でもスキャンできます。' },
     nothingToRestore: {
       title: '復元できる購入が見つかりませんでした',
-      detail: '購入時と同じストアのアカウントかご確認ください。',
+      detail: '購入時と同じアカウントかご確認ください。',
     },
     restoreFailed: {
       title: '購入を復元できませんでした',
-      detail: 'ストアにサインインして、もう一度お試しください。',
+      detail: 'ストアにサインインしてお試しください。',
     },
   },
   status: {

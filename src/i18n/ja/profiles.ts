@@ -41,7 +41,7 @@ export const profiles = {
     label: '生まれた月（任意）',
     title: '生まれた月',
     notSet: '未登録',
-    hint: '1歳になるまで、はちみつの表示が見つかるとお知らせします。',
+    hint: '1歳になるまで、はちみつの表示をお知らせします。',
     previousYear: '前の年',
     nextYear: '次の年',
     clear: '未登録に戻す',

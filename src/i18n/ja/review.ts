@@ -52,11 +52,11 @@ export const review = {
     typedText: '入力した文字',
     remove: 'この写真を削除',
     removeTitle: 'この写真を削除しますか？',
-    removeMessage: 'この写真の文字も消えます。ほかの写真と文字は残ります。',
+    removeMessage: 'この写真の文字も消えます。\nほかの写真と文字は残ります。',
   },
   replaceEdits: {
     title: '修正した文字を置きかえますか？',
-    message: '修正した内容は消え、新しく読み取った文字になります。',
+    message: '修正した内容は消え、\n新しく読み取った文字になります。',
     confirm: '置きかえる',
   },
   typed: {

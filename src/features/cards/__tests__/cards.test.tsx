@@ -49,10 +49,9 @@ describe('the intake guide', () => {
   it("states a foreign value's year and conditions", async () => {
     await openCard('安息香酸ナトリウム');
 
+    expect(screen.getByText('JECFAの評価（2021年）')).toBeOnTheScreen();
     expect(
-      screen.getByText(
-        /^2021年の評価です。安息香酸としての量です。.+同じグループ.+日本の評価とは異なる/,
-      ),
+      screen.getByText(/^安息香酸としての量です。.+同じグループ.+日本の評価とは異なる/),
     ).toBeOnTheScreen();
   });
 

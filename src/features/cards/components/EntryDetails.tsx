@@ -45,14 +45,16 @@ export function EntryDetails({
     <>
       <View style={styles.summary}>
         <AppText>{entry.explanation[language]}</AppText>
-        {match && match.matchedText !== title && (
-          <CardFact label={t('cards.printedAs')} values={[match.matchedText]} />
-        )}
-        <CardFact
-          label={t('cards.otherNames')}
-          values={entry.names.filter((name) => name !== title && name !== match?.matchedText)}
-        />
-        <CardFact label={t('cards.insNumber')} values={entry.insNumbers} />
+        <View style={styles.facts}>
+          {match && match.matchedText !== title && (
+            <CardFact label={t('cards.printedAs')} values={[match.matchedText]} />
+          )}
+          <CardFact label={t('cards.insNumber')} values={entry.insNumbers} />
+          <CardFact
+            label={t('cards.otherNames')}
+            values={entry.names.filter((name) => name !== title && name !== match?.matchedText)}
+          />
+        </View>
       </View>
       <AvoidanceReason subject={subject} />
       {entry.delistedOn !== null && (
@@ -78,4 +80,7 @@ export function EntryDetails({
   );
 }
 
-const styles = StyleSheet.create({ summary: { gap: spacing.xs } });
+const styles = StyleSheet.create({
+  summary: { gap: spacing.sm },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.screen, rowGap: 2 },
+});

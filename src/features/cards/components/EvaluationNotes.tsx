@@ -22,14 +22,15 @@ interface BodyNoteProps {
 function BodyNote({ evaluation, sentences }: BodyNoteProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const { body, bodyName, isForeignBody, year } = evaluation;
+  // The list of sources spells out the acronym.
+  const shortName = isForeignBody ? body.toUpperCase() : bodyName[language];
   return (
     <View>
       <AppText variant="footnote" color="textSecondary" style={styles.body}>
-        {evaluation.bodyName[language]}
+        {t('cards.guide.evaluation', { body: shortName, year })}
       </AppText>
-      <Footnote
-        sentences={[t('cards.guide.evaluatedIn', { year: evaluation.year }), ...sentences]}
-      />
+      {sentences.some(Boolean) && <Footnote sentences={sentences} />}
     </View>
   );
 }

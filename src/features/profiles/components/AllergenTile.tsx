@@ -11,6 +11,8 @@ import { createUseStyles } from '@/theme/createUseStyles';
 import { useTheme } from '@/theme/theme';
 import { corners, iconSizes, spacing } from '@/theme/tokens';
 
+const LONG_KATAKANA_PATTERN = /^[ァ-ー]{6,}$/;
+
 interface AllergenTileProps {
   name: string;
   icon: IconComponent;
@@ -47,7 +49,11 @@ export function AllergenTile({
         size={iconSizes.tile}
         strokeWidth={1.6}
       />
-      <AppText variant={isNarrow ? 'tag' : 'labelBold'} align="center">
+      <AppText
+        variant={isNarrow ? 'tag' : 'labelBold'}
+        align="center"
+        style={LONG_KATAKANA_PATTERN.test(name) && styles.condensed}
+      >
         {name}
       </AppText>
       {isAvoided && (
@@ -73,6 +79,7 @@ const useStyles = createUseStyles(({ colors }) => ({
     borderColor: colors.border,
     borderWidth: 1,
   },
+  condensed: { letterSpacing: -1 },
   thirdWidth: { flexBasis: '30%' },
   halfWidth: { flexBasis: '45%' },
   avoided: {
