@@ -40,7 +40,7 @@ export function ProfileSelector({ getHitCount, children }: ProfileSelectorProps)
             key={profile.id}
             role="radio"
             aria-checked={isSelected}
-            aria-label={[name, t('result.hitCount', { count: hitCount })].join(
+            aria-label={[name, t('common.avoidedCount', { count: hitCount })].join(
               t('common.listSeparator'),
             )}
             onPress={() => {

@@ -20,8 +20,6 @@ export const result: typeof japanese = {
     message: 'Everything you saved is still here.',
   },
   profileSelector: 'Whose avoid list to show',
-  hitCount_one: '{{count}} item to avoid',
-  hitCount_other: '{{count}} items to avoid',
   banner: {
     title: "On {{name}}'s avoid list",
     title_me: 'On my avoid list',

@@ -18,8 +18,6 @@ export const result = {
     message: '保存した内容は、そのまま残っています。',
   },
   profileSelector: 'だれの避けたいものを見るか',
-  hitCount_one: '避けたいもの{{count}}件',
-  hitCount_other: '避けたいもの{{count}}件',
   banner: {
     title: '{{name}}の避けたいもの',
     title_me: 'わたしの避けたいもの',

@@ -84,15 +84,15 @@ describe('a collective name', () => {
 
     await pressButton(/^すべて見る/);
 
-    expect(screen.getByRole('button', { name: '分別レシチン' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: '卵黄レシチン' })).toBeOnTheScreen();
   });
 
   it('reveals a long list a page at a time', async () => {
     await openCard('香料');
 
-    await pressButton('さらに見る（残り152件）');
+    await pressButton('さらに見る（残り41件）');
 
-    expect(screen.getByRole('button', { name: 'さらに見る（残り112件）' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'すべて見る（44件）' })).toBeOnTheScreen();
   });
 
   it('titles an incomplete list as examples', async () => {
@@ -174,7 +174,7 @@ describe('the avoid button', () => {
 
     await pressButton('はるとの避けたいものに追加');
 
-    expect(screen.getByRole('radio', { name: 'はると、避けたいもの1件' })).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: 'はると、避けたいもの 1件' })).toBeOnTheScreen();
   });
 
   it('removes an allergen from the selected avoid list', async () => {
@@ -183,7 +183,7 @@ describe('the avoid button', () => {
 
     await pressButton('はるとの避けたいものに登録中');
 
-    expect(screen.getByRole('radio', { name: 'はると、避けたいもの0件' })).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: 'はると、避けたいもの 0件' })).toBeOnTheScreen();
   });
 
   it('reports a failed save and leaves the list unchanged', async () => {

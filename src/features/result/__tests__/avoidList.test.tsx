@@ -66,7 +66,7 @@ it("shows a child's count while Me is selected", async () => {
   await renderForHaruto('全粉乳', {}, { selectedProfileId: null });
 
   expect(
-    screen.getByRole('radio', { name: 'はると、避けたいもの1件', checked: false }),
+    screen.getByRole('radio', { name: 'はると、避けたいもの 1件', checked: false }),
   ).toBeOnTheScreen();
 });
 
