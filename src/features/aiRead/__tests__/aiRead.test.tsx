@@ -100,7 +100,7 @@ it('sends nothing when the connection drops at the preview', async () => {
 
   await pressButton('送信して読み取る');
 
-  expect(screen.getByText('何も送っていません。文字は手で直せます。')).toBeOnTheScreen();
+  expect(screen.getByText('何も送っていません。文字は修正できます。')).toBeOnTheScreen();
   expect(services.labelApi.transcribedImageUris).toEqual([]);
 });
 
