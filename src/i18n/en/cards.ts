@@ -77,7 +77,7 @@ export const cards: typeof japanese = {
   },
   sources: 'Sources',
   avoid: {
-    add: "Add to {{name}}'s avoid list",
+    add: "Add to {{name}}'s list",
     add_me: 'Add to my avoid list',
     added: "On {{name}}'s avoid list",
     added_me: 'On my avoid list',

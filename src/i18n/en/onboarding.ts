@@ -8,7 +8,7 @@ export const onboarding: typeof japanese = {
     previewLabel: 'An example result, with an avoided ingredient flagged',
     previewHeading: 'Ingredients',
     previewBadge: 'Found it!',
-    privacy: { title: 'Scans stay on this phone', detail: 'Sent only when you confirm' },
+    privacy: { title: 'Kept on this phone', detail: 'Sent only when you confirm' },
     misreads: { title: 'Check the actual label', detail: 'Words can be misread' },
     medical: {
       title: 'Not medical advice',
