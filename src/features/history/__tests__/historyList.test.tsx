@@ -86,6 +86,12 @@ describe('the list', () => {
     expect(queryRow(/^名前のないラベル、アレルゲン 2・添加物 1/)).toBeOnTheScreen();
   });
 
+  it('words a count of no allergens as not found', async () => {
+    await openHistory({ scans: [{ rawText: '砂糖／香料' }] });
+
+    expect(queryRow(/アレルゲン見つからず・添加物 1/)).toBeOnTheScreen();
+  });
+
   it('counts the hits of the profile that is chosen in the menu', async () => {
     await openHistory({
       scans: [BISCUIT],
