@@ -6,8 +6,8 @@ test('onboarding', async ({ app }) => {
   const { page, t } = app;
   await app.launch({ settings: { hasCompletedOnboarding: false } });
   await app.captureScreenshot('onboarding-welcome');
-  await page.getByLabel(t('onboarding.welcome.previewLabel')).scrollIntoViewIfNeeded();
-  await app.captureScreenshot('onboarding-preview');
+  await app.getText(t('onboarding.welcome.medical.title')).evaluate((row) => row.scrollIntoView());
+  await app.captureScreenshot('onboarding-welcome-end');
 
   await app.pressButton(t('onboarding.welcome.next'));
   await app.pressButton(t('onboarding.child.next'));

@@ -6,11 +6,6 @@ async function reopenPremium(app: AppDriver): Promise<void> {
   await app.pressButton(app.t('premium.title'));
 }
 
-async function capturePlans(app: AppDriver, name: string): Promise<void> {
-  await app.getText(app.t('premium.freeTierNote')).scrollIntoViewIfNeeded();
-  await app.captureScreenshot(name);
-}
-
 test('purchase', async ({ app }) => {
   const startTrial = app.t('premium.startTrial.day', { count: 7 });
   await app.launch({
@@ -27,7 +22,8 @@ test('purchase', async ({ app }) => {
   await app.pressButton(app.t('premium.title'));
   await app.captureScreenshot('premium');
   await app.page.getByRole('radio').last().tap();
-  await capturePlans(app, 'premium-monthly');
+  await app.getText(app.t('premium.freeTierNote')).scrollIntoViewIfNeeded();
+  await app.captureScreenshot('premium-monthly');
 
   await app.pressButton(app.t('premium.restoreShort'));
   await app.captureScreenshot('premium-nothing-to-restore');
@@ -64,23 +60,23 @@ test('plans', async ({ app }) => {
   await app.pressButton(app.t('common.settings'));
   await controlFakeStore(app, 'paused', 'none');
   await app.pressButton(app.t('premium.title'));
-  await capturePlans(app, 'premium-loading');
+  await app.captureScreenshot('premium-loading');
 
   await controlFakeStore(app, 'working');
-  await capturePlans(app, 'premium-no-trial');
+  await app.captureScreenshot('premium-no-trial');
 
   await controlFakeStore(app, 'unavailable');
   await reopenPremium(app);
-  await capturePlans(app, 'premium-store-unavailable');
+  await app.captureScreenshot('premium-store-unavailable');
 
   await app.page.context().setOffline(true);
   await app.pressButton(app.t('premium.reloadPlans'));
-  await capturePlans(app, 'premium-offline');
+  await app.captureScreenshot('premium-offline');
 
   await app.page.context().setOffline(false);
   await controlFakeStore(app, 'failing');
   await app.pressButton(app.t('premium.reloadPlans'));
-  await capturePlans(app, 'premium-plans-failed');
+  await app.captureScreenshot('premium-plans-failed');
   await app.pressButton(app.t('premium.restoreShort'));
   await app.captureScreenshot('premium-restore-failed');
 });

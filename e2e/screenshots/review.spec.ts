@@ -141,6 +141,7 @@ test.describe('with the keyboard open', () => {
           productName: 'ぶどうゼリー',
           rawText: '砂糖（国内製造）、ぶどう果汁、りんご果汁、ゼラチン／ゲル化剤（増粘多糖類）',
           imageFileNames: ['grape-jelly.jpg'],
+          imageCrops: [{ x: 60, y: 480, width: 1280, height: 490 }],
         },
       ],
     });

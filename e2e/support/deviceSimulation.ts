@@ -12,7 +12,7 @@ export interface BundlePatch {
 export function createFontScalePatches(fontScale: number): BundlePatch[] {
   const scaledStyle = `(() => {
     const { fontSize, lineHeight } = Object.assign({}, ...[props.style].flat(Infinity));
-    const scale = Math.min(${fontScale}, props.maxFontSizeMultiplier);
+    const scale = props.allowFontScaling === false ? 1 : Math.min(${fontScale}, props.maxFontSizeMultiplier);
     const inheritedScale = 'var(--font-scale, ${fontScale})';
     return {
       ...(scale && { '--font-scale': String(scale) }),
@@ -57,6 +57,6 @@ export async function patchBundle(page: Page, patches: BundlePatch[]): Promise<v
 /** Takes a keyboard's height from the app while a multiline field has the focus. */
 export async function reserveKeyboardArea(page: Page): Promise<void> {
   await page.addStyleTag({
-    content: `body:has(textarea:focus) { background: gray; #root { height: 60%; } }`,
+    content: `body:has(textarea:focus) { background: gray !important; #root { height: 60%; } }`,
   });
 }

@@ -3,11 +3,15 @@ import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } f
 
 import type { ColorToken } from '@/theme/colors';
 import { useTheme } from '@/theme/theme';
-import { corners, iconSizes, MIN_TOUCH_TARGET, spacing } from '@/theme/tokens';
+import { corners, iconSizes, MAX_FONT_SCALE, MIN_TOUCH_TARGET, spacing } from '@/theme/tokens';
+import { typography } from '@/theme/typography';
 
 import { AppText } from './AppText';
 import type { IconComponent } from './iconComponent';
 import { Touchable } from './Touchable';
+
+/** The largest body text. At this size, ten characters still fit on a button's line. */
+const MAX_LABEL_FONT_SIZE = typography.body.fontSize * MAX_FONT_SCALE;
 
 interface ButtonColors {
   background: ColorToken | null;
@@ -55,6 +59,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const { background, foreground } = getButtonColors(variant, isDisabled);
+  const textVariant = size === 'small' ? 'bodyBold' : 'heading';
 
   return (
     <Touchable
@@ -65,7 +70,7 @@ export function Button({
       style={[
         styles.button,
         styles[size],
-        background && { backgroundColor: colors[background] },
+        background ? { backgroundColor: colors[background] } : styles.unfilled,
         style,
       ]}
     >
@@ -76,9 +81,10 @@ export function Button({
           </View>
         )}
         <AppText
-          variant={size === 'small' ? 'bodyBold' : 'heading'}
+          variant={textVariant}
           color={foreground}
           align="center"
+          maxFontSizeMultiplier={MAX_LABEL_FONT_SIZE / typography[textVariant].fontSize}
           style={styles.label}
         >
           {label}
@@ -91,8 +97,9 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: { ...corners.full, justifyContent: 'center', paddingVertical: spacing.sm },
-  regular: { minHeight: 54, paddingHorizontal: spacing.section },
+  regular: { minHeight: 54, paddingHorizontal: spacing.lg },
   small: { minHeight: MIN_TOUCH_TARGET, minWidth: 68, paddingHorizontal: 14 },
+  unfilled: { paddingHorizontal: spacing.xs },
   content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
   label: { flexShrink: 1 },
   hidden: { opacity: 0 },

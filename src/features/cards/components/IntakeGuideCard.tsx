@@ -33,7 +33,7 @@ function Formula({ adiMgPerKg }: { adiMgPerKg: number }): ReactElement {
 
   function renderFactor(name: 'adi' | 'weight', value: number | null): ReactElement {
     return (
-      <View accessible style={styles.factor}>
+      <View accessible style={[styles.factor, name === 'adi' && styles.shrinkable]}>
         <AppText variant="footnote" color="textSecondary">
           {t(`cards.guide.${name}`)}
         </AppText>
@@ -125,11 +125,11 @@ const useStyles = createUseStyles(({ colors }) => ({
   factor: {
     ...corners.chip,
     flexGrow: 1,
-    flexShrink: 1,
     justifyContent: 'space-between',
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     backgroundColor: colors.background,
   },
+  shrinkable: { flexShrink: 1 },
   operator: { alignSelf: 'center' },
 }));

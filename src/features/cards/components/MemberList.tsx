@@ -8,6 +8,7 @@ import type { DictionaryEntry } from '@/domain/dictionary/dictionaryEntry';
 import { getEntry, getEntryName } from '@/domain/dictionary/entries';
 import type { IntakeGuide, SubstanceGuide } from '@/domain/intakeGuide/intakeGuide';
 import type { LocalizedText } from '@/domain/language';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useLanguage } from '@/i18n/useLanguage';
 import { spacing } from '@/theme/tokens';
 
@@ -30,6 +31,7 @@ interface MemberRowProps {
 function MemberRow({ member, onOpenMember }: MemberRowProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const isNarrow = useIsNarrowWindow();
   const { name, entryId, guide } = member;
 
   function describeGuide(memberGuide: SubstanceGuide): string {
@@ -49,18 +51,21 @@ function MemberRow({ member, onOpenMember }: MemberRowProps): ReactElement {
       : t(`cards.guide.conclusions.${memberGuide.type}`);
   }
 
+  const mgPerDay = guide?.type === 'numeric' ? guide.mgPerDay : null;
+  const dailyAmount =
+    mgPerDay === null ? undefined : `${mgPerDay} ${t('cards.guide.units.mgPerDay')}`;
   const detailLines = [
     ...(language === 'ja' ? [] : [name.ja]),
     ...(guide ? [describeGuide(guide)] : []),
+    ...(isNarrow && dailyAmount ? [dailyAmount] : []),
   ];
-  const mgPerDay = guide?.type === 'numeric' ? guide.mgPerDay : null;
 
   return (
     <>
       <ListRow
         title={name[language]}
         detail={detailLines.length > 0 ? detailLines.join('\n') : undefined}
-        value={mgPerDay === null ? undefined : `${mgPerDay} ${t('cards.guide.units.mgPerDay')}`}
+        value={isNarrow ? undefined : dailyAmount}
         onPress={entryId === null ? undefined : () => onOpenMember(entryId)}
       />
       {entryId === null && guide && 'evaluation' in guide && (

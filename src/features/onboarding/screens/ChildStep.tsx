@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { ScrollScreen } from '@/components/ScrollScreen';
@@ -38,7 +39,11 @@ export function ChildStep({ childForm }: { childForm: ProfileForm }): ReactEleme
       header={<OnboardingHeader step="ChildStep" />}
       footer={
         <>
-          {saveStatus === 'failed' && <SaveFailedNotice />}
+          {saveStatus === 'failed' && (
+            <View style={styles.notice}>
+              <SaveFailedNotice />
+            </View>
+          )}
           <Button
             label={t('onboarding.child.next')}
             isBusy={saveStatus === 'saving'}
@@ -56,3 +61,5 @@ export function ChildStep({ childForm }: { childForm: ProfileForm }): ReactEleme
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({ notice: { paddingBottom: spacing.sm } });

@@ -10,6 +10,7 @@ import { IconTile } from '@/components/IconTile';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { ScrollScreen } from '@/components/ScrollScreen';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { spacing } from '@/theme/tokens';
 
 import { OnboardingHeader } from '../components/OnboardingHeader';
@@ -27,6 +28,7 @@ const NOTICES = [
 export function WelcomeStep(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<OnboardingNavigation>();
+  const isLargeText = useIsLargeText();
   const isCompact = useIsCompactLayout();
 
   return (
@@ -60,7 +62,7 @@ export function WelcomeStep(): ReactElement {
           />
         ))}
       </ListCard>
-      {isCompact && <ResultPreview />}
+      {isCompact && !isLargeText && <ResultPreview />}
     </ScrollScreen>
   );
 }

@@ -1,6 +1,7 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -8,6 +9,7 @@ import { HeaderButton } from '@/components/HeaderButton';
 import { NavigationHeader } from '@/components/NavigationHeader';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { spacing } from '@/theme/tokens';
 
 import { BillingNotice } from './BillingNotice';
@@ -24,6 +26,8 @@ import { usePremiumOffer } from '../hooks/usePremiumOffer';
 export function PremiumOffer(): ReactElement {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
+  // The example would push the plans out of view.
+  const showsPlansFirst = useIsNarrowWindow() || isLargeText;
   const offer = usePremiumOffer();
   const { plansState, selectedPlan, firstBillingDate, activeOperation, noticeType } = offer;
   const trialPeriod = selectedPlan?.trialPeriod;
@@ -41,7 +45,11 @@ export function PremiumOffer(): ReactElement {
   );
   const footer = (
     <>
-      {noticeType !== null && <BillingNotice type={noticeType} hasDetail={!isLargeText} />}
+      {noticeType !== null && (
+        <View style={styles.notice}>
+          <BillingNotice type={noticeType} hasDetail={!isLargeText} />
+        </View>
+      )}
       {selectedPlan && <BillingSummary plan={selectedPlan} firstBillingDate={firstBillingDate} />}
       <Button
         label={
@@ -67,7 +75,7 @@ export function PremiumOffer(): ReactElement {
       gap={spacing.md}
     >
       <OfferHeadline />
-      <ExampleResultCard />
+      {!showsPlansFirst && <ExampleResultCard />}
       {plansState.status === 'loading' && <PlansSkeleton />}
       {plansState.status === 'failed' && (
         <PlansErrorCard reason={plansState.reason} onRetry={offer.reloadPlans} />
@@ -81,6 +89,7 @@ export function PremiumOffer(): ReactElement {
         />
       )}
       {firstBillingDate && <TrialTimeline firstBillingDate={firstBillingDate} />}
+      {showsPlansFirst && <ExampleResultCard />}
       <AppText variant="footnote" color="textSecondary" align="center">
         {t('premium.freeTierNote')}
       </AppText>
@@ -88,3 +97,5 @@ export function PremiumOffer(): ReactElement {
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({ notice: { paddingBottom: spacing.sm } });

@@ -11,6 +11,7 @@ import { Chip } from '@/components/Chip';
 import { ChipList } from '@/components/ChipList';
 import { Touchable } from '@/components/Touchable';
 import { type AvoidList, countAvoidedItems, type Profile } from '@/domain/profile/profile';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { createUseStyles } from '@/theme/createUseStyles';
 import { useTheme } from '@/theme/theme';
@@ -37,6 +38,7 @@ export function ProfileCard({ profile, name, onPress }: ProfileCardProps): React
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const isNarrow = useIsNarrowWindow();
   const getItemName = useAvoidedItemName();
 
@@ -47,7 +49,7 @@ export function ProfileCard({ profile, name, onPress }: ProfileCardProps): React
     avoidedCount === 0
       ? t('common.emptyAvoidList')
       : t('common.avoidedCount', { count: avoidedCount }),
-  ].join(isNarrow ? '\n' : ' · ');
+  ].join(isNarrow || isLargeText ? '\n' : ' · ');
   const shownItems = LIST_NAMES.flatMap((listName) =>
     profile[listName].map((value) => ({ listName, value })),
   ).slice(0, Math.max(MAX_CHIP_COUNT, profile.avoidAllergenIds.length));

@@ -97,7 +97,7 @@ export function CropEditor({
 }
 
 const useStyles = createUseStyles(({ colors }) => ({
-  view: { ...corners.card, overflow: 'hidden', backgroundColor: fixedColors.brandPrimary },
+  view: { ...corners.card, overflow: 'hidden', backgroundColor: colors.primary },
   image: { position: 'absolute', transformOrigin: 'top left' },
   box: { position: 'absolute' },
   scrim: {

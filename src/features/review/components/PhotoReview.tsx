@@ -11,6 +11,7 @@ import { ScrollScreen } from '@/components/ScrollScreen';
 import { ConfirmationSheet } from '@/components/sheet/ConfirmationSheet';
 import { AiReadFailureNotice, AiReadSheet } from '@/features/aiRead';
 import { ReportSheet } from '@/features/report';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useScanDraft } from '@/hooks/useScanDraft';
 import { spacing } from '@/theme/tokens';
 
@@ -29,9 +30,12 @@ import { usePhotoReview } from '../hooks/usePhotoReview';
 export function PhotoReview(): ReactElement {
   const { t } = useTranslation();
   const partIds = useScanDraft((draft) => draft.parts.map(({ id }) => id));
+  const isNarrow = useIsNarrowWindow();
   const review = usePhotoReview();
   const { aiRead, hasPhoto, isReading, isBlank, isKeyboardVisible, requestRead } = review;
   const hasSeveralParts = partIds.length > 1;
+  // Above a small phone's keyboard, the footer would leave two lines of text.
+  const hasRoomForFooter = !(isNarrow && isKeyboardVisible);
   const canRead = hasPhoto && !isReading;
   const aiReadNotice = aiRead.failure && <AiReadFailureNotice failure={aiRead.failure} />;
 
@@ -55,7 +59,7 @@ export function PhotoReview(): ReactElement {
             {isKeyboardVisible && <CompactCrop />}
           </>
         }
-        footer={(!isBlank || hasSeveralParts) && <AnalyzeButton />}
+        footer={hasRoomForFooter && (!isBlank || hasSeveralParts) && <AnalyzeButton />}
       >
         {!isKeyboardVisible && (
           <>

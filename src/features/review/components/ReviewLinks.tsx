@@ -51,7 +51,12 @@ function Link({ icon: Icon, label, onPress }: LinkProps): ReactElement {
 
 const styles = StyleSheet.create({
   container: { marginTop: -spacing.sm, paddingHorizontal: 2 },
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-around',
+    columnGap: spacing.md,
+  },
   link: {
     minHeight: MIN_TOUCH_TARGET,
     flexDirection: 'row',
