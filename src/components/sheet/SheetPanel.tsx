@@ -8,6 +8,7 @@ import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useScrollOverflow } from '@/hooks/useScrollOverflow';
+import { useSingleTap } from '@/hooks/useSingleTap';
 import { createUseStyles } from '@/theme/createUseStyles';
 import { contentColumn, corners, spacing } from '@/theme/tokens';
 
@@ -43,6 +44,7 @@ export function SheetPanel({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const scrimHandlers = useSingleTap(() => onClose());
   const { dragGesture, scrimStyle, panelStyle, onPanelLayout } = useSheetMotion(isOpen, onClose);
   const { hasOverflow, scrollViewProps } = useScrollOverflow(spacing.sm);
 
@@ -59,7 +61,7 @@ export function SheetPanel({
           accessible={false}
           tabIndex={-1}
           testID="sheet-scrim"
-          onPress={() => onClose()}
+          {...scrimHandlers}
           style={[styles.fill, { minHeight: Math.max(insets.top, spacing.xl) + spacing.screen }]}
         />
         <Animated.View
