@@ -10,10 +10,12 @@ import { Snackbar } from '../snackbar/Snackbar';
 export interface BottomSheetProps extends SheetPanelProps {
   /** Called once the sheet is off the screen: the moment to navigate or to open a system picker. */
   onClosed?: () => void;
+  /** Handles Android's back button instead of `onClose`. */
+  onBack?: () => void;
 }
 
 /** Keep it mounted and toggle `isOpen`. A sheet opened while another is showing waits for that one to close. */
-export function BottomSheet({ onClosed, ...panelProps }: BottomSheetProps): ReactElement {
+export function BottomSheet({ onClosed, onBack, ...panelProps }: BottomSheetProps): ReactElement {
   const { isOpen, onClose } = panelProps;
   const isFocused = useIsFocused();
   const { isModalVisible, onModalDismiss } = useSheetPresentation(isOpen && isFocused, onClosed);
@@ -31,7 +33,7 @@ export function BottomSheet({ onClosed, ...panelProps }: BottomSheetProps): Reac
       statusBarTranslucent
       navigationBarTranslucent
       visible={isModalVisible}
-      onRequestClose={() => panelProps.onClose()}
+      onRequestClose={() => (onBack ?? onClose)()}
       onDismiss={onModalDismiss}
     >
       {/* On Android a modal is a window of its own, outside the app's gesture root. */}

@@ -101,6 +101,15 @@ describe('a collective name', () => {
     expect(screen.getByText('この名前で表示できるものの例')).toBeOnTheScreen();
   });
 
+  it("returns from a member's card on Android's back button", async () => {
+    await openCard('乳化剤');
+    await pressButton('植物レシチン');
+
+    fireEvent(screen.getByTestId('modal'), 'requestClose');
+
+    expect(screen.getByRole('button', { name: '植物レシチン' })).toBeOnTheScreen();
+  });
+
   it("returns from a member's card", async () => {
     await openCard('乳化剤');
     await pressButton('植物レシチン');

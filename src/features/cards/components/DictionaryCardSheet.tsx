@@ -42,6 +42,7 @@ export function DictionaryCardSheet({
       isOpen={card.isOpen}
       onClose={onClose}
       onClosed={card.onSheetClosed}
+      onBack={card.previousItemId === undefined ? undefined : card.returnToPreviousCard}
       hasCloseButton
       title={getSubjectName(subject, language)}
       overline={<CardOverline subject={subject} />}
