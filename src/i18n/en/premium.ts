@@ -94,7 +94,7 @@ export const premium: typeof japanese = {
     title: 'You have Premium',
     message: 'Scan as many labels as you like.',
     trialEnd: 'Trial ends',
-    nextRenewal: 'Renewal date',
+    periodEnd: 'Current period ends',
     manage: 'Manage or cancel',
     manageDetail: 'Opens {{storeName}}',
   },

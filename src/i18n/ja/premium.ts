@@ -97,7 +97,7 @@ export const premium = {
     title: 'プレミアムをご利用中です',
     message: '何回でもスキャンできます。',
     trialEnd: '無料体験の終了',
-    nextRenewal: '次の更新日',
+    periodEnd: '現在の期間の終了',
     manage: 'プランの確認・解約',
     manageDetail: '{{storeName}}が開きます',
   },

@@ -171,11 +171,12 @@ describe('an active subscription', () => {
     await pressControl('link', /^プランの確認・解約/);
   }
 
-  it('shows its renewal date', async () => {
+  it('shows the end of its period, which holds whether or not it renews', async () => {
     await openPremium({ trial: 'none' });
 
     await pressButton('プレミアムをはじめる');
 
+    expect(screen.getByText('現在の期間の終了')).toBeOnTheScreen();
     expect(screen.getByText('2028年1月9日')).toBeOnTheScreen();
   });
 

@@ -45,9 +45,7 @@ export function ActiveSubscription({ entitlement }: { entitlement: Entitlement }
           )}
           {periodEndsAt !== null && (
             <ListRow
-              title={t(
-                phase === 'trial' ? 'premium.active.trialEnd' : 'premium.active.nextRenewal',
-              )}
+              title={t(phase === 'trial' ? 'premium.active.trialEnd' : 'premium.active.periodEnd')}
               value={formatDate(periodEndsAt, phase === 'trial' ? 'monthDayTime' : 'fullDate')}
             />
           )}
