@@ -88,11 +88,11 @@ describe('a collective name', () => {
   });
 
   it('reveals a long list a page at a time', async () => {
-    await openCard('香料');
+    await openCard('着色料');
 
-    await pressButton('さらに見る（残り41件）');
+    await pressButton('さらに見る（残り98件）');
 
-    expect(screen.getByRole('button', { name: 'すべて見る（44件）' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'さらに見る（残り58件）' })).toBeOnTheScreen();
   });
 
   it('titles an incomplete list as examples', async () => {
