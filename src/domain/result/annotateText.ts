@@ -1,6 +1,7 @@
 import type { AvoidHit } from '@/domain/avoidList/avoidHit';
 import type { Purpose } from '@/domain/dictionary/purpose';
 import type { LabelAnalysis } from '@/domain/label/labelAnalysis';
+import { listUnwrappedCharacters } from '@/domain/scan/wrappedLines';
 import type { TextRange } from '@/domain/text/textRange';
 
 /** A purpose marks an additive. */
@@ -10,9 +11,6 @@ export interface TextSegment {
   text: string;
   mark: TextMark | null;
 }
-
-const LINE_BREAK_PATTERN = /\r\n|[\r\n]/g;
-const CONTINUES_LINE_PATTERN = /[、，,､・･／/（(]/;
 
 /** Later marks replace earlier ones: カゼインNa shows as an allergen rather than an additive. */
 function markCharacters(analysis: LabelAnalysis, hits: AvoidHit[]): (TextMark | null)[] {
@@ -33,27 +31,11 @@ function markCharacters(analysis: LabelAnalysis, hits: AvoidHit[]): (TextMark | 
   return marks;
 }
 
-/** Blanks the line breaks that only wrap the list on the pack, since the screen wraps elsewhere. */
-function listDisplayedCharacters({ text, ingredients }: LabelAnalysis): string[] {
-  const ingredientMask = new Uint8Array(text.length);
-  ingredients.forEach(({ range }) => ingredientMask.fill(1, range.start, range.end));
-
-  const characters = text.split('');
-  for (const { 0: lineBreak, index: start } of text.matchAll(LINE_BREAK_PATTERN)) {
-    const end = start + lineBreak.length;
-    const neighbors = text.charAt(start - 1) + text.charAt(end);
-    if (ingredientMask[start] === 1 || CONTINUES_LINE_PATTERN.test(neighbors)) {
-      characters.fill('', start, end);
-    }
-  }
-  return characters;
-}
-
 /** Splits the label's text into runs of one mark. */
 export function annotateText(analysis: LabelAnalysis, hits: AvoidHit[]): TextSegment[] {
   const marks = markCharacters(analysis, hits);
   const segments: TextSegment[] = [];
-  listDisplayedCharacters(analysis).forEach((character, index) => {
+  listUnwrappedCharacters(analysis).forEach((character, index) => {
     const mark = marks[index] ?? null;
     const lastSegment = segments.at(-1);
     if (lastSegment?.mark === mark) {

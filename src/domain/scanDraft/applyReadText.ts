@@ -1,4 +1,5 @@
 import { analyzeLabel } from '@/domain/label/analyzeLabel';
+import { unwrapListLines } from '@/domain/scan/wrappedLines';
 
 import { changePart, getDraftText, getPart, type PartText, type ScanDraft } from './scanDraft';
 
@@ -18,9 +19,10 @@ export function findLostAllergenIds(earlierText: string, currentText: string): s
  */
 export function applyReadText(draft: ScanDraft, partId: string, readText: string): ScanDraft {
   const { rawText, text, earlierText } = getPart(draft, partId);
+  const unwrappedText = unwrapListLines(readText);
   const newDraft = changePart(draft, partId, {
-    rawText: readText,
-    text: readText,
+    rawText: unwrappedText,
+    text: unwrappedText,
     readStatus: 'idle',
   });
 
