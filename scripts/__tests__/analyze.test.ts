@@ -53,6 +53,7 @@ describe('formatAnalysis', () => {
       allergens: [{ id: 'wheat', tier: 'mandatory', matchType: 'declared', matchedText: '小麦粉' }],
       unmatchedTokens: ['砂糖'],
       warnings: [],
+      readabilityWarnings: [],
       productName: null,
       suggestions: [],
     });

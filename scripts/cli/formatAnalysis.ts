@@ -1,8 +1,12 @@
 import { getAllergen } from '@/domain/dictionary/allergens';
 import { getEntry, getEntryName } from '@/domain/dictionary/entries';
 import { analyzeLabel } from '@/domain/label/analyzeLabel';
+import type { LabelWarning } from '@/domain/label/labelAnalysis';
 
 import type { LabelRow } from './labelRow';
+
+/** These describe the input text. The other warnings describe the list or its allergen statements. */
+const READABILITY_WARNINGS: LabelWarning[] = ['noIngredientList', 'illegibleText'];
 
 /** Analyzes one row and returns the result as one line of JSON. */
 export function formatAnalysis({ id, text }: LabelRow): string {
@@ -26,7 +30,10 @@ export function formatAnalysis({ id, text }: LabelRow): string {
       matchedText,
     })),
     unmatchedTokens: analysis.unmatchedTokens.map((token) => token.text),
-    warnings: analysis.warnings,
+    warnings: analysis.warnings.filter((warning) => !READABILITY_WARNINGS.includes(warning)),
+    readabilityWarnings: analysis.warnings.filter((warning) =>
+      READABILITY_WARNINGS.includes(warning),
+    ),
     productName: analysis.productName,
     suggestions: analysis.suggestions.map((suggestion) => ({
       text: suggestion.text,

@@ -1,4 +1,5 @@
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
+import ScanSearch from 'lucide-react-native/icons/scan-search';
 import ScissorsLineDashed from 'lucide-react-native/icons/scissors-line-dashed';
 import TextSearch from 'lucide-react-native/icons/text-search';
 import type { ReactNode } from 'react';
@@ -10,14 +11,18 @@ import type { IconComponent } from './iconComponent';
 import { InlineNotice } from './InlineNotice';
 
 const WARNING_ICONS: Record<LabelWarning, IconComponent> = {
+  noIngredientList: ScanSearch,
   truncated: ScissorsLineDashed,
   unknownDeclaredName: TextSearch,
+  illegibleText: TextSearch,
   allergenGrid: Grid3x3,
 };
 
+const MISSING_TEXT_WARNINGS: LabelWarning[] = ['noIngredientList', 'truncated'];
+
 interface ReadWarningsProps {
   warnings: LabelWarning[];
-  /** Offered on the cut-off warning. */
+  /** Offered on the warnings that another photo can resolve. */
   onAddPhoto?: () => void;
 }
 
@@ -31,7 +36,7 @@ export function ReadWarnings({ warnings, onAddPhoto }: ReadWarningsProps): React
       icon={WARNING_ICONS[warning]}
       title={t(`common.warnings.${warning}.title`)}
       detail={t(`common.warnings.${warning}.detail`)}
-      action={warning === 'truncated' ? addPhotoAction : undefined}
+      action={MISSING_TEXT_WARNINGS.includes(warning) ? addPhotoAction : undefined}
     />
   ));
 }

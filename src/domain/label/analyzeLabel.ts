@@ -1,18 +1,18 @@
 import { classifyItems } from './additives/classifyItems';
 import { collectAdditives } from './additives/collectAdditives';
 import { collectAllergens, collectRelatedFoods } from './allergens/collectAllergens';
+import { downgradeWeakHits } from './allergens/downgradeWeakHits';
 import { matchListAllergens } from './allergens/matchListAllergens';
 import { matchPanelAllergens } from './allergens/matchPanelAllergens';
-import { findDeclarations } from './items/findDeclarations';
-import { isTruncated } from './items/isTruncated';
+import { findWarnings } from './findWarnings';
 import { parseItems } from './items/parseItems';
-import type { LabelAnalysis, LabelWarning } from './labelAnalysis';
+import type { LabelAnalysis } from './labelAnalysis';
 import { scanWords, type ScannedText } from './lexicon/scanWords';
 import { findSections } from './sections/findSections';
 import { collectSuggestions } from './suggestions/collectSuggestions';
 import { resolveUnknownNames } from './suggestions/resolveUnknownNames';
 import { joinSpans, type PrefixedSpan } from './text/joinSpans';
-import { getPrintedText, toLabelToken } from './text/labelToken';
+import { getPrintedText, toLabelToken, toSourceRange } from './text/labelToken';
 import { normalizeText } from './text/normalizeText';
 
 /** Scans the joined text again, since a word can run across a heading that was in the list. */
@@ -28,22 +28,17 @@ export function analyzeLabel(text: string): LabelAnalysis {
   const sections = findSections(panel);
 
   const list = extractList(panel, sections.listSpans);
-  const declarations = findDeclarations(list);
-  const tree = parseItems(list, declarations);
+  const tree = parseItems(list);
 
   const ingredients = classifyItems(list, tree);
-  const listAllergens = matchListAllergens(list, tree.items);
+  const { hits: listHits, hasUnknownDeclaredName } = matchListAllergens(list, tree.items);
+  const doubtfulRanges = sections.doubtfulSpans.map((span) => toSourceRange(panel, span));
   const { unmatched, nearMisses, hits } = resolveUnknownNames(
     list,
     ingredients,
-    listAllergens.hits,
+    downgradeWeakHits(list, ingredients, listHits, doubtfulRanges),
   );
 
-  const warnings: (LabelWarning | false)[] = [
-    isTruncated(list, declarations, tree.unclosedBracketIndexes) && 'truncated',
-    sections.hasAllergenGrid && 'allergenGrid',
-    listAllergens.hasUnknownDeclaredName && 'unknownDeclaredName',
-  ];
   const [productName] = sections.productNames;
 
   return {
@@ -54,7 +49,14 @@ export function analyzeLabel(text: string): LabelAnalysis {
     relatedFoods: collectRelatedFoods(list, hits),
     ingredients: ingredients.map((ingredient) => toLabelToken(list, ingredient)),
     unmatchedTokens: unmatched.map((name) => toLabelToken(list, name)),
-    suggestions: collectSuggestions(list, nearMisses, listAllergens.hits),
-    warnings: warnings.filter((warning) => warning !== false),
+    suggestions: collectSuggestions(list, nearMisses, listHits),
+    warnings: findWarnings({
+      sections,
+      list,
+      tree,
+      ingredients,
+      unmatched,
+      hasUnknownDeclaredName,
+    }),
   };
 }

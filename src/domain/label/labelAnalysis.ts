@@ -6,7 +6,8 @@ export const ALLERGEN_MATCH_TYPES = ['declared', 'uncertain', 'implied', 'precau
 
 export type AllergenMatchType = (typeof ALLERGEN_MATCH_TYPES)[number];
 
-export type LabelWarning = 'truncated' | 'allergenGrid' | 'unknownDeclaredName';
+export type LabelWarning =
+  'noIngredientList' | 'truncated' | 'allergenGrid' | 'unknownDeclaredName' | 'illegibleText';
 
 /** Words of the label: `text` is as printed, less line breaks; `range` is in the original text. */
 export interface LabelToken {

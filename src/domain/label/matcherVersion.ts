@@ -1,2 +1,2 @@
 /** Increment this when `analyzeLabel` can return other ids, so that saved scans are analyzed again. */
-export const MATCHER_VERSION = 1;
+export const MATCHER_VERSION = 2;

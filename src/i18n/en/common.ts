@@ -72,6 +72,14 @@ export const common: typeof japanese = {
       title: "Part of the allergen statement couldn't be read",
       detail: 'Compare the part ending in を含む with the label and edit the text.',
     },
+    illegibleText: {
+      title: "Part of the list couldn't be read",
+      detail: 'It may name an allergen. Compare the list with the label and edit the text.',
+    },
+    noIngredientList: {
+      title: 'No ingredient list found',
+      detail: 'Check that the text includes the Japanese list headed 原材料名.',
+    },
     allergenGrid: {
       title: 'Check the allergen table on the label',
       detail: "Its colours and marks can't be read as text.",

@@ -1,5 +1,4 @@
-import { toKeyPattern } from '../text/characterFolding';
-import { toKey } from '../text/normalizeText';
+import { toKey, toKeyPattern } from '../text/characterFolding';
 
 describe('toKeyPattern', () => {
   it('matches the key of the text that the pattern spells', () => {

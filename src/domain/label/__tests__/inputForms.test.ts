@@ -36,7 +36,7 @@ describe('typed and pasted text', () => {
       additives: [],
       allergens: [],
       ingredients: [],
-      warnings: [],
+      warnings: ['noIngredientList'],
     });
   });
 

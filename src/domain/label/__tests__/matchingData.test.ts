@@ -15,8 +15,9 @@ import fieldHeadings from '../data/fieldHeadings.json';
 import placeNames from '../data/placeNames.json';
 import wholeItemTerms from '../data/wholeItemTerms.json';
 import { isDefiniteTerm, readAllergenTerms, TERM_KINDS } from '../lexicon/allergenTerms';
-import { findWord } from '../lexicon/lexicon';
-import { toKey } from '../text/normalizeText';
+import { findWord, getLexicon } from '../lexicon/lexicon';
+import { toKey } from '../text/characterFolding';
+import { normalizeText } from '../text/normalizeText';
 
 const evidence = z.enum(EVIDENCE_GRADES);
 const names = z
@@ -80,6 +81,14 @@ describe('the data files', () => {
     const spellings = readAllergenTerms().map(({ spelling }) => spelling);
 
     expect(wholeItemTerms.terms.filter((term) => !spellings.includes(term))).toEqual([]);
+  });
+
+  it('spell each word so that toKey equals the key of the same text on a label', () => {
+    const words = [...getLexicon().wordsByKey.values()];
+
+    expect(words.filter(({ spelling }) => toKey(spelling) !== normalizeText(spelling).key)).toEqual(
+      [],
+    );
   });
 
   it('list confusable characters in their folded form', () => {

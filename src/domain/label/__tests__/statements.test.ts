@@ -18,8 +18,23 @@ describe('precautionary statements', () => {
     '貝には、えび、かにが共生しています。',
     'えびやかにが入っている場合があります',
     '本品製造工場ではえび、かに',
+    '同じ油でえび、かにを揚げています',
+    'コンタミネーション：えび・かに',
+    '米\n・えび、かにを含む製品と共通の設備で製造',
+    '工場では特定原材料のうちえび、かにを使用しています',
   ])('reads %s as precautionary', (statement) => {
     expect(getMatchTypes(statement)).toEqual({ shrimp: 'precautionary', crab: 'precautionary' });
+  });
+
+  it.each([
+    ['first name', '内容量 5g\nえげ、かに、卵を使用した製品と共通の設備で製造'],
+    ['last name', '本品製造工場ではかに・卵・え〓を含む製品を生産しています'],
+    ['particle', '内容量 5g\nかに・卵さ含む製品を生産しています'],
+  ])('stays precautionary with a misread %s', (_part, statement) => {
+    expect(getMatchTypes(`原材料名 米\n${statement}`)).toEqual({
+      crab: 'precautionary',
+      egg: 'precautionary',
+    });
   });
 
   it('leaves no part of the sentence in the list', () => {
@@ -33,6 +48,8 @@ describe('precautionary statements', () => {
     '砂糖、卵本品は落花生を含む製品と共通の設備で製造',
     '砂糖、卵、落花生を含む製品と共通の設備で製造',
     '本品は落花生を含む製品と共通の設備で製造卵、砂糖',
+    '砂糖、卵\n・落花生を含む製品と共通の設備で製造',
+    'アレルギー物質 卵\n本品は落花生を含む製品と共通の設備で製造',
     '一部に卵を含む 同じ工場で落花生を使った製品を作っています',
   ])('keeps the adjoining list declared in %s', (text) => {
     expect(getMatchTypes(text)).toEqual({ egg: 'declared', peanut: 'precautionary' });
@@ -46,6 +63,10 @@ describe('sentences that name a contained allergen', () => {
       expect(getMatchTypes(`原材料名 米\n内容量 10g\n${sentence}`)).toEqual({ egg: 'declared' });
     },
   );
+
+  it('reads the last item of a list typed as a sentence', () => {
+    expect(getAllergenIds('原材料は小麦粉、卵、牛乳です')).toEqual(['wheat', 'egg', 'milk']);
+  });
 });
 
 describe('free-from claims', () => {
@@ -66,7 +87,7 @@ describe('free-from claims', () => {
       allergens: [],
       additives: [],
       ingredients: [],
-      warnings: [],
+      warnings: ['noIngredientList'],
     });
   });
 
@@ -83,6 +104,9 @@ describe('free-from claims', () => {
     ['砂糖、卵 フリーズドライいちご', ['egg']],
     ['砂糖、卵\n\nを使用していません', ['egg']],
     ['卵黄\n卵不使用', ['egg']],
+    ['砂糖、ごま 保存料不使用', ['sesame']],
+    ['米 さば 香料は使用していません', ['mackerel']],
+    ['砂糖、卵\n・乳・小麦は使用していません', ['egg']],
   ])('keeps the allergens of the list in %j', (text, expectedIds) => {
     expect(getAllergenIds(text)).toEqual(expectedIds);
   });
@@ -109,7 +133,7 @@ describe('summaries and grids', () => {
     expect(analyzeLabel('アレルゲン表示は特定原材料8品目が対象です')).toMatchObject({
       allergens: [],
       unmatchedTokens: [],
-      warnings: [],
+      warnings: ['noIngredientList'],
     });
   });
 
@@ -117,6 +141,8 @@ describe('summaries and grids', () => {
     ['under a heading', `原材料名 米、ごま\nアレルギー物質\n${GRID}`],
     ['directly after the list', `米、ごま\n${GRID}`],
     ['with marks', '米、ごま\n卵● 乳○ 小麦● えび○ かに○ そば○ 落花生○'],
+    ['with crosses', '原材料名 米、ごま\nアレルゲン 卵：○ 乳：× 小麦：○'],
+    ['without its heading', '原材料名 米、ごま\n内容量 10g\nあわび いか いくら キウイフルーツ'],
     ['with scattered cells', `いか バナナ\n原材料名 米、ごま\n内容量 10g\n${GRID}`],
     ['with dropped cells', '原材料名 米、ごま\nアレルギー物質\nかに そば 落花生 くるみ'],
     [

@@ -28,6 +28,7 @@ describe('suggestions', () => {
     ['another vitamin', '米/ビタミンB'],
     ['another salt', '米/ソルビン酸Mg'],
     ['one of two salts', '米/亜塩酸Na'],
+    ['a guess at a lost salt', '米/クエン酸a'],
     ['a food near an additive', '米でん粉、乳化剤'],
     ['to delete an allergen', '米/豚コラーゲン'],
     ['a food near an allergen', '大麦粉、小豆/香料'],
@@ -55,6 +56,8 @@ describe('misread allergens', () => {
     ['セラチン', 'gelatin', 'ゼラチン'],
     ['パター', 'milk', 'バター'],
     ['小表粉', 'wheat', '小麦粉'],
+    ['こま油', 'sesame', 'ごま油'],
+    ['ボーク調味料', 'pork', 'ポーク'],
     ['小〓粉', 'wheat', '小麦粉'],
     ['（一部に入成分を含む）', 'milk', '乳成分'],
     ['（一部に卯を含む）', 'egg', '卵'],
@@ -86,47 +89,20 @@ describe('misread allergens', () => {
   });
 });
 
-describe('the unknownDeclaredName warning', () => {
-  it.each(['入成分', '〓', 'ほや', 'いわし'])('is raised for %s', (name) => {
-    expect(analyzeLabel(`米、（一部に卵・${name}を含む）`).warnings).toEqual([
-      'unknownDeclaredName',
-    ]);
+describe('weak evidence', () => {
+  it.each([
+    ['a name inside a misread additive', '米/香料、DR謁整鶏', 'chicken'],
+    ['a slogan before the list', 'ごま たっぷり\n名称 米菓\n原材料名 米、食塩', 'sesame'],
+    ['a serving suggestion', '原材料名 米、食塩\n内容量 5g\nサラダ、チーズ、スープに', 'milk'],
+  ])('makes %s uncertain', (_kind, text, allergenId) => {
+    expect(getMatchTypes(text)).toEqual({ [allergenId]: 'uncertain' });
   });
 
   it.each([
-    '（一部に大豆・魚醤パウダー（魚介類）を含む）',
-    '甘味料（アスパルテーム（L-フェニルアラニン化合物を含む））',
-    '加工でん粉（キャッサバ由来）',
-  ])('is not raised for %s', (text) => {
-    expect(analyzeLabel(text).warnings).toEqual([]);
-  });
-});
-
-describe('the truncated warning', () => {
-  it.each([
-    '米、食塩、',
-    '米、食塩/',
-    '米、たれ（しょうゆ',
-    '米/香料、（一部に卵・',
-    '米/香料、一部に卵',
-    '米/香料、（一部に卵を含む',
-    '麦・卵を含む）',
-    '原材料名 米、（一部に卵\n賞味期限 別記（下部）',
-    '米、（一部に卵・\n\n米、みそ（大豆を含む）',
-  ])('is raised for %j', (text) => {
-    expect(analyzeLabel(text).warnings).toContain('truncated');
-  });
-
-  it.each([
-    '米、食塩',
-    '米、食塩。',
-    '米/香料、（一部に卵を含む）、',
-    'たれ（みそ、米/香料、（一部に卵を含む）',
-    '米、卵不使用',
-    '米、（一部に卵を念お）',
-    '米\n色が変わることがありますが、問題ありません。',
-    '原材料名 米\n栄養成分表示（1袋当たり',
-  ])('is not raised for %j', (text) => {
-    expect(analyzeLabel(text).warnings).toEqual([]);
+    ['a declaration repeats it', '米/香料、DR謁整鶏、（一部に鶏肉を含む）'],
+    ['its line leads into the list', '名称 惣菜\n鶏肉、砂糖、\n原材料名 食塩'],
+    ['its line has many ingredients', '原材料名 米\n内容量 5g\n鶏肉、砂糖、食塩、水あめ'],
+  ])('stays declared when %s', (_condition, text) => {
+    expect(getMatchTypes(text)).toEqual({ chicken: 'declared' });
   });
 });

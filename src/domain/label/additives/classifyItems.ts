@@ -1,12 +1,12 @@
 import { findAdditiveWord } from './findAdditiveWord';
-import { findPositions, type Position } from './findPositions';
+import { findPositions, isFood, type Position } from './findPositions';
 import type { Ingredient } from './ingredient';
 import { isQualifier } from './qualifiers';
 import { splitRunOnItem } from './splitRunOnItem';
 import type { Item, ItemTree } from '../items/parseItems';
 import { isUse } from '../lexicon/lexicon';
 import type { ScannedText } from '../lexicon/scanWords';
-import { getKey, type Span } from '../text/normalizedText';
+import type { Span } from '../text/normalizedText';
 
 const COLOR_NUMBER_PATTERN = /\d+号?$/;
 
@@ -17,9 +17,15 @@ function createIngredient(
   position: Position,
   parent: Ingredient | null,
 ): Ingredient {
-  const key = getKey(list, span);
+  // No word starts with ー, so there it is a dash used as a bullet.
+  const hasBullet = list.key.charAt(span.start) === 'ー' && span.end - span.start > 1;
+  const start =
+    hasBullet && findAdditiveWord(list.key.slice(span.start + 1, span.end))
+      ? span.start + 1
+      : span.start;
+  const key = list.key.slice(start, span.end);
   return {
-    start: span.start,
+    start,
     end: span.end,
     key,
     item,
@@ -76,11 +82,25 @@ function isAdditive(
   }
   const isAmongAdditives =
     isCertainAdditive(siblings[index - 1]) && countCertainAdditives(siblings, index, [-2, 1]) > 0;
-  return additiveWord.ambiguity === 'usuallyAdditive' || isAmongAdditives;
+  // Additives come last in a bracket too, so みりん(糖類、アルコール、食塩) has none.
+  const isBeforeFood = item.parent !== null && isFood(siblings[index + 1]?.item);
+  return (additiveWord.ambiguity === 'usuallyAdditive' && !isBeforeFood) || isAmongAdditives;
+}
+
+/** Tests for a substance whose opening bracket is lost or was never typed: 保存料 ソルビン酸K. */
+function followsItsUse({ start, entry }: Ingredient, previous: Ingredient): boolean {
+  return (
+    previous.entry?.kind === 'useName' &&
+    previous.end === start &&
+    !isUse(entry) &&
+    entry?.purpose === previous.entry.purpose &&
+    entry.purpose !== 'other'
+  );
 }
 
 function classifyIngredient(ingredient: Ingredient, index: number, siblings: Ingredient[]): void {
-  const previousKey = ingredient.item.isNote ? siblings[index - 1]?.additiveWord?.key : undefined;
+  const previous = siblings[index - 1];
+  const previousKey = ingredient.item.isNote ? previous?.additiveWord?.key : undefined;
   if (previousKey !== undefined && COLOR_NUMBER_PATTERN.test(previousKey)) {
     // In 赤102、106 the second number shares the color of the first.
     ingredient.additiveWord = findAdditiveWord(
@@ -89,10 +109,21 @@ function classifyIngredient(ingredient: Ingredient, index: number, siblings: Ing
   }
   if (isAdditive(ingredient, index, siblings)) {
     ingredient.entry = ingredient.additiveWord?.entry ?? null;
+    if (previous && followsItsUse(ingredient, previous)) {
+      ingredient.parent = previous;
+    }
   } else if (ingredient.position === 'unmarked') {
     ingredient.isAdditiveExpected =
       ingredient.parent?.isAdditiveExpected === true ||
       countCertainAdditives(siblings, index, [-2, -1, 1, 2]) > 0;
+  }
+}
+
+/** A use inside the bracket of another shows that its end is lost: 甘味料(ステビア、香料、紅麹色素). */
+function detachFromUse(siblings: Ingredient[]): void {
+  const useIndex = siblings.findIndex(({ entry }) => isUse(entry));
+  if (useIndex !== -1) {
+    siblings.slice(useIndex).forEach((sibling) => (sibling.parent = null));
   }
 }
 
@@ -117,6 +148,9 @@ function classifySiblings(
     }
   });
   siblings.forEach(classifyIngredient);
+  if (isUse(parent?.entry)) {
+    detachFromUse(siblings);
+  }
   return siblings;
 }
 

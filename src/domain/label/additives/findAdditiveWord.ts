@@ -1,22 +1,20 @@
 import { findWord, type Word } from '../lexicon/lexicon';
-import { toKeyPattern } from '../text/characterFolding';
-import { toKey } from '../text/normalizeText';
+import { toKey, toKeyPattern } from '../text/characterFolding';
 
 /** Regular ways to print a listed name differently. Each rule rewrites the result of the last. */
 const REWRITE_RULES: [pattern: RegExp, replacement: string][] = [
-  // A dash as a bullet.
-  [/^ー/, ''],
   // A share or "and others" after the name.
   [toKeyPattern(/(?:\d{1,4}(?:%|m?g)|等|など)$/), ''],
   // A source before the name, which the allergen stage reads: 大豆由来レシチン.
   [toKeyPattern(/^.+由来の?/), ''],
-
+  // 食用赤色102号 becomes 赤102.
   [toKeyPattern(/^(?:食用)?([赤黄青緑])色?(\d+)号?$/), '$1$2'],
   [toKeyPattern(/たんぱく質?|蛋白質?|たん白質/), 'たん白'],
   [/na$/, 'ナトリウム'],
   [/k$/, 'カリウム'],
   [/ca$/, 'カルシウム'],
   [/mg$/, 'マグネシウム'],
+  // An isomer: DL-リンゴ酸.
   [toKeyPattern(/^(?:dl|l|d)ー/), ''],
 ];
 

@@ -4,8 +4,8 @@ import { isUse } from '../lexicon/lexicon';
 /** Where an item stands relative to the slash, or the 添加物 heading, of its list. */
 export type Position = 'beforeSlash' | 'afterSlash' | 'unmarked';
 
-function isFood({ declaration, word }: Item): boolean {
-  return declaration === null && word?.isIngredient === true && word.entry === null;
+export function isFood(item: Item | undefined): boolean {
+  return item?.declaration === null && item.word?.isIngredient === true && item.word.entry === null;
 }
 
 function splitIntoParts(siblings: Item[]): Item[][] {

@@ -1,9 +1,16 @@
-import { toKeyPattern } from '../text/characterFolding';
+import { joinAlternatives, toKeyPattern } from '../text/characterFolding';
 
 const SALT = '(?:na|k|ca|mg|fe|ナトリウム|カリウム|カルシウム|マグネシウム)';
 const SALTS_PATTERN = new RegExp(`^${SALT}{1,4}$`);
 const FINAL_SALT_PATTERN = new RegExp(`${SALT}$`);
-const SUBGROUP_PATTERN = toKeyPattern(/^(?:アミノ酸|核酸|有機酸|無機塩)(?:等|など)?$/);
+const SUBGROUP_PATTERN = toKeyPattern(
+  joinAlternatives([
+    /^(?:アミノ酸|核酸|有機酸|無機塩)(?:等|など)?$/,
+    // アミノ酸等 with its kanji misread, but not the food アミノ酸液.
+    /^アミノ(?!酸液).{1,3}$/,
+  ]),
+);
+/** The INS300 or E300 of an imported food. */
 const CODE_PATTERN = /^(?:ins|e)\d+[a-z]?$/;
 
 /** Tests for a subgroup, which only the name 調味料 takes. */

@@ -13,6 +13,7 @@ const NAME_ENDING_PATTERN = toKeyPattern(
 const NAME_ENDING_LENGTH = 2;
 const MIN_DISTINCTIVE_LENGTH = 4;
 const MAX_FRAGMENT_LENGTH = 2;
+/** A name that also starts longer ones: 乳酸, 酵素. */
 const WORD_FORMING_PATTERN = /^.[酸素]$/;
 
 /** 乳化剤 or カラメル色素 is a complete name wherever it stands, unlike 乳酸 or 酵素. */

@@ -1,6 +1,7 @@
 import { hasGapBefore, type NormalizedText, type Span } from '../text/normalizedText';
 
 const SHORT_KANA_KEY_PATTERN = /^[ァ-ー]{2,3}$/;
+const KANA_PATTERN = /[ぁ-ー]/;
 // り and へ are left out because OCR cannot tell them from リ and ヘ.
 const HIRAGANA_PATTERN = /[ぁ-ぷほ-らる-ん]/;
 const KATAKANA_PATTERN = /[ァ-プホ-ラル-ン]/;
@@ -16,12 +17,13 @@ export function isAccidentalMatch(text: NormalizedText, { start, end }: Span): b
   const printed = text.plain.slice(start, end);
   const previous = hasGapBefore(text, start) ? '' : text.plain.charAt(start - 1);
   const next = text.plain.charAt(end);
-  const hasKanaNeighbor = /[ぁ-ー]/.test(previous + next);
+  const hasKanaNeighbor = KANA_PATTERN.test(previous + next);
   return (
     // やさいカレー: the script changes inside いカ.
     (hasKanaNeighbor && HIRAGANA_PATTERN.test(printed) && KATAKANA_PATTERN.test(printed)) ||
     // スパゲッティカルボナーラ: a small kana belongs to the syllable before it.
-    (/[ぁ-ー]/.test(text.plain.charAt(start - 1)) && SMALL_KANA_PATTERN.test(printed.charAt(0))) ||
+    (KANA_PATTERN.test(text.plain.charAt(start - 1)) &&
+      SMALL_KANA_PATTERN.test(printed.charAt(0))) ||
     LOOK_ALIKE_WORD_PATTERN.test(text.plain.charAt(start - 1) + printed.charAt(0))
   );
 }

@@ -13,6 +13,7 @@ export interface ListAllergens {
   hasUnknownDeclaredName: boolean;
 }
 
+/** 鶏肉 or 若どり, but not 果肉. */
 const MEAT_PATTERN = toKeyPattern(/(?:[^果]肉|鶏|豚|牛|どり|チキン|ポーク|ビーフ)$/);
 
 /** Tests for the もも of 鶏肉(もも), which is a cut of meat. */

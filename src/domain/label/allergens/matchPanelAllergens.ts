@@ -3,13 +3,21 @@ import { matchTerms } from './matchTerms';
 import { readDeclaredNames } from './readDeclaredNames';
 import type { ScannedText } from '../lexicon/scanWords';
 import type { LabelSections } from '../sections/findSections';
-import { createMask, isClauseBoundary } from '../text/normalizedText';
+import { createMask, isClauseBoundary, type Span } from '../text/normalizedText';
 
 const MATCH_TYPE_BY_STATEMENT_KIND = {
   contains: 'declared',
   precautionary: 'precautionary',
   freeFrom: undefined,
 } as const;
+
+/** A summary can hold prose, so one character counts only beside another name: 大豆乳, not 胚乳. */
+function findLegalNames(text: ScannedText, span: Span): AllergenHit[] {
+  return readDeclaredNames(text, span).hits.filter(
+    ({ start, end }, index, hits) =>
+      end - start > 1 || hits[index - 1]?.end === start || hits[index + 1]?.start === end,
+  );
+}
 
 /** Matches the allergens outside the list: in statements, in a summary and in the product name. */
 export function matchPanelAllergens(
@@ -40,9 +48,13 @@ export function matchPanelAllergens(
   const nameSpans = [...summaries, ...outerStatements.map(({ names }) => names)];
   return [
     ...matchTerms(text, words, isBoundary),
-    ...nameSpans.flatMap((span) => readDeclaredNames(text, span).hits),
+    ...nameSpans.flatMap((span) => findLegalNames(text, span)),
   ].flatMap((hit) => {
     const matchType = matchTypeByIndex[hit.start];
-    return hit.matchType === 'declared' && matchType ? { ...hit, matchType } : [];
+    // A probable misread cannot weaken a precaution, which is already the weakest match type.
+    const isNamed =
+      hit.matchType === 'declared' ||
+      (hit.matchType === 'uncertain' && matchType === 'precautionary');
+    return isNamed && matchType ? { ...hit, matchType } : [];
   });
 }

@@ -6,7 +6,7 @@ import type { AllergenTerm } from '../lexicon/allergenTerms';
 import { CONFUSABLE_COST, getEditDistance } from '../lexicon/editDistance';
 import { getLexicon } from '../lexicon/lexicon';
 import type { ScannedText } from '../lexicon/scanWords';
-import { isPunctuation } from '../text/characterFolding';
+import { isPunctuation, toKeyPattern } from '../text/characterFolding';
 import { getKey, type Span } from '../text/normalizedText';
 
 interface LegalName {
@@ -21,6 +21,8 @@ export interface DeclaredNames {
 }
 
 const LONG_NAME_LENGTH = 5;
+/** The と of 卵と小麦を含む. */
+const CONJUNCTION_PATTERN = toKeyPattern(/^(?:と|や|および)$/);
 
 /** Longest first. */
 const getLegalNames = createLazyGetter((): LegalName[] => {
@@ -38,6 +40,10 @@ function findLegalName(text: ScannedText, start: number): AllergenHit | undefine
   const name =
     text.wordByStart[start] && getLegalNames().find(({ key }) => text.key.startsWith(key, start));
   return name && { start, end: start + name.key.length, term: name.term, matchType: 'declared' };
+}
+
+function canBeName(key: string): boolean {
+  return !isNote(key) && !CONJUNCTION_PATTERN.test(key);
 }
 
 function addUnknownCharacter(unknownSpans: Span[], index: number): void {
@@ -80,7 +86,7 @@ export function readDeclaredNames(text: ScannedText, span: Span): DeclaredNames 
       index += 1;
     }
   }
-  return { hits, unknownSpans: unknownSpans.filter((unknown) => !isNote(getKey(text, unknown))) };
+  return { hits, unknownSpans: unknownSpans.filter((unknown) => canBeName(getKey(text, unknown))) };
 }
 
 function getMaxDistance({ key }: LegalName): number {

@@ -1,4 +1,4 @@
-import { isPunctuation, toKeyPattern } from '../text/characterFolding';
+import { isPunctuation, joinAlternatives, toKeyPattern } from '../text/characterFolding';
 import { findMatches, getMatchSpan, type NormalizedText, type Span } from '../text/normalizedText';
 
 /** `一部に卵・大豆を含む` or `大豆由来`. The span includes the words around `names`. */
@@ -10,11 +10,22 @@ export interface Declaration extends Span {
   isComplete: boolean;
 }
 
-const OPENER = /(?:原材料|原料)?の?一部に(?:は,)?|(?<=\()(?:一部|.?部に|一.に)/;
-const CLOSER =
-  /由来の?(?:原材料|原料|成分)を含む|[等をが]{0,2}含(?:む|みます|んでいます|まれて?い?ます)|を(?:含.?|.?む)?(?=\))|由来|由[^()](?=\))/;
+const OPENER = joinAlternatives([
+  /(?:原材料|原料)?の?一部に(?:は,)?/,
+  // Directly after a bracket, one character may be misread or lost: (一都に
+  /(?<=\()(?:一部|.?部に|一.に)/,
+]);
+const CLOSER = joinAlternatives([
+  /由来の?(?:原材料|原料|成分)を含む/,
+  /[等をが]{0,2}含(?:む|みます|んでいます|まれて?い?ます)/,
+  /由来/,
+  // Directly before a bracket, one character may be misread or lost: を含お) or 由米)
+  /(?:を(?:含.?|.?む)?|由[^()])(?=\))/,
+]);
+/** Group 1 is an opener. */
 const CUE_PATTERN = toKeyPattern(new RegExp(`(${OPENER.source})|${CLOSER.source}`, 'g'));
 const MISREAD_CLOSER_PATTERN = toKeyPattern(/を.{1,3}\)$/);
+/** Old packs print (その他 卵、大豆由来原材料を含む). */
 const REMAINDER_PREFIX_PATTERN = toKeyPattern(/^その他/);
 
 /** Returns where the names after 一部に must end, at `maxEnd` or before it. */
@@ -70,6 +81,7 @@ function readIndividual(text: NormalizedText, closer: Span, minStart: number): D
   let { start } = closer;
   while (
     start > minStart &&
+    text.gaps[start] !== 'blankLine' &&
     (text.key.charAt(start - 1) === '・' || !isPunctuation(text.key.charAt(start - 1)))
   ) {
     start -= 1;

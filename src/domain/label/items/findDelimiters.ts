@@ -11,7 +11,9 @@ export interface Delimiter {
 }
 
 const SLASH_MISREAD_PATTERN = /[ノ1lI]/g;
+/** A fraction or a date: 1/2. */
 const NUMBER_WITH_SLASH_PATTERN = /^\d\/\d$/;
+/** A name with punctuation of its own: EDTA-Ca・Na. */
 const PUNCTUATED_KEY_PATTERN = /[,・/:(]/;
 
 /** Finds the ノ of 食塩ノ乳化剤: outside every known word, and just before an additive. */

@@ -3,23 +3,25 @@ import { createLazyGetter } from '@/domain/dictionary/createLazyGetter';
 import placeNames from '../data/placeNames.json';
 import { canStandAlone } from '../lexicon/lexicon';
 import type { ScannedText } from '../lexicon/scanWords';
-import { toKeyPattern } from '../text/characterFolding';
+import { joinAlternatives, toKey, toKeyPattern } from '../text/characterFolding';
 import { getKey, hasGapBefore, splitSpan, type Span } from '../text/normalizedText';
-import { toKey } from '../text/normalizeText';
 
 const NOTE_PATTERN = toKeyPattern(
-  new RegExp(
-    [
-      /(?:製造|産|不使用|無添加|無着色)$/,
-      /^(?:非?遺伝子組み?換え?(?:$|で[なは]|不分別|の?混入)|分別生産流通)/,
-      /^(?:その他|他|を含?|等|など|濃縮還元|殺菌|粉末|液状|粗砕|本醸造|養殖|天然|解凍|抽出物|無水|[生原]産[国地]名?)$/,
-      /^[^a-z\u00c0-\u1fffア-ヺ\u3400-\ud7ff〓]*$/,
-    ]
-      .map(({ source }) => source)
-      .join('|'),
-  ),
+  joinAlternatives([
+    // 国内製造, 北海道産, 食塩不使用
+    /(?:製造|産|不使用|無添加|無着色)$/,
+    // 遺伝子組換えでない
+    /^(?:非?遺伝子組み?換え?(?:$|で[なは]|不分別|の?混入)|分別生産流通)/,
+    /^(?:その他|他|を含?|等|など|[生原]産[国地]名?)$/,
+    // A process: りんご(濃縮還元)
+    /^(?:濃縮還元|殺菌|粉末|液状|粗砕|本醸造|養殖|天然|解凍|抽出物|無水)$/,
+    // Text with no letter, kana or kanji.
+    /^[^a-z\u00c0-\u1fffア-ヺ\u3400-\ud7ff〓]*$/,
+  ]),
 );
+/** The 5%未満 of 国産5%未満. */
 const QUANTITY_PATTERN = toKeyPattern(/\d{1,4}(?:%|k?g|m[gl])(?:未満|以上|以下)?(?:使用)?$/);
+/** The 又は of カナダ又は国産. */
 const ALTERNATIVE_PATTERN = toKeyPattern(/又は|または|及び/);
 
 const getPlaceKeys = createLazyGetter(() => new Set(placeNames.names.map(toKey)));

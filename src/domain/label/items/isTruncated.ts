@@ -1,26 +1,31 @@
 import type { Declaration } from './findDeclarations';
+import type { BracketPairs } from './pairBrackets';
 import { isClosingBracket, isListSeparator } from '../text/characterFolding';
-import type { NormalizedText } from '../text/normalizedText';
+import type { Gap, NormalizedText } from '../text/normalizedText';
 
 const ONLY_PUNCTUATION_PATTERN = /^[)\],。]*$/;
 
-/** Tests for text that begins among the names of a declaration: 卵・大豆を含む). */
-function startsInsideDeclaration(key: string, [declaration]: Declaration[]): boolean {
-  return (
-    declaration?.start === 0 &&
-    declaration.form !== 'collective' &&
-    isClosingBracket(key.charAt(declaration.end))
-  );
+/** Tests for a declaration whose bracket and first names are lost: 砂糖、⏎大豆を含む). */
+function hasLostStart(
+  { start, end, form }: Declaration,
+  gaps: Gap[],
+  unopenedIndexes: Set<number>,
+): boolean {
+  // A later photo can start anywhere in text that an earlier one has whole.
+  return form !== 'collective' && unopenedIndexes.has(end) && gaps[start] !== 'blankLine';
 }
 
 /** Tests whether a part of the list is missing. A later photo can complete an earlier one. */
 export function isTruncated(
   { key, gaps }: NormalizedText,
   declarations: Declaration[],
-  unclosedBracketIndexes: number[],
+  { unclosedIndexes, unopenedIndexes }: BracketPairs,
 ): boolean {
   const collective = declarations.filter(({ form }) => form === 'collective').at(-1);
-  if (collective ? !collective.isComplete : startsInsideDeclaration(key, declarations)) {
+  const hasCutDeclaration = collective
+    ? !collective.isComplete
+    : declarations.some((declaration) => hasLostStart(declaration, gaps, unopenedIndexes));
+  if (hasCutDeclaration) {
     return true;
   }
   // A closed collective declaration ends a list, so a bracket left open before it is a misprint,
@@ -34,8 +39,8 @@ export function isTruncated(
     return false;
   }
   const tailStart = Math.max(closedEnd, gaps.lastIndexOf('blankLine'));
-  return (
-    isListSeparator(key.charAt(key.length - 1)) ||
-    unclosedBracketIndexes.some((index) => index >= tailStart)
-  );
+  // A ・ after whitespace is the bullet of a sentence that follows the list.
+  const endsWithBullet = key.endsWith('・') && gaps.at(-1) !== 'none';
+  const endsWithSeparator = isListSeparator(key.charAt(key.length - 1)) && !endsWithBullet;
+  return endsWithSeparator || unclosedIndexes.some((index) => index >= tailStart);
 }

@@ -1,7 +1,7 @@
-import type { Declaration } from './findDeclarations';
+import { findDeclarations, type Declaration } from './findDeclarations';
 import { findDelimiters, type Delimiter } from './findDelimiters';
 import { isNoteItem } from './isNote';
-import { pairBrackets } from './pairBrackets';
+import { pairBrackets, type BracketPairs } from './pairBrackets';
 import { splitAtGaps } from './splitAtGaps';
 import { findWord, type Word } from '../lexicon/lexicon';
 import type { ScannedText } from '../lexicon/scanWords';
@@ -32,7 +32,8 @@ export interface ItemTree {
   roots: Item[];
   /** Every item at any depth, in the order of the text. */
   items: Item[];
-  unclosedBracketIndexes: number[];
+  declarations: Declaration[];
+  bracketPairs: BracketPairs;
 }
 
 interface Bracket {
@@ -41,6 +42,8 @@ interface Bracket {
   end: number | undefined;
   isPartHeading: boolean;
 }
+
+const INNERMOST_BRACKET_PATTERN = /\([^()]*\)/g;
 
 /** Tests for a non-round bracket that holds one name and is followed directly by an item. */
 function isPartHeading(delimiters: Delimiter[], delimiterIndex: number): boolean {
@@ -79,16 +82,17 @@ function getGapSeparator(
 }
 
 /** Parses with an explicit stack, so that the depth of brackets has no limit. */
-export function parseItems(list: ScannedText, declarations: Declaration[]): ItemTree {
+export function parseItems(list: ScannedText): ItemTree {
+  const declarations = findDeclarations(list);
   const delimiters = findDelimiters(list, declarations).concat({
     index: list.key.length,
     mark: ',',
   });
-  const { endByStart, unclosedIndexes } = pairBrackets(delimiters);
+  const bracketPairs = pairBrackets(delimiters);
   const hasNestedCommas = list.key.includes(',');
-  const hasRootCommas = list.key.replace(/\([^()]*\)/g, '').includes(',');
+  const hasRootCommas = list.key.replace(INNERMOST_BRACKET_PATTERN, '').includes(',');
   let needsImpliedSlash = hasRootCommas && !list.key.includes('/');
-  const tree: ItemTree = { roots: [], items: [], unclosedBracketIndexes: unclosedIndexes };
+  const tree: ItemTree = { roots: [], items: [], declarations, bracketPairs };
   const brackets: Bracket[] = [];
   let previousItem: Item | null = null;
   let separator: Separator = 'comma';
@@ -136,7 +140,7 @@ export function parseItems(list: ScannedText, declarations: Declaration[]): Item
   function openBracket(index: number, isHeading: boolean): void {
     const enclosingOwner = brackets.at(-1)?.owner ?? null;
     const owner = isHeading ? enclosingOwner : (previousItem ?? enclosingOwner);
-    brackets.push({ owner, end: endByStart.get(index), isPartHeading: isHeading });
+    brackets.push({ owner, end: bracketPairs.endByStart.get(index), isPartHeading: isHeading });
     previousItem = null;
     separator = isHeading ? 'part' : separator;
   }

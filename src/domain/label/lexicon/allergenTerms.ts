@@ -55,17 +55,14 @@ export function isDefiniteTerm(term: AllergenTerm): boolean {
 export function readAllergenTerms(): AllergenTerm[] {
   const records: TermRecords = allergenTermRecords;
   const wholeItemSpellings = new Set(wholeItemTerms.terms);
-  return Object.entries(records).flatMap(([allergenId, spellingsByKind]) =>
-    Object.entries(spellingsByKind).flatMap(([kindName, spellingsByEvidence]) => {
+  const terms: AllergenTerm[] = [];
+  for (const [allergenId, spellingsByKind] of Object.entries(records)) {
+    for (const [kindName, spellingsByEvidence] of Object.entries(spellingsByKind)) {
       const kind = parseEnumValue(TERM_KINDS, kindName);
-      return Object.values(spellingsByEvidence)
-        .flat()
-        .map((spelling) => ({
-          allergenId,
-          kind,
-          spelling,
-          isWholeItem: wholeItemSpellings.has(spelling),
-        }));
-    }),
-  );
+      for (const spelling of Object.values(spellingsByEvidence).flat()) {
+        terms.push({ allergenId, kind, spelling, isWholeItem: wholeItemSpellings.has(spelling) });
+      }
+    }
+  }
+  return terms;
 }

@@ -1,10 +1,9 @@
 import { getConfusableCharacters } from './confusableCharacters';
+import { ILLEGIBLE_CHARACTER } from '../text/characterFolding';
 
 export const CONFUSABLE_COST = 0.5;
 /** OCR drops a character, at a fold or at the edge of the photo, more often than it invents one. */
 const DROPPED_COST = 0.75;
-/** AI read prints this for a character that it cannot read. */
-const ILLEGIBLE_CHARACTER = '〓';
 
 /**
  * Returns the Levenshtein distance of two keys, weighted by how often OCR makes each edit, or

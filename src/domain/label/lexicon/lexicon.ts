@@ -1,13 +1,13 @@
 import { createLazyGetter } from '@/domain/dictionary/createLazyGetter';
 import type { DictionaryEntry } from '@/domain/dictionary/dictionaryEntry';
-import { getAllEntries, getEntry } from '@/domain/dictionary/entries';
+import { getAllEntries } from '@/domain/dictionary/entries';
 
 import { readAllergenTerms, type AllergenTerm } from './allergenTerms';
-import { generateMisreadTerms } from './misreadTerms';
+import { generateMisreadTerms, type MisreadTerm } from './misreadTerms';
 import additiveSpellings from '../data/additiveSpellings.json';
 import ambiguousAdditiveNames from '../data/ambiguousAdditiveNames.json';
 import commonFoods from '../data/commonFoods.json';
-import { toKey } from '../text/normalizeText';
+import { toKey } from '../text/characterFolding';
 
 /** Whether an additive's name also denotes a food, and which it means in a list with no slash. */
 export type Ambiguity = 'none' | 'usuallyAdditive' | 'usuallyFood';
@@ -58,16 +58,16 @@ function addIngredient(wordsByKey: Map<string, Word>, spelling: string): Word {
 }
 
 function addAdditiveNames(wordsByKey: Map<string, Word>): void {
-  for (const entry of getAllEntries()) {
-    for (const name of entry.names.concat(entry.spellingVariants)) {
-      addIngredient(wordsByKey, name).entry ??= entry;
-    }
+  function addNames(names: readonly string[], entry: DictionaryEntry): void {
+    names.forEach((name) => (addIngredient(wordsByKey, name).entry ??= entry));
   }
-  for (const [entryId, spellings] of Object.entries(additiveSpellings.spellingsByEntryId)) {
-    spellings.forEach(
-      (spelling) => (addIngredient(wordsByKey, spelling).entry ??= getEntry(entryId)),
-    );
-  }
+
+  const spellingsByEntryId: Record<string, string[]> = additiveSpellings.spellingsByEntryId;
+  getAllEntries().forEach((entry) => {
+    addNames(entry.names, entry);
+    addNames(entry.spellingVariants, entry);
+    addNames(spellingsByEntryId[entry.id] ?? [], entry);
+  });
   for (const ambiguity of ['usuallyAdditive', 'usuallyFood'] as const) {
     for (const name of ambiguousAdditiveNames[ambiguity]) {
       addIngredient(wordsByKey, name).ambiguity = ambiguity;
@@ -76,15 +76,15 @@ function addAdditiveNames(wordsByKey: Map<string, Word>): void {
 }
 
 function addAllergenTerms(wordsByKey: Map<string, Word>): void {
-  const misreadTerms = readAllergenTerms().flatMap((term) => {
+  const misreadTerms: MisreadTerm[] = [];
+  readAllergenTerms().forEach((term) => {
     const word = addWord(wordsByKey, toKey(term.spelling), term.spelling);
     // えび and エビ have one key. The first term has the strongest kind.
-    if (word.allergenTerms.some(({ allergenId }) => allergenId === term.allergenId)) {
-      return [];
+    if (!word.allergenTerms.some(({ allergenId }) => allergenId === term.allergenId)) {
+      word.allergenTerms.push(term);
+      word.isIngredient ||= term.kind !== 'prose';
+      misreadTerms.push(...generateMisreadTerms(word.key, term));
     }
-    word.allergenTerms.push(term);
-    word.isIngredient ||= term.kind !== 'prose';
-    return generateMisreadTerms(word.key, term);
   });
   for (const { key, term } of misreadTerms) {
     if (!wordsByKey.has(key)) {

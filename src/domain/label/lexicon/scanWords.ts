@@ -17,6 +17,11 @@ export interface ScannedText extends NormalizedText {
 
 const MAX_JOINED_LENGTH = 10;
 
+/** りんご酸味料 and りんご酸化防止剤 have lost a separator, and neither holds the additive リンゴ酸. */
+function takesStartOfUse(key: string, end: number): boolean {
+  return key[end - 1] === '酸' && (key.startsWith('味料', end) || key.startsWith('化防止', end));
+}
+
 export function scanWords(text: NormalizedText): ScannedText {
   const { branchByFirstCode } = getLexicon();
   const { key } = text;
@@ -26,7 +31,7 @@ export function scanWords(text: NormalizedText): ScannedText {
   let start = 0;
 
   function addIfPresent(word: Word): void {
-    if (key.startsWith(word.key, start)) {
+    if (key.startsWith(word.key, start) && !takesStartOfUse(key, start + word.key.length)) {
       const match = { start, end: start + word.key.length, word };
       words.push(match);
       wordByStart[start] ??= match;

@@ -24,6 +24,8 @@ const MIN_RARE_COUNT = 3;
 /** Room between two cells for marks and for a cell that OCR misread. */
 const MAX_CELL_DISTANCE = 8;
 
+/** The marks for "contained" and "absent". */
+const MARK_PATTERNS = [/[●○◯〇]/, /[×✕]/];
 const DECLARATION_END_PATTERN = toKeyPattern(/^(?:を?含|由来)/);
 const DECLARATION_START_PATTERN = toKeyPattern(/部に$/);
 
@@ -64,17 +66,18 @@ function isGrid(text: ScannedText, field: Field, cells: WordMatch[]): boolean {
   const end = cells.at(-1)?.end ?? 0;
   // OCR often drops the colored cells, which leaves the names that few products contain.
   const isPartialGrid =
-    field.kind === 'allergens' &&
+    (field.kind === 'allergens' || field.kind === 'other') &&
     rareCount >= MIN_RARE_COUNT &&
     !/[,・]/.test(text.key.slice(start, end));
-  return (
-    (mandatoryCount >= MIN_MANDATORY_COUNT ||
-      allergenIds.length >= MIN_ALLERGEN_COUNT ||
-      isPartialGrid) &&
-    !(isListField(field) && start === field.start) &&
-    !DECLARATION_START_PATTERN.test(text.key.slice(Math.max(0, start - 2), start)) &&
-    !DECLARATION_END_PATTERN.test(text.key.slice(end, end + MAX_CELL_DISTANCE))
-  );
+  // 卵○ 乳× 小麦○: the text does not show whether a mark is that of the name before or after it.
+  const hasMarks = MARK_PATTERNS.every((pattern) => pattern.test(text.plain.slice(start, end + 2)));
+  const hasMostNames =
+    mandatoryCount >= MIN_MANDATORY_COUNT || allergenIds.length >= MIN_ALLERGEN_COUNT;
+  const isInList =
+    (isListField(field) && start === field.start) ||
+    DECLARATION_START_PATTERN.test(text.key.slice(Math.max(0, start - 2), start)) ||
+    DECLARATION_END_PATTERN.test(text.key.slice(end, end + MAX_CELL_DISTANCE));
+  return (hasMostNames || isPartialGrid || hasMarks) && !isInList;
 }
 
 /** Tests for names that nothing attaches to a list: no separator, and no ingredient around them. */

@@ -1,6 +1,6 @@
 import { isParticle } from './wordContext';
 import fieldHeadings from '../data/fieldHeadings.json';
-import { toKeyPattern } from '../text/characterFolding';
+import { isClosingBracket, isOpeningBracket, toKeyPattern } from '../text/characterFolding';
 import {
   findMatches,
   getMatchSpan,
@@ -31,27 +31,34 @@ const HEADING_RULES: HeadingRule[] = [
   { kind: 'name', pattern: toKeyPattern(/(?:種類別)?名称|[商製]?品名|種類別/g) },
   // Any one character of 原材料名 may be misread.
   { kind: 'ingredients', pattern: toKeyPattern(/原?材料名|原材.名|原.?料名/g) },
+  // 原材料 and 材料:, but not 原材料の一部に or 漬け原材料(…).
   {
     kind: 'ingredients',
     pattern: toKeyPattern(/原材料(?!の一部|[(中[]|配合)|(?:原料|材料)(?=[:\]])/g),
     needsBoundary: true,
     occursInProse: true,
   },
+  // 添加物, but not a claim such as 添加物不使用.
   {
     kind: 'additives',
     pattern: toKeyPattern(/(?<!無)(?:食品)?添加物名?(?![不無等]|など|[はを]使)/g),
     occursInProse: true,
   },
+  // アレルギー物質, alone or after 本品に含まれる.
   {
     kind: 'allergens',
     pattern: toKeyPattern(
-      /(?:(?:本品|本製品|原材料)中?に)?(?:含まれ(?:てい)?る)?(?:アレルギー(?:物質|情報|表示)|アレルゲン(?:情報|表示)?|特定原材料等?)/g,
+      /(?:(?:本品|本製品|原材料)中?に)?(?:含まれ(?:てい)?る)?/g,
+      /アレルギー(?:物質|情報|表示)|アレルゲン(?:情報|表示)?|特定原材料等?/,
     ),
   },
   { kind: 'other', pattern: toKeyPattern(new RegExp(fieldHeadings.otherHeadings.join('|'), 'g')) },
+  // A nutrient is a heading only before its amount: たんぱく質 2g, but not 乳たんぱく質.
   {
     kind: 'other',
-    pattern: toKeyPattern(/(?:エネルギー|熱量|(?:たんぱく|たん白|蛋白|脂)質)(?=:?\d)/g),
+    pattern: toKeyPattern(
+      /(?:エネルギー|熱量|アルコール分|(?:たんぱく|たん白|蛋白|脂)質)(?=:?\d)/g,
+    ),
     needsBoundary: true,
   },
 ];
@@ -62,7 +69,7 @@ interface Heading extends Span {
 
 /** Extends a heading over the marks that set it off: 【名称】, 名称:, 名称/. */
 function includeDecoration(key: string, { kind, start, end }: Heading): Heading {
-  const isBracketed = /^[([][)\]]$/.test(key.charAt(start - 1) + key.charAt(end));
+  const isBracketed = isOpeningBracket(key.charAt(start - 1)) && isClosingBracket(key.charAt(end));
   const padding = isBracketed ? 1 : 0;
   const hasSeparator = /[:/・]/.test(key.charAt(end + padding));
   return { kind, start: start - padding, end: end + padding + (hasSeparator ? 1 : 0) };

@@ -1,10 +1,13 @@
 import { isListField, type Field } from './findFields';
-import { findStrayList } from './findStrayList';
+import { findStrayList, type StrayList } from './findStrayList';
 import type { ScannedText } from '../lexicon/scanWords';
 import type { PrefixedSpan } from '../text/joinSpans';
 import { findUnmaskedSpans, isLineStart, splitSpan, type Span } from '../text/normalizedText';
 
+export type ListSpan = PrefixedSpan & Partial<StrayList>;
+
 const END_LENGTH = 60;
+/** A separator or an open bracket at the end: 砂糖、 or たれ(みそ. */
 const UNFINISHED_END_PATTERN = /(?:[,・/]|[([][^()[\]]*)$/;
 
 function endsUnfinished(text: ScannedText, span: Span | undefined): boolean {
@@ -54,14 +57,10 @@ function getHeadingPrefix(field: Field, isFirstListField: boolean): string {
 }
 
 /** Collects the pieces of the list from the text that `mask` leaves, whichever field they are in. */
-export function findListSpans(
-  text: ScannedText,
-  fields: Field[],
-  mask: Uint8Array,
-): PrefixedSpan[] {
+export function findListSpans(text: ScannedText, fields: Field[], mask: Uint8Array): ListSpan[] {
   const firstListField = fields.find(isListField);
   const hasIngredientsHeading = fields.some(({ kind }) => kind === 'ingredients');
-  const listSpans: PrefixedSpan[] = [];
+  const listSpans: ListSpan[] = [];
   // OCR can return the column of headings before the column of values.
   let isListFieldEmpty = false;
 

@@ -1,4 +1,6 @@
+import { isBullet } from './wordContext';
 import { isLegalName } from '../lexicon/allergenTerms';
+import { isUse } from '../lexicon/lexicon';
 import { getLongestWords, type ScannedText, type WordMatch } from '../lexicon/scanWords';
 import { toKeyPattern } from '../text/characterFolding';
 
@@ -15,8 +17,24 @@ const CONJUNCTION_PATTERN = toKeyPattern(
 );
 const COMMA_PATTERN = /^,(?:[^,・/:。()[\]]{1,8},)?$/;
 
-function getConnector(text: ScannedText, start: number, end: number): Connector | null {
-  if (text.gaps[end] === 'blankLine' || text.gaps[start] === 'blankLine') {
+/** Tests for a ・ that starts a sentence on the line after a list: 砂糖、卵⏎・乳は不使用. */
+function isBeforeBullet(text: ScannedText, name: WordMatch): boolean {
+  if (!isBullet(text, name.end)) {
+    return false;
+  }
+  const previousCharacter = text.key.charAt(name.start - 1);
+  const canBeInStatement =
+    previousCharacter === '。' || isAllergenName(name) || isUse(name.word.entry);
+  return previousCharacter === ',' || !canBeInStatement;
+}
+
+function getConnector(text: ScannedText, previous: WordMatch, end: number): Connector | null {
+  const start = previous.end;
+  if (
+    text.gaps[end] === 'blankLine' ||
+    text.gaps[start] === 'blankLine' ||
+    isBeforeBullet(text, previous)
+  ) {
     return null;
   }
   if (start === end) {
@@ -40,9 +58,11 @@ export function findNameRuns(text: ScannedText): RunName[][] {
   const runs: RunName[][] = [];
   let run: RunName[] = [];
   for (const { start, end, word } of getLongestWords(text, { start: 0, end: text.key.length })) {
-    if (word.isIngredient && !(word.key.length === 1 && word.allergenTerms[0]?.isWholeItem)) {
+    // The フ of フリー is not the food ふ.
+    const isStrayCharacter = word.key.length === 1 && word.allergenTerms[0]?.isWholeItem;
+    if (word.isIngredient && !isStrayCharacter) {
       const previousName = run.at(-1);
-      const connector = previousName ? getConnector(text, previousName.end, start) : null;
+      const connector = previousName ? getConnector(text, previousName, start) : null;
       if (connector === null) {
         run = [];
         runs.push(run);

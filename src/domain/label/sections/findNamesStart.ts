@@ -1,11 +1,13 @@
 import { isAllergenName, type RunName } from './findNameRuns';
+import { isBullet } from './wordContext';
 import { isUse } from '../lexicon/lexicon';
 import type { ScannedText } from '../lexicon/scanWords';
 import { isListSeparator } from '../text/characterFolding';
 import { isClauseBoundary, isLineStart } from '../text/normalizedText';
 
 const TOPIC_LENGTH = 5;
-const TOPIC_PATTERN = /(?:は|(?:ライン|工場|設備|施設)で|中(?=[、,]))[、,]?$/;
+/** The words before the names of a sentence: 本品は、, 同じラインで, 特定原材料中、. */
+const TOPIC_PATTERN = /(?:は|のうち|(?:ライン|工場|設備|施設)で|中(?=[、,]))[、,]?$/;
 
 /** Walks left from the last name for as long as `isJoined` accepts the name before. */
 function findChainStart(
@@ -66,7 +68,7 @@ export function findNamesStart(text: ScannedText, run: RunName[], listStarts: Se
   const startsSentence =
     conjoinedStart === run.at(-1)?.start &&
     isClauseBoundary(text, start) &&
-    !isListSeparator(text.key.charAt(start - 1)) &&
+    (!isListSeparator(text.key.charAt(start - 1)) || isBullet(text, start - 1)) &&
     !listStarts.has(start);
   return startsSentence || followsTopic(text, start) ? start : conjoinedStart;
 }

@@ -9,6 +9,7 @@ import {
 
 /** A longer value has lines from another row in it. */
 const MAX_WRAPPED_NAME_LENGTH = 24;
+/** What a list has and a name lacks: a separator, an origin or an open bracket. */
 const LIST_PATTERN = /[,/]|製造|[国県]産\)|\([^()]*$/;
 
 function findEnd(field: Span, isEnd: (index: number) => boolean): number {

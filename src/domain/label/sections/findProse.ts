@@ -1,6 +1,6 @@
 import { isListedIngredient } from './wordContext';
 import { getLongestWords, type ScannedText, type WordMatch } from '../lexicon/scanWords';
-import { isListSeparator, isOpeningBracket } from '../text/characterFolding';
+import { isListSeparator, isOpeningBracket, joinAlternatives } from '../text/characterFolding';
 import {
   findMatches,
   getMatchSpan,
@@ -12,15 +12,32 @@ import {
 // These patterns match `plain`: in a key, the ending ます would also match カカオマス.
 const SENTENCE_OPENER =
   /本[製商]?品|この[製商]品|当工場|開[封栓]後|直射日光|高温多湿|要冷[蔵凍]|お好みで|万一|写真は/;
-const SENTENCE_ENDING =
-  /[いしりきれえげみめちて]ま(?:す|した)|ません|ください|下さい|です(?!り)|は(?=[、,])|(?<=(?:設備|ライン|施設|工場)で)(?:製造|生産)/;
+const SENTENCE_ENDING = joinAlternatives([
+  // あります and しました, but not the fish にじます.
+  /[いしりきれえげみめちて]ま(?:す|した)|ません|[くぐ]ださい|下さい|です(?!り)/,
+  // A topic: 原料の魚は、
+  /は(?=[、,])/,
+  // 共通の設備で製造
+  /(?<=(?:設備|ライン|施設|工場)で)(?:製造|生産)/,
+]);
+/** What joins an ending to the next clause: ありますが、. */
 const CONJUNCTION = /(?:ので|から|[がら](?=[、,]))?[、,]?/;
-const OTHER_CUE =
-  /株式会社|有限会社|\([株有]\)|工場|〒|TEL|電話|お客様|https?:|www|[市区郡町村][^\d,、()]{0,8}\d+[-−ー丁番]|[をは]避け|をさけ|[でて]保存(?!料)|召し?上が|乳児用|月(?:頃|ごろ|から)|に記載/;
+const MID_CLAUSE_CUE = joinAlternatives([
+  /株式会社|有限会社|\([株有]\)|工場/,
+  /〒|TEL|電話|お客様|https?:|www/,
+  // An address: 港区芝1-
+  /[市区郡町村][^\d,、()]{0,8}\d+[-−ー丁番]/,
+  // 冷暗所で保存
+  /[をは]避け|をさけ|[でて]保存(?!料)/,
+  // 7か月頃から, 枠外に記載
+  /召し?上が|乳児用|月(?:頃|ごろ|から)|に記載/,
+]);
+/** Group 1 is an opener, and group 2 is an ending. */
 const CUE_PATTERN = new RegExp(
-  `(${SENTENCE_OPENER.source})|(${SENTENCE_ENDING.source})${CONJUNCTION.source}|${OTHER_CUE.source}`,
+  `(${SENTENCE_OPENER.source})|(${SENTENCE_ENDING.source})${CONJUNCTION.source}|${MID_CLAUSE_CUE.source}`,
   'g',
 );
+const HIRAGANA_PATTERN = /[ぁ-ん]/;
 
 /** No real clause is longer, and the limit keeps text without any punctuation linear. */
 const MAX_CLAUSE_LENGTH = 60;
@@ -60,8 +77,11 @@ function findProseEnd(text: ScannedText, cueEnd: number, maxEnd: number): number
 export function extendToSentence(text: ScannedText, statement: Span): Span {
   const followsComma = text.key.charAt(statement.start - 1) === ',';
   const start = followsComma ? statement.start - 1 : statement.start;
-  const followsListItem = followsComma && !'はで'.includes(text.plain.charAt(start - 1));
-  const followsParticle = !followsListItem && /[ぁ-ん]/.test(text.plain.charAt(start - 1));
+  const previousCharacter = text.plain.charAt(start - 1);
+  const followsListItem =
+    text.wordByEnd[start]?.word.isIngredient ||
+    (followsComma && !'はで'.includes(previousCharacter));
+  const followsParticle = !followsListItem && HIRAGANA_PATTERN.test(previousCharacter);
   return {
     start: followsParticle ? findProseStart(text, start - 1, start - MAX_CLAUSE_LENGTH) : start,
     end: statement.end,

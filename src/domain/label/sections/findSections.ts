@@ -1,5 +1,5 @@
 import { findAllergenGridCells } from './findAllergenGrid';
-import { findFields, isListField } from './findFields';
+import { findFields } from './findFields';
 import { findListSpans } from './findListSpans';
 import { findProductName } from './findProductName';
 import { extendToSentence, findProse } from './findProse';
@@ -19,13 +19,17 @@ export interface LabelSections {
   productNames: Span[];
   /** The pieces of the ingredient list, in the order of the text. */
   listSpans: PrefixedSpan[];
+  /** The list spans that are far from the rest of the list, and may be other text of the pack. */
+  doubtfulSpans: Span[];
   statements: Statement[];
   /** The list spans under アレルギー物質, where bare names say what 含む says. */
   summaries: Span[];
+  hasIngredientsField: boolean;
   hasAllergenGrid: boolean;
 }
 
 const NEGATING_PREFIX_PATTERN = /[,・]?無/g;
+/** The (28品目中) after アレルギー物質. */
 const SCOPE_NOTE_PATTERN = /\(?\d{1,2}品(?:目中|目対象|目|中)\)?/g;
 
 /** Finds the claims that put the negation first: 無香料. */
@@ -62,10 +66,7 @@ function createNonListMask(
 /** Separates the ingredient list from the other fields, from prose and from allergen statements. */
 export function findSections(text: ScannedText): LabelSections {
   const fields = findFields(text);
-  const statements = findStatements(
-    text,
-    new Set(fields.filter(isListField).map(({ start }) => start)),
-  );
+  const statements = findStatements(text, fields);
   const gridCells = findAllergenGridCells(text, fields, statements);
   const productNames = fields
     .filter(({ kind }) => kind === 'name')
@@ -73,10 +74,10 @@ export function findSections(text: ScannedText): LabelSections {
   const mask = createNonListMask(text, statements, gridCells);
 
   // A food with one ingredient may omit 原材料名, and then its name is the list.
-  const hasIngredients = fields.some(
+  const hasIngredientsField = fields.some(
     ({ kind, start, end }) => kind === 'ingredients' && start < end,
   );
-  const nameSpans = hasIngredients
+  const nameSpans = hasIngredientsField
     ? []
     : productNames.flatMap((name) => findUnmaskedSpans(name, mask));
   productNames.forEach(({ start, end }) => mask.fill(1, start, end));
@@ -89,8 +90,10 @@ export function findSections(text: ScannedText): LabelSections {
   return {
     productNames,
     listSpans: [...nameSpans, ...listSpans].sort((first, second) => first.start - second.start),
+    doubtfulSpans: hasIngredientsField ? listSpans.filter(({ isDoubtful }) => isDoubtful) : [],
     statements,
     summaries: listSpans.filter(({ start }) => summaryMask[start] === 1),
+    hasIngredientsField,
     hasAllergenGrid: gridCells.length > 0,
   };
 }

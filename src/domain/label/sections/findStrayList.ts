@@ -12,12 +12,23 @@ import {
 } from '../text/normalizedText';
 
 const CONTEXT_LENGTH = 14;
+const MIN_CERTAIN_ITEM_COUNT = 4;
+/** The イソフラボン25mg after 大豆. */
 const NUTRIENT_AMOUNT_PATTERN = /^[^,/()\d]{0,7}\d+[mμ]g/;
+/** The 1個 after 卵. */
 const RECIPE_AMOUNT_PATTERN = /^:?約?\d+(?:k?g|ml|cc|個|本|枚)/;
+/** A separator before a digit belongs to a number or a date. */
 const SEPARATOR_PATTERN = /[,・/](?!\d)|\)/g;
+/** The を含む製品 or は使用していません of an allergen statement, which can follow a list. */
+const STATEMENT_PREDICATE_PATTERN = /^.[含使]/;
 /** Additive names that a pack also prints as nutrients, warnings or packaging materials. */
 const WIDELY_PRINTED_PATTERN =
   /^(?:ビタミン|葉酸|ナイアシン|ビオチン|カテキン|カフェイン|アルコール|炭酸$|酸素|[a-z]+\d*$)/;
+
+export interface StrayList extends Span {
+  /** True for a few words that can also be a flavor's name or a serving suggestion: ごま たっぷり. */
+  isDoubtful: boolean;
+}
 
 export interface StrayListContext {
   /** Where the field's own value ends. */
@@ -31,7 +42,7 @@ export interface StrayListContext {
   nextListStart: number | undefined;
 }
 
-/** Tests for a row of a nutrition table or a recipe: 大豆イソフラボン 25mg, 卵 1個. */
+/** Tests for a row of a nutrition table or a recipe. */
 function hasAmount(text: ScannedText, { end }: WordMatch): boolean {
   const following = text.key.slice(end, end + CONTEXT_LENGTH);
   return (
@@ -42,7 +53,8 @@ function hasAmount(text: ScannedText, { end }: WordMatch): boolean {
 
 /** Tests for a word that is a whole line of a list, as opposed to a part of a name like 桃屋. */
 function isWholeLine(text: ScannedText, { start, end }: WordMatch): boolean {
-  const lineStart = text.key.charAt(start - 1) === '(' ? start - 1 : start;
+  const lineStart =
+    /[(,]/.test(text.key.charAt(start - 1)) && !hasGapBefore(text, start) ? start - 1 : start;
   return (
     hasGapBefore(text, lineStart) && (hasGapBefore(text, end) || /[()]/.test(text.key.charAt(end)))
   );
@@ -56,11 +68,14 @@ function isWidelyPrinted(text: ScannedText, { start, word }: WordMatch): boolean
 function continuesAsSentence(text: ScannedText, { end }: Span): boolean {
   const nextWord = text.wordByStart[end + 1];
   return (
-    text.key.charAt(end) === ',' && nextWord !== undefined && isFollowedByParticle(text, nextWord)
+    text.key.charAt(end) === ',' &&
+    nextWord !== undefined &&
+    isFollowedByParticle(text, nextWord) &&
+    !STATEMENT_PREDICATE_PATTERN.test(text.plain.slice(nextWord.end, nextWord.end + CONTEXT_LENGTH))
   );
 }
 
-/** Returns each list separator with the characters on both sides. A date has none. */
+/** Returns each list separator with the characters on both sides. */
 function findSeparatorSpans(text: ScannedText, passage: Span): Span[] {
   return findMatches(getKey(text, passage), SEPARATOR_PATTERN).map((match) => {
     const index = passage.start + match.index;
@@ -116,7 +131,7 @@ export function findStrayList(
   text: ScannedText,
   passage: Span,
   context: StrayListContext,
-): Span | null {
+): StrayList | null {
   const ingredients = getLongestWords(text, passage).filter(
     (match) => isListedIngredient(text, match) && !hasAmount(text, match),
   );
@@ -125,21 +140,38 @@ export function findStrayList(
   const isExpectedAt = ({ start }: Span): boolean =>
     context.isListExpected && start >= context.valueEnd;
 
-  const isList =
-    wordHalves.length > 0 ||
-    (context.isListUnfinished && separators.some(isExpectedAt)) ||
-    ingredients.some(
-      (match) =>
-        canStandAlone(match.word) &&
-        !isWidelyPrinted(text, match) &&
-        (isExpectedAt(match) || isWholeLine(text, match)),
-    ) ||
-    (ingredients.length > 0 &&
-      separators.some(({ end }) => text.key.charAt(end - 1) !== ')') &&
-      !continuesAsSentence(text, passage));
-  // On the heading's own line, a single character is a part of a company's name.
-  const anchors = ingredients.filter(
-    ({ start, word }) => start >= context.valueEnd || canStandAlone(word),
+  const continuesList =
+    wordHalves.length > 0 || (context.isListUnfinished && separators.some(isExpectedAt));
+  const hasPlainItem = ingredients.some(
+    (match) =>
+      canStandAlone(match.word) &&
+      !isWidelyPrinted(text, match) &&
+      (isExpectedAt(match) || isWholeLine(text, match)),
   );
-  return isList ? trimToEvidence(text, passage, [...anchors, ...separators, ...wordHalves]) : null;
+  const hasSeparatedItems =
+    ingredients.length > 0 &&
+    separators.some(({ end }) => text.key.charAt(end - 1) !== ')') &&
+    !continuesAsSentence(text, passage);
+  if (!continuesList && !hasPlainItem && !hasSeparatedItems) {
+    return null;
+  }
+  // On the heading's own line, the 桃 of 桃屋 and the bracket of (100g当たり) are the field's value.
+  const items = ingredients.filter(
+    (match) =>
+      match.start >= context.valueEnd || canStandAlone(match.word) || isWholeLine(text, match),
+  );
+  const itemSeparators = separators.filter(
+    ({ start }) => start >= context.valueEnd || (items[0]?.start ?? Infinity) < context.valueEnd,
+  );
+  const evidence = [...items, ...itemSeparators, ...wordHalves];
+  if (evidence.length === 0) {
+    return null;
+  }
+  const span = trimToEvidence(text, passage, evidence);
+  const leadsIntoList = context.nextListStart !== undefined && span.end === passage.end;
+  const isCertain =
+    continuesList ||
+    items.some(isExpectedAt) ||
+    (hasSeparatedItems && (leadsIntoList || items.length >= MIN_CERTAIN_ITEM_COUNT));
+  return { ...span, isDoubtful: !isCertain };
 }

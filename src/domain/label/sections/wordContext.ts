@@ -1,5 +1,5 @@
 import type { ScannedText, WordMatch } from '../lexicon/scanWords';
-import { isClauseBoundary } from '../text/normalizedText';
+import { hasGapBefore, isClauseBoundary } from '../text/normalizedText';
 
 const PARTICLES = 'をとはがにでのやも';
 /** The lexicon has only the start of some words: チョコ of チョコレートが. */
@@ -10,6 +10,13 @@ const HIRAGANA_PAIR_PATTERN = /^[ぁ-ん]{2}$/;
 
 export function isParticle(character: string): boolean {
   return character !== '' && PARTICLES.includes(character);
+}
+
+/** Tests for a ・ with whitespace before it but not after it. */
+export function isBullet(text: ScannedText, index: number): boolean {
+  return (
+    text.key.charAt(index) === '・' && hasGapBefore(text, index) && !hasGapBefore(text, index + 1)
+  );
 }
 
 /** Tests for a word that is part of a sentence: 牛乳と混ぜて. In 砂糖 はちみつ, は starts a word. */

@@ -1,8 +1,8 @@
 import type { AllergenHit } from '../allergens/allergenHit';
 import type { SpellingSuggestion } from '../labelAnalysis';
+import { toKey } from '../text/characterFolding';
 import { toLabelToken } from '../text/labelToken';
 import { getKey, type NormalizedText, type Span } from '../text/normalizedText';
-import { toKey } from '../text/normalizeText';
 
 interface Correction extends Span {
   replacement: string;

@@ -7,7 +7,7 @@ import commonAdditiveNames from '../data/commonAdditiveNames.json';
 import { isLegalName } from '../lexicon/allergenTerms';
 import { CONFUSABLE_COST, getEditDistance } from '../lexicon/editDistance';
 import { isUse, type Word } from '../lexicon/lexicon';
-import { toKey } from '../text/normalizeText';
+import { toKey } from '../text/characterFolding';
 
 /** A shorter name is one edit from too many other words. */
 const LONG_NAME_LENGTH = 5;
@@ -18,7 +18,9 @@ const RARE_NAME_EDIT_RATIO = 0.25;
 /** Less than any edit, so that the context only decides between near ties. */
 const CONTEXT_BONUS = 0.3;
 
+/** VC or CMC. */
 const ABBREVIATION_PATTERN = /^[a-z]{1,3}$/;
+/** What tells the members of a series apart: the 102 of 赤102, the B1 or C of a vitamin. */
 const DESIGNATION_PATTERN = /[a-z]?\d+|(?<=ビタミン)[a-z]/;
 const DIGITS_PATTERN = /\d+/;
 
@@ -86,9 +88,12 @@ export function findIntendedAdditive(key: string, ingredient: Ingredient): Word 
     .sort(
       (first, second) => first.cost - second.cost || getRank(first.word) - getRank(second.word),
     );
-  // Frequency must not choose between two salts such as 亜硫酸Na and 亜硝酸Na.
-  const isTie = secondBest?.cost === best?.cost && secondBest?.word.entry !== best?.word.entry;
-  return isTie && findSalt(key) !== undefined ? undefined : best?.word;
+  if (best === undefined) {
+    return undefined;
+  }
+  // Frequency must not choose between two salts: 亜硫酸Na and 亜硝酸Na, クエン酸Na and クエン酸Ca.
+  const isTie = secondBest?.cost === best.cost && secondBest.word.entry !== best.word.entry;
+  return isTie && findSalt(best.word.key) && findSalt(secondBest.word.key) ? undefined : best.word;
 }
 
 /** Only a long legal name allows a whole edit, which would turn 大麦でん粉 into 小麦でん粉. */

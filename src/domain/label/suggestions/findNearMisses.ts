@@ -4,7 +4,7 @@ import { findSalt, isSeasoningSubgroup } from '../additives/qualifiers';
 import type { Item } from '../items/parseItems';
 import { findWord, type Word } from '../lexicon/lexicon';
 import { getLongestWords, type ScannedText } from '../lexicon/scanWords';
-import { toKeyPattern } from '../text/characterFolding';
+import { ILLEGIBLE_CHARACTER, toKey, toKeyPattern } from '../text/characterFolding';
 import { getPrintedText } from '../text/labelToken';
 import { getKey, hasGapBefore, splitSpan, type Span } from '../text/normalizedText';
 
@@ -21,22 +21,17 @@ const MIN_EMBEDDED_NAME_LENGTH = 4;
 const SEASONING_KEY = '調味料';
 /** 米でん粉 is a food, although it is near 加工でん粉. */
 const FOOD_ENDING_PATTERN = toKeyPattern(
-  /(?:でん粉|でんぷん|澱粉|調味[料液油]|アルコール|ソース|エキス|パウダー|ペースト|粉末|[油脂糖品汁])$/,
+  /(?:でん粉|でんぷん|澱粉|調味[料液油]|アルコール|ソース|エキス|パウダー|ペースト|オイル|フレーク|粉末|果汁|[油脂糖品汁]){1,2}$/,
 );
 
 function findIntendedWord(key: string, ingredient: Ingredient): Word | undefined {
   if (key.length < MIN_KEY_LENGTH || key.length > MAX_KEY_LENGTH || findWord(key)?.isIngredient) {
     return undefined;
   }
-  if (
-    ingredient.position !== 'afterSlash' &&
-    FOOD_ENDING_PATTERN.test(key) &&
-    !key.includes('〓')
-  ) {
-    return undefined;
-  }
-  const additiveWord =
-    ingredient.position === 'beforeSlash' ? undefined : findIntendedAdditive(key, ingredient);
+  const looksLikeFood = FOOD_ENDING_PATTERN.test(key) && !key.includes(ILLEGIBLE_CHARACTER);
+  const canBeAdditive =
+    ingredient.position === 'afterSlash' || (ingredient.position === 'unmarked' && !looksLikeFood);
+  const additiveWord = canBeAdditive ? findIntendedAdditive(key, ingredient) : undefined;
   return additiveWord ?? findIntendedAllergenTerm(key);
 }
 
@@ -45,14 +40,15 @@ function createNearMisses({ start, end }: Span, item: Item, word: Word | undefin
 }
 
 /**
- * Offers the separators that would free a whole additive name from the text around it. A salt is
- * left alone, since one more character can make it another: 硝酸Na and 亜硝酸Na.
+ * Offers the separators that would free a whole additive name from the text around it. Salts and
+ * acids are left alone, since that text can make them another substance: 亜硝酸Na, クエン酸Na.
  */
 function findEmbeddedName(list: ScannedText, ingredient: Ingredient): NearMiss[] {
   const { start, end, item, key } = ingredient;
   const names = getLongestWords(list, ingredient).filter(
-    ({ word }) =>
+    ({ word, end: nameEnd }) =>
       word.entry !== null &&
+      !(word.key.endsWith('酸') && nameEnd < end) &&
       word.ambiguity !== 'usuallyFood' &&
       findSalt(word.key) === undefined &&
       word.key.length >= MIN_EMBEDDED_NAME_LENGTH,
@@ -69,14 +65,24 @@ function findEmbeddedName(list: ScannedText, ingredient: Ingredient): NearMiss[]
   return [{ start, end, item, word: firstName.word, replacement }];
 }
 
+/** Finds a misread allergen before the ending of a food's name: the ボーク of ボーク調味料. */
+function findMisreadStem({ start, key, item }: Ingredient): NearMiss[] {
+  const stem = key.slice(0, FOOD_ENDING_PATTERN.exec(key)?.index ?? 0);
+  const word = findWord(stem);
+  return word?.allergenTerms[0]?.kind === 'misread'
+    ? createNearMisses({ start, end: start + stem.length }, item, findWord(toKey(word.spelling)))
+    : [];
+}
+
 /** Whatever is left of the name before (アミノ酸等), it was 調味料. */
 function isDamagedSeasoning({ key, end, item, position }: Ingredient): boolean {
   const subgroup = end === item.end ? item.children[0] : undefined;
   return (
     position !== 'beforeSlash' &&
+    key !== SEASONING_KEY &&
     key.length <= SEASONING_KEY.length + 1 &&
     subgroup !== undefined &&
-    (isSeasoningSubgroup(subgroup.key) || subgroup.key.startsWith('アミノ'))
+    (isSeasoningSubgroup(subgroup.key) || subgroup.key.startsWith('アミ'))
   );
 }
 
@@ -85,8 +91,11 @@ export function findNearMisses(list: ScannedText, ingredient: Ingredient): NearM
   const word = isDamagedSeasoning(ingredient)
     ? findWord(SEASONING_KEY)
     : findIntendedWord(key, ingredient);
-  if (word !== undefined || !isAdditiveExpected || item.declaration !== null) {
+  if (word !== undefined || item.declaration !== null) {
     return createNearMisses(ingredient, item, word);
+  }
+  if (!isAdditiveExpected) {
+    return findMisreadStem(ingredient);
   }
   // Text from a neighboring column often shares an item with the name.
   const pieces =

@@ -4,7 +4,7 @@ import type { ItemHit } from '../allergens/allergenHit';
 import { isDefiniteTerm, type AllergenTerm } from '../lexicon/allergenTerms';
 import type { ScannedText } from '../lexicon/scanWords';
 import { createMask, getKey } from '../text/normalizedText';
-import { toKey } from '../text/normalizeText';
+import { normalizeText } from '../text/normalizeText';
 
 export interface UnknownNames {
   /** The first occurrence of each name that is no additive and shows no allergen. */
@@ -59,7 +59,11 @@ export function resolveUnknownNames(
   const revisedHits = hits.map((hit): ItemHit => {
     const nearMiss = hit.matchType === 'declared' ? nearMissByIndex[hit.start] : undefined;
     const intendedTerm = nearMiss && findTerm(nearMiss, hit);
-    if (nearMiss && !intendedTerm && !toKey(nearMiss.replacement).includes(getKey(list, hit))) {
+    if (
+      nearMiss &&
+      !intendedTerm &&
+      !normalizeText(nearMiss.replacement).key.includes(getKey(list, hit))
+    ) {
       // Accepting コラーゲン for 豚コラーゲン would delete an allergen.
       nearMisses.delete(nearMiss);
     }

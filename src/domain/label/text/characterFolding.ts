@@ -2,6 +2,9 @@ import { createLazyGetter } from '@/domain/dictionary/createLazyGetter';
 
 import characterFolding from '../data/characterFolding.json';
 
+/** AI read prints this for a character that it cannot read. */
+export const ILLEGIBLE_CHARACTER = '〓';
+
 const FIRST_HIRAGANA_CODE = 'ぁ'.charCodeAt(0);
 const LAST_HIRAGANA_CODE = 'ゖ'.charCodeAt(0);
 const HIRAGANA_TO_KATAKANA_OFFSET = 'ァ'.charCodeAt(0) - FIRST_HIRAGANA_CODE;
@@ -29,6 +32,24 @@ const getFoldedCharacters = createLazyGetter(() => {
  */
 export function foldCharacter(character: string): string {
   return getFoldedCharacters().get(character) ?? character;
+}
+
+const getFoldablePattern = createLazyGetter(() => {
+  const characters = [...getFoldedCharacters().keys(), characterFolding.spaces].join('');
+  return new RegExp(`[ ${characters.replace(/[\\\]-]/g, '\\$&')}]`, 'g');
+});
+
+/** Returns the key of a name from the data files, which are in NFKC. */
+export function toKey(name: string): string {
+  return name.replace(
+    getFoldablePattern(),
+    (character) => getFoldedCharacters().get(character) ?? '',
+  );
+}
+
+/** Combines patterns into one that matches any of them, so that each can have its own example. */
+export function joinAlternatives(patterns: RegExp[], flags = ''): RegExp {
+  return new RegExp(patterns.map(({ source }) => source).join('|'), flags);
 }
 
 /**

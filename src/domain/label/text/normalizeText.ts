@@ -5,6 +5,7 @@ import characterFolding from '../data/characterFolding.json';
 /** Zero-width characters, variation selectors, and the underscores of `_小麦_`. */
 export const INVISIBLE_PATTERN =
   /[_＿\u00ad\u200b-\u200f\u202a-\u202e\u2060\ufeff]|[\ufe00-\ufe0f]|\udb40[\udd00-\uddef]/g;
+/** Text pasted from a web page has tags such as <br>, while <原材料名> is a heading. */
 export const HTML_TAG_PATTERN = /<\/?[a-z][^<>\u3040-\u9fff]{0,200}>/gi;
 
 const HTML_LINE_BREAK_PATTERN = /^<\/?(?:br|p|div|tr|li)\b/i;
@@ -58,15 +59,6 @@ function extendGap(gap: Gap, whitespace: string): Gap {
     return 'blankLine';
   }
   return gap === 'lineBreak' || whitespace === '\n' ? 'lineBreak' : 'space';
-}
-
-/** Returns the key of a dictionary name, which has no markup and no detached voicing marks. */
-export function toKey(name: string): string {
-  let key = '';
-  for (let index = 0; index < name.length; index += 1) {
-    key += getCharacterForms(name.charAt(index)).key;
-  }
-  return key;
 }
 
 export function normalizeText(source: string): NormalizedText {
