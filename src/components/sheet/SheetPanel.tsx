@@ -115,6 +115,8 @@ const useStyles = createUseStyles(({ colors }) => ({
     maxWidth: contentColumn.maxWidth,
     alignSelf: 'center',
     backgroundColor: colors.background,
+    // In the dark theme, the scrim and the panel are almost the same color.
+    boxShadow: `0 -1px 0 ${colors.border}`,
   },
   handle: {
     ...corners.full,
