@@ -57,12 +57,18 @@ describe('precautionary statements', () => {
 });
 
 describe('sentences that name a contained allergen', () => {
-  it.each(['卵を使用しています。', '卵が入っています。', '本品には卵が含まれています。'])(
-    'reads %s as declared',
-    (sentence) => {
-      expect(getMatchTypes(`原材料名 米\n内容量 10g\n${sentence}`)).toEqual({ egg: 'declared' });
-    },
-  );
+  it.each([
+    '卵を使用しています。',
+    '卵が入っています。',
+    '本品には卵が含まれています。',
+    '本品は卵を含んでおります。',
+    '本品は卵を含有します。',
+    '本品には卵由来の成分が含まれます。',
+    '本品は卵を原料の一部に使用しています。',
+    '本品は卵入りです。',
+  ])('reads %s as declared', (sentence) => {
+    expect(getMatchTypes(`原材料名 米\n内容量 10g\n${sentence}`)).toEqual({ egg: 'declared' });
+  });
 
   it('reads the last item of a list typed as a sentence', () => {
     expect(getAllergenIds('原材料は小麦粉、卵、牛乳です')).toEqual(['wheat', 'egg', 'milk']);
@@ -76,6 +82,8 @@ describe('free-from claims', () => {
     'この商品は卵・乳・小麦を使わずに作りました',
     '小麦、卵は含まれていません',
     '小麦フリー',
+    '卵が入っていません',
+    '卵由来の成分を原料に配合しておりません',
     '特定原材料8品目（卵、乳、小麦、えび、かに、そば、落花生、くるみ）不使用',
     '保存料、着色料は使用しておりません',
     '香料無添加',
@@ -103,6 +111,7 @@ describe('free-from claims', () => {
     ['砂糖、バター 無添加ジャム', ['milk']],
     ['砂糖、卵 フリーズドライいちご', ['egg']],
     ['砂糖、卵\n\nを使用していません', ['egg']],
+    ['原材料名 くるみ・食塩不使用', ['walnut']],
     ['卵黄\n卵不使用', ['egg']],
     ['砂糖、ごま 保存料不使用', ['sesame']],
     ['米 さば 香料は使用していません', ['mackerel']],

@@ -64,9 +64,14 @@ function followsTopic(text: ScannedText, index: number): boolean {
  */
 export function findNamesStart(text: ScannedText, run: RunName[], listStarts: Set<number>): number {
   const conjoinedStart = findChainStart(run, isConjoined);
+  const lastNameStart = run.at(-1)?.start ?? conjoinedStart;
+  if (listStarts.has(conjoinedStart)) {
+    // 原材料名 くるみ・食塩不使用 is a list typed with ・.
+    return lastNameStart;
+  }
   const start = findChainStart(run, isEnumerated);
   const startsSentence =
-    conjoinedStart === run.at(-1)?.start &&
+    conjoinedStart === lastNameStart &&
     isClauseBoundary(text, start) &&
     (!isListSeparator(text.key.charAt(start - 1)) || isBullet(text, start - 1)) &&
     !listStarts.has(start);
