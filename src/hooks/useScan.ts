@@ -17,7 +17,8 @@ export type ScanLookup = LoadedScan | { status: 'loading' | 'missing' | 'failed'
 
 const ABSENT_SCAN_STATUSES = {
   idle: 'loading',
-  loading: 'loading',
+  reading: 'loading',
+  reanalyzing: 'missing',
   loaded: 'missing',
   failed: 'failed',
 } as const;

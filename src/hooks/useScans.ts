@@ -5,8 +5,11 @@ import type { Scan } from '@/domain/scan/scan';
 import { useStores } from '@/stores/storesContext';
 
 export interface ScanHistory {
+  /** `loading` includes the re-analysis after an update, which can change a search's results. */
   status: 'loading' | 'loaded' | 'failed';
-  /** Newest first. It grows while `status` is `loading`, and can be partial when that is `failed`. */
+  /** True for the first part of `loading`, in which `scans` still grows. */
+  isReading: boolean;
+  /** Newest first. It can be partial when `status` is `failed`. */
   scans: Scan[];
   retryLoad: () => void;
 }
@@ -23,7 +26,8 @@ export function useScans(): ScanHistory {
   }, [loadScans]);
 
   return {
-    status: loadStatus === 'idle' ? 'loading' : loadStatus,
+    status: loadStatus === 'loaded' || loadStatus === 'failed' ? loadStatus : 'loading',
+    isReading: loadStatus === 'idle' || loadStatus === 'reading',
     scans,
     retryLoad: () => void loadScans(),
   };

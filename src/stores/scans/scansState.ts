@@ -20,9 +20,10 @@ export interface ScanChanges extends Omit<ScanEdit, 'imageFileNames'> {
 
 /** Each change applies to the state at once and is stored in the background, in order. */
 export interface ScansState {
-  /** Newest first. Complete, and with current summaries, only when `loadStatus` is `loaded`. */
+  /** Newest first. */
   scans: Scan[];
-  loadStatus: 'idle' | 'loading' | 'loaded' | 'failed';
+  /** `scans` is complete from `reanalyzing` on, and its summaries are all current at `loaded`. */
+  loadStatus: 'idle' | 'reading' | 'reanalyzing' | 'loaded' | 'failed';
   unreadableCount: number;
   /** Scans whose latest state could not be stored. */
   failedScanIds: string[];

@@ -132,16 +132,19 @@ export function createScansStore(
         get().unsavedImageUris.get(fileName) ?? imageStore.getImageUri(fileName),
 
       async loadScans() {
-        if (get().loadStatus === 'loading' || get().loadStatus === 'loaded') {
+        if (get().loadStatus !== 'idle' && get().loadStatus !== 'failed') {
           return;
         }
-        set({ loadStatus: 'loading', unreadableCount: 0 });
+        set({ loadStatus: 'reading', unreadableCount: 0 });
         try {
           await runInBatches((await repository.listKeys()).reverse(), READ_BATCH_SIZE, readBatch);
           // Builds the index now, so that the first search does not have to.
           getTermIndex();
           const outdatedScans = get().scans.filter((scan) => !hasCurrentSummary(scan));
-          await runInBatches(outdatedScans, WRITE_BATCH_SIZE, reanalyzeBatch);
+          if (outdatedScans.length > 0) {
+            set({ loadStatus: 'reanalyzing' });
+            await runInBatches(outdatedScans, WRITE_BATCH_SIZE, reanalyzeBatch);
+          }
           set({ loadStatus: 'loaded' });
         } catch {
           set({ loadStatus: 'failed' });

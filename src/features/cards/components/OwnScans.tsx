@@ -5,7 +5,7 @@ import { InlineNotice } from '@/components/InlineNotice';
 import { ListRow } from '@/components/ListRow';
 import { ScanThumbnail } from '@/components/ScanThumbnail';
 import { Section } from '@/components/Section';
-import { findScansContaining } from '@/domain/result/findScansContaining';
+import { findScansContaining } from '@/domain/history/findScansContaining';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useScans } from '@/hooks/useScans';
 import { useFormatDate } from '@/i18n/useFormatDate';
@@ -28,16 +28,16 @@ export function OwnScans({
   const { t } = useTranslation();
   const formatDate = useFormatDate();
   const isLargeText = useIsLargeText();
-  const { status, scans, retryLoad } = useScans();
+  const { status, isReading, scans, retryLoad } = useScans();
   const matchingScans = useMemo(
-    // `scans` changes with every batch that loads, so the search waits for the last one.
+    // `scans` changes with every batch that is read, so the search waits for the last one.
     () =>
-      status === 'loading'
+      isReading
         ? []
         : findScansContaining(getCardSubject(itemId), scans).filter(
             ({ id }) => id !== excludedScanId,
           ),
-    [status, itemId, scans, excludedScanId],
+    [isReading, itemId, scans, excludedScanId],
   );
   if (matchingScans.length === 0 && status !== 'failed') {
     return null;

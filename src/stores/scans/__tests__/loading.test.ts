@@ -159,6 +159,16 @@ describe('after a change of the dictionary or matcher version', () => {
     expect([...newestOutdatedIds]).toEqual([undefined, 'scan-1', 'scan-101']);
   });
 
+  it('reports the re-analysis as a status of its own', async () => {
+    const store = createScansStore(await createSeededServices([OUTDATED_SEED]));
+    const loadStatuses = new Set();
+    store.subscribe(({ loadStatus }) => loadStatuses.add(loadStatus));
+
+    await store.getState().loadScans();
+
+    expect([...loadStatuses]).toEqual(['reading', 'reanalyzing', 'loaded']);
+  });
+
   it('writes nothing when the summaries are current', async () => {
     const services = await createSeededServices([{ rawText: '小麦粉' }]);
     const multiSet = jest.spyOn(services.keyValueStorage, 'multiSet');
