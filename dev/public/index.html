@@ -25,6 +25,14 @@
       textarea {
         outline: none;
       }
+      /* On a phone an icon never shrinks, and a field has no intrinsic minimum width. */
+      svg {
+        flex-shrink: 0;
+      }
+      input,
+      textarea {
+        min-width: 0;
+      }
       /* A phone's multiline field grows with its text. */
       textarea {
         field-sizing: content;

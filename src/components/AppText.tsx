@@ -8,10 +8,10 @@ import { type TextVariant, typography } from '@/theme/typography';
 
 const TITLE_VARIANTS: TextVariant[] = ['metric', 'display', 'title'];
 
-interface AppTextProps extends TextProps {
+export interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorToken;
-  align?: 'left' | 'center' | 'right';
+  align?: 'center';
 }
 
 export function AppText({

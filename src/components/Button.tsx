@@ -66,7 +66,7 @@ export function Button({
       aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[
         styles.button,
         styles[size],
@@ -75,11 +75,7 @@ export function Button({
       ]}
     >
       <View style={[styles.content, isBusy && styles.hidden]}>
-        {Icon && (
-          <View>
-            <Icon color={colors[foreground]} size={iconSizes[size]} />
-          </View>
-        )}
+        {Icon && <Icon color={colors[foreground]} size={iconSizes[size]} />}
         <AppText
           variant={textVariant}
           color={foreground}

@@ -10,7 +10,7 @@ import {
 
 import type { ColorPair } from '@/theme/colors';
 import { useTheme } from '@/theme/theme';
-import { corners, MIN_TOUCH_TARGET, spacing } from '@/theme/tokens';
+import { corners, iconSizes, MIN_TOUCH_TARGET, spacing } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 import { AvoidFlag } from './AvoidFlag';
@@ -19,13 +19,15 @@ import { Touchable } from './Touchable';
 
 const SIZES = {
   regular: { minHeight: 36, paddingHorizontal: spacing.md, iconSize: 15, textVariant: 'bodyBold' },
-  small: { minHeight: 28, paddingHorizontal: 10, iconSize: 13, textVariant: 'labelBold' },
+  small: {
+    minHeight: 28,
+    paddingHorizontal: 10,
+    iconSize: iconSizes.tiny,
+    textVariant: 'labelBold',
+  },
 } as const;
 
-interface ChipProps extends Pick<
-  AccessibilityProps,
-  'role' | 'aria-checked' | 'aria-expanded' | 'aria-label'
-> {
+interface ChipProps extends Pick<AccessibilityProps, 'role' | 'aria-checked' | 'aria-label'> {
   label: string;
   /** A second line below the label. */
   detail?: string;
@@ -66,11 +68,7 @@ export function Chip({
   };
   const content = (
     <>
-      {Icon && (
-        <View>
-          <Icon color={foreground} size={iconSize} />
-        </View>
-      )}
+      {Icon && <Icon color={foreground} size={iconSize} />}
       <View style={styles.texts}>
         <AppText variant={textVariant} style={{ color: foreground }}>
           {label}
@@ -86,11 +84,7 @@ export function Chip({
   );
 
   return onPress ? (
-    <Touchable
-      {...containerProps}
-      hitSlop={(MIN_TOUCH_TARGET - minHeight) / 2}
-      onPress={() => onPress()}
-    >
+    <Touchable {...containerProps} hitSlop={(MIN_TOUCH_TARGET - minHeight) / 2} onPress={onPress}>
       {content}
     </Touchable>
   ) : (

@@ -9,7 +9,7 @@ import { StateIllustration } from './illustrations/StateIllustration';
 
 interface EmptyStateProps extends PropsWithChildren {
   title: string;
-  message?: string;
+  message: string;
   /** The illustration's badge; without one it shows the magnifier. */
   icon?: IconComponent;
   hasIllustration?: boolean;
@@ -30,11 +30,9 @@ export function EmptyState({
         <AppText variant="title" role="heading" align="center">
           {title}
         </AppText>
-        {message !== undefined && (
-          <AppText color="textSecondary" align="center">
-            {message}
-          </AppText>
-        )}
+        <AppText color="textSecondary" align="center">
+          {message}
+        </AppText>
       </View>
       {children && <View style={styles.group}>{children}</View>}
     </View>

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { type ColorPair } from '@/theme/colors';
+import type { ColorPair } from '@/theme/colors';
+import { getOutlinedSurface } from '@/theme/surfaces';
 import { useTheme } from '@/theme/theme';
 import { corners, iconSizes, MIN_TOUCH_TARGET } from '@/theme/tokens';
 
@@ -30,7 +31,7 @@ export function IconButton({
   const { colors } = useTheme();
   const surfaceStyle = colorPair
     ? { backgroundColor: colorPair.container }
-    : { backgroundColor: colors.surface, borderColor: colors.border, borderWidth: 1 };
+    : getOutlinedSurface(colors);
   const iconColor = isDisabled
     ? colors.borderControl
     : (colorPair?.foreground ?? colors.textPrimary);
@@ -40,7 +41,7 @@ export function IconButton({
       aria-label={label}
       disabled={isDisabled}
       isRepeatable={isRepeatable}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.button, surfaceStyle]}
     >
       <Icon color={iconColor} size={iconSizes.bar} />

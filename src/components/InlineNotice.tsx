@@ -6,11 +6,11 @@ import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { ColorPair } from '@/theme/colors';
 import { useTheme } from '@/theme/theme';
-import { corners, iconSizes, MIN_TOUCH_TARGET, spacing } from '@/theme/tokens';
+import { corners, iconSizes, spacing } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 import type { IconComponent } from './iconComponent';
-import { Touchable } from './Touchable';
+import { TextLink } from './TextLink';
 
 interface InlineNoticeProps {
   title: string;
@@ -55,11 +55,12 @@ export function InlineNotice({
           </AppText>
         )}
         {action && (
-          <Touchable onPress={() => action.onPress()} style={styles.action}>
-            <AppText variant="labelBold" style={[styles.actionLabel, { color: foreground }]}>
-              {action.label}
-            </AppText>
-          </Touchable>
+          <TextLink
+            {...action}
+            variant="labelBold"
+            style={styles.action}
+            labelStyle={{ color: foreground }}
+          />
         )}
       </View>
     </View>
@@ -69,12 +70,5 @@ export function InlineNotice({
 const styles = StyleSheet.create({
   notice: { ...corners.field, flexDirection: 'row', gap: 10, padding: spacing.md },
   texts: { flex: 1 },
-  action: {
-    minHeight: MIN_TOUCH_TARGET,
-    minWidth: MIN_TOUCH_TARGET,
-    alignSelf: 'flex-start',
-    justifyContent: 'center',
-    marginBottom: -spacing.sm,
-  },
-  actionLabel: { textDecorationLine: 'underline' },
+  action: { alignSelf: 'flex-start', marginBottom: -spacing.sm },
 });

@@ -2,8 +2,9 @@ import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
 
 import { createUseStyles } from '@/theme/createUseStyles';
+import { getEmphasizedOutline, getFieldSurface } from '@/theme/surfaces';
 import { useTheme } from '@/theme/theme';
-import { corners, MAX_FONT_SCALE, spacing } from '@/theme/tokens';
+import { MAX_FONT_SCALE, spacing } from '@/theme/tokens';
 import { fontFamilies, typography } from '@/theme/typography';
 
 export interface InputBoxProps extends TextInputProps {
@@ -55,22 +56,16 @@ export function InputBox({
 
 const useStyles = createUseStyles(({ colors }) => ({
   box: {
-    ...corners.field,
+    ...getFieldSurface(colors),
     minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    backgroundColor: colors.surface,
-    borderColor: colors.borderControl,
-    borderWidth: 1,
   },
-  // A shadow doubles the outline without moving the text, as a wider border would.
-  focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
-  invalid: { borderColor: colors.error, boxShadow: `0 0 0 1px ${colors.error}` },
+  focused: getEmphasizedOutline(colors.primary),
+  invalid: getEmphasizedOutline(colors.error),
   input: {
     flex: 1,
-    minWidth: 0,
     alignSelf: 'stretch',
     paddingHorizontal: 0,
     paddingVertical: spacing.sm,

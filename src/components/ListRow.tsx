@@ -63,7 +63,7 @@ export function ListRow({
   );
 
   return onPress ? (
-    <Touchable {...accessibilityProps} onPress={() => onPress()} style={styles.row}>
+    <Touchable {...accessibilityProps} onPress={onPress} style={styles.row}>
       {content}
     </Touchable>
   ) : (

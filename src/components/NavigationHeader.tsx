@@ -5,23 +5,20 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useGoBack } from '@/hooks/useGoBack';
-import { contentColumn, LARGE_FONT_SCALE, MIN_TOUCH_TARGET, spacing } from '@/theme/tokens';
+import { headerRow, LARGE_FONT_SCALE, MIN_TOUCH_TARGET } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
 interface NavigationHeaderProps {
-  title?: string;
+  title: string;
   dismissal?: 'back' | 'close';
-  /** Defaults to going back one screen. */
-  onDismiss?: () => void;
   action?: ReactNode;
 }
 
 export function NavigationHeader({
   title,
   dismissal = 'back',
-  onDismiss,
   action,
 }: NavigationHeaderProps): ReactElement {
   const { t } = useTranslation();
@@ -35,20 +32,18 @@ export function NavigationHeader({
         <IconButton
           icon={dismissal === 'back' ? ChevronLeft : X}
           label={t(`common.${dismissal}`)}
-          onPress={onDismiss ?? goBack}
+          onPress={goBack}
         />
       </View>
-      {title !== undefined && (
-        <AppText
-          variant="heading"
-          role="heading"
-          align="center"
-          maxFontSizeMultiplier={LARGE_FONT_SCALE}
-          style={styles.title}
-        >
-          {title}
-        </AppText>
-      )}
+      <AppText
+        variant="heading"
+        role="heading"
+        align="center"
+        maxFontSizeMultiplier={LARGE_FONT_SCALE}
+        style={styles.title}
+      >
+        {title}
+      </AppText>
       <View
         style={styles.action}
         onLayout={(event) => setActionWidth(event.nativeEvent.layout.width)}
@@ -60,14 +55,7 @@ export function NavigationHeader({
 }
 
 const styles = StyleSheet.create({
-  header: {
-    ...contentColumn,
-    minHeight: 56,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
+  header: { ...headerRow, justifyContent: 'space-between' },
   leading: { flexShrink: 100_000, minWidth: MIN_TOUCH_TARGET },
   title: { flexGrow: 1, flexShrink: 1 },
   action: { minWidth: MIN_TOUCH_TARGET },

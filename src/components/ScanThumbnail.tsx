@@ -7,13 +7,18 @@ import { useStores } from '@/stores/storesContext';
 
 import { IconTile } from './IconTile';
 
+export const SCAN_THUMBNAIL_SIZE = 56;
+
 interface ScanThumbnailProps {
   /** Undefined for typed text. */
   imageFileName: string | undefined;
   size?: number;
 }
 
-export function ScanThumbnail({ imageFileName, size = 56 }: ScanThumbnailProps): ReactElement {
+export function ScanThumbnail({
+  imageFileName,
+  size = SCAN_THUMBNAIL_SIZE,
+}: ScanThumbnailProps): ReactElement {
   const uri = useStore(
     useStores().scans,
     (state) => imageFileName && state.getImageUri(imageFileName),

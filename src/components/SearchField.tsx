@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useTheme } from '@/theme/theme';
-import { corners, iconSizes } from '@/theme/tokens';
+import { corners, iconSizes, spacing } from '@/theme/tokens';
 
 import { IconButton } from './IconButton';
 import { InputBox } from './InputBox';
@@ -45,4 +45,6 @@ export function SearchField({ placeholder, value, onChangeText }: SearchFieldPro
   );
 }
 
-const styles = StyleSheet.create({ box: { ...corners.full, minHeight: 48, paddingRight: 2 } });
+const styles = StyleSheet.create({
+  box: { ...corners.full, minHeight: 48, paddingRight: spacing.xxs },
+});

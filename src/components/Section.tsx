@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
-    paddingHorizontal: 2,
+    paddingHorizontal: spacing.xxs,
   },
   caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
   captionText: { flexShrink: 1 },

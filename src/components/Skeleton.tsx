@@ -3,15 +3,10 @@ import type { DimensionValue } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { useTheme } from '@/theme/theme';
-import { corners, durationsMs } from '@/theme/tokens';
+import { corners, durationsMs, fadeIn } from '@/theme/tokens';
 
 /** The delay keeps a fast load from flashing placeholders. */
-const DELAYED_FADE_IN = {
-  animationName: { from: { opacity: 0 }, to: { opacity: 1 } },
-  animationDelay: durationsMs.skeletonDelay,
-  animationDuration: durationsMs.selection,
-  animationFillMode: 'backwards',
-} as const;
+const DELAYED_FADE_IN = { ...fadeIn, animationDelay: durationsMs.skeletonDelay };
 
 interface SkeletonProps {
   width?: DimensionValue;

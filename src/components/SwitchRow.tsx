@@ -4,7 +4,7 @@ import Animated from 'react-native-reanimated';
 import { playHaptic } from '@/device/haptics';
 import { createUseStyles } from '@/theme/createUseStyles';
 import { useTheme } from '@/theme/theme';
-import { corners, durationsMs } from '@/theme/tokens';
+import { corners, durationsMs, spacing } from '@/theme/tokens';
 
 import { ListRow, type ListRowProps } from './ListRow';
 
@@ -58,6 +58,6 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
 }
 
 const useStyles = createUseStyles(({ colors }) => ({
-  track: { ...corners.full, width: 51, padding: 2 },
+  track: { ...corners.full, width: 51, padding: spacing.xxs },
   thumb: { ...corners.full, width: 27, height: 27, backgroundColor: colors.onPrimary },
 }));

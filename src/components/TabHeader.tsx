@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { contentColumn, spacing } from '@/theme/tokens';
+import { headerRow } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 
@@ -22,12 +22,6 @@ export function TabHeader({ title, actions }: TabHeaderProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: {
-    ...contentColumn,
-    minHeight: 60,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-  },
+  header: { ...headerRow, minHeight: 60 },
   title: { flex: 1 },
 });

@@ -10,7 +10,11 @@ const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 const PRESSED_SCALE = 0.97;
 const PRESSED_OPACITY = 0.8;
 
-interface TouchableProps extends Omit<PressableProps, 'style' | 'onPressIn' | 'onPressOut'> {
+interface TouchableProps extends Omit<
+  PressableProps,
+  'style' | 'onPress' | 'onPressIn' | 'onPressOut'
+> {
+  onPress: () => void;
   style?: StyleProp<ViewStyle>;
   /** Accepts both taps of a double tap, as a key or a stepper must. */
   isRepeatable?: boolean;
@@ -31,7 +35,7 @@ export function Touchable({
     <AnimatedPressable
       role="button"
       {...pressableProps}
-      onPress={isRepeatable ? onPress : singleTap.onPress}
+      onPress={isRepeatable ? () => onPress() : singleTap.onPress}
       onPressIn={(event) => {
         singleTap.onPressIn(event);
         setIsPressed(true);

@@ -31,7 +31,7 @@ function acceptTouch(touch: Touch): boolean {
  * Returns `Pressable` handlers that ignore the second tap of a double tap. The first tap can put any
  * control under the finger, such as Subscribe or a confirmation's Delete.
  */
-export function useSingleTap(onPress?: PressHandlers['onPress'] | null): PressHandlers {
+export function useSingleTap(onPress: () => void): PressHandlers {
   // Stays null for a press by a screen reader.
   const touchRef = useRef<Touch | null>(null);
 
@@ -43,7 +43,7 @@ export function useSingleTap(onPress?: PressHandlers['onPress'] | null): PressHa
       const touch = touchRef.current;
       touchRef.current = null;
       if (touch === null || acceptTouch(touch)) {
-        onPress?.(event);
+        onPress();
       }
     },
   };

@@ -10,7 +10,7 @@ import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Touchable';
 import { createUseStyles } from '@/theme/createUseStyles';
 import { useTheme } from '@/theme/theme';
-import { corners, iconSizes, LARGE_FONT_SCALE } from '@/theme/tokens';
+import { corners, iconSizes, LARGE_FONT_SCALE, spacing } from '@/theme/tokens';
 import { fontFamilies } from '@/theme/typography';
 
 const TABS = [
@@ -74,7 +74,7 @@ const useStyles = createUseStyles(({ colors }) => ({
     borderTopColor: colors.border,
     borderTopWidth: 1,
   },
-  tab: { flex: 1, minHeight: 56, alignItems: 'center', paddingTop: 6, paddingBottom: 2 },
+  tab: { flex: 1, minHeight: 56, alignItems: 'center', paddingTop: 6, paddingBottom: spacing.xxs },
   pill: { ...corners.full, width: 60, height: 32, alignItems: 'center', justifyContent: 'center' },
   activePill: { backgroundColor: colors.primaryContainer },
   inactiveLabel: { fontFamily: fontFamilies.regular },

@@ -1,10 +1,10 @@
 import { type ReactElement, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import type { IconComponent } from '../iconComponent';
 import { BottomSheet, type BottomSheetProps } from './BottomSheet';
+import { CancelButton } from './CancelButton';
 
 interface ConfirmationSheetProps extends Pick<
   BottomSheetProps,
@@ -28,7 +28,6 @@ export function ConfirmationSheet({
   onConfirm,
   ...sheetProps
 }: ConfirmationSheetProps): ReactElement {
-  const { t } = useTranslation();
   const isConfirmedRef = useRef(false);
 
   function confirmAndClose(): void {
@@ -55,12 +54,7 @@ export function ConfirmationSheet({
             variant={isDestructive ? 'destructive' : 'primary'}
             onPress={confirmAndClose}
           />
-          <Button
-            label={cancelLabel ?? t('common.cancel')}
-            variant="text"
-            size="small"
-            onPress={sheetProps.onClose}
-          />
+          <CancelButton label={cancelLabel} onPress={sheetProps.onClose} />
         </>
       }
     >

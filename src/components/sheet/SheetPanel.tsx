@@ -44,13 +44,13 @@ export function SheetPanel({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const scrimHandlers = useSingleTap(() => onClose());
+  const scrimHandlers = useSingleTap(onClose);
   const { dragGesture, scrimStyle, panelStyle, onPanelLayout } = useSheetMotion(isOpen, onClose);
   const { hasOverflow, scrollViewProps } = useScrollOverflow(spacing.sm);
 
   return (
     // Touches are ignored during the exit animation, so a double tap runs an action once.
-    <View style={[styles.fill, !isOpen && styles.untouchable]}>
+    <View style={[styles.fill, !isOpen && styles.ignoresTouches]}>
       <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]} />
       <KeyboardAvoidingView
         behavior="padding"
@@ -106,7 +106,7 @@ export function SheetPanel({
 
 const useStyles = createUseStyles(({ colors }) => ({
   fill: { flex: 1 },
-  untouchable: { pointerEvents: 'none' },
+  ignoresTouches: { pointerEvents: 'none' },
   scrim: { backgroundColor: colors.scrim },
   panel: {
     ...corners.sheet,

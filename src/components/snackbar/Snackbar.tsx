@@ -4,10 +4,10 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createUseStyles } from '@/theme/createUseStyles';
-import { contentColumn, corners, MIN_TOUCH_TARGET, spacing } from '@/theme/tokens';
+import { contentColumn, corners, spacing } from '@/theme/tokens';
 
 import { AppText } from '../AppText';
-import { Touchable } from '../Touchable';
+import { TextLink } from '../TextLink';
 import { VisibleSnackbarContext } from './snackbarContext';
 
 /** Clears the tab bar, and a screen's pinned button. */
@@ -32,11 +32,12 @@ export function Snackbar(): ReactNode {
           {message}
         </AppText>
         {action && (
-          <Touchable onPress={snackbar.pressAction} style={styles.action}>
-            <AppText variant="bodyBold" color="background" style={styles.actionLabel}>
-              {action.label}
-            </AppText>
-          </Touchable>
+          <TextLink
+            label={action.label}
+            variant="bodyBold"
+            color="background"
+            onPress={snackbar.pressAction}
+          />
         )}
       </View>
     </KeyboardStickyView>
@@ -55,6 +56,4 @@ const useStyles = createUseStyles(({ colors }) => ({
     backgroundColor: colors.textPrimary,
   },
   message: { flex: 1, paddingVertical: spacing.md },
-  action: { minHeight: MIN_TOUCH_TARGET, minWidth: MIN_TOUCH_TARGET, justifyContent: 'center' },
-  actionLabel: { textDecorationLine: 'underline' },
 }));

@@ -9,6 +9,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { IconTile } from '@/components/IconTile';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
+import { CancelButton } from '@/components/sheet/CancelButton';
 import { UploadPreview } from '@/components/UploadPreview';
 import { useServices } from '@/services/servicesContext';
 import { spacing } from '@/theme/tokens';
@@ -37,12 +38,7 @@ export function AiReadSheet({ aiRead }: { aiRead: AiRead }): ReactElement {
             isBusy={isSending}
             onPress={confirmAiRead}
           />
-          <Button
-            variant="text"
-            size="small"
-            label={t('common.cancel')}
-            onPress={sheetProps.onClose}
-          />
+          <CancelButton onPress={sheetProps.onClose} />
         </>
       }
     >

@@ -15,12 +15,12 @@ import { useTheme } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
 
 import type { EntrySubject } from '../cardSubject';
+import { useGuideProfile } from '../hooks/useGuideProfile';
 import { AvoidanceReason } from './AvoidanceReason';
 import { CardFact } from './CardFact';
 import { IntakeGuideCard } from './IntakeGuideCard';
 import { MemberList } from './MemberList';
 import { SourceList } from './SourceList';
-import { useGuideProfile } from '../hooks/useGuideProfile';
 
 interface EntryDetailsProps {
   subject: EntrySubject;
@@ -82,5 +82,5 @@ export function EntryDetails({
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.sm },
-  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.screen, rowGap: 2 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.screen, rowGap: spacing.xxs },
 });

@@ -6,10 +6,10 @@ import { AppText } from '@/components/AppText';
 import { AvoidFlag } from '@/components/AvoidFlag';
 import type { ComparisonCell } from '@/domain/comparison/compareLabels';
 import { createUseStyles } from '@/theme/createUseStyles';
+import { getDashedOutline } from '@/theme/surfaces';
 import { useTheme } from '@/theme/theme';
 import { corners, spacing } from '@/theme/tokens';
 
-/** An item that the label does not name outright has a dashed outline, as on Result. */
 export function PresenceMark({ cell }: { cell: ComparisonCell | null }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -28,11 +28,7 @@ export function PresenceMark({ cell }: { cell: ComparisonCell | null }): ReactEl
         isAvoided && styles.avoided,
       ]}
     >
-      {isAvoided && (
-        <View>
-          <AvoidFlag color={colors.onHighlight} size={12} />
-        </View>
-      )}
+      {isAvoided && <AvoidFlag color={colors.onHighlight} size={12} />}
       <AppText
         variant={isDeclared && !isAvoided ? 'label' : 'labelBold'}
         color={isAvoided ? 'onHighlight' : 'textPrimary'}
@@ -58,12 +54,7 @@ const useStyles = createUseStyles(({ colors }) => ({
     paddingVertical: spacing.xs,
   },
   declared: { paddingHorizontal: 10, backgroundColor: colors.surfaceSecondary },
-  indirect: {
-    paddingHorizontal: 6,
-    borderWidth: 1,
-    borderStyle: 'dashed',
-    borderColor: colors.borderControl,
-  },
+  indirect: { ...getDashedOutline(colors), paddingHorizontal: 6 },
   avoided: { backgroundColor: colors.highlight, borderColor: colors.onHighlight },
   text: { flexShrink: 1 },
 }));

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { AvoidFlag } from '@/components/AvoidFlag';
-import { getCardStyle } from '@/components/Card';
 import { RadioMark } from '@/components/RadioMark';
 import { ScanThumbnail } from '@/components/ScanThumbnail';
 import { Touchable } from '@/components/Touchable';
@@ -14,8 +13,9 @@ import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useProfiles } from '@/hooks/useProfiles';
 import type { LoadedScan } from '@/hooks/useScan';
 import { createUseStyles } from '@/theme/createUseStyles';
+import { getCardSurface } from '@/theme/surfaces';
 import { useTheme } from '@/theme/theme';
-import { corners, spacing } from '@/theme/tokens';
+import { corners, iconSizes, spacing } from '@/theme/tokens';
 
 interface ProductCardProps {
   product: LoadedScan;
@@ -44,7 +44,7 @@ export function ProductCard({
   return (
     <Touchable
       aria-label={[ordinal, name, summary].join(t('common.listSeparator'))}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.card, !isLargeText && styles.column]}
     >
       <View style={styles.header}>
@@ -55,11 +55,7 @@ export function ProductCard({
         {name}
       </AppText>
       <View style={[styles.summary, hasHits && styles.highlighted]}>
-        {hasHits && (
-          <View>
-            <AvoidFlag color={colors.onHighlight} size={13} />
-          </View>
-        )}
+        {hasHits && <AvoidFlag color={colors.onHighlight} size={iconSizes.tiny} />}
         <AppText
           variant={hasHits ? 'labelBold' : 'label'}
           color={hasHits ? 'onHighlight' : 'textSecondary'}
@@ -72,8 +68,8 @@ export function ProductCard({
   );
 }
 
-const useStyles = createUseStyles((theme) => ({
-  card: { ...getCardStyle(theme), gap: spacing.sm, padding: spacing.md },
+const useStyles = createUseStyles(({ colors }) => ({
+  card: { ...getCardSurface(colors), gap: spacing.sm, padding: spacing.md },
   column: { flex: 1 },
   header: { flexDirection: 'row', justifyContent: 'space-between' },
   name: { flexGrow: 1 },
@@ -85,8 +81,8 @@ const useStyles = createUseStyles((theme) => ({
     paddingLeft: spacing.sm,
     paddingRight: spacing.xs,
     paddingVertical: 5,
-    backgroundColor: theme.colors.surfaceSecondary,
+    backgroundColor: colors.surfaceSecondary,
   },
-  highlighted: { backgroundColor: theme.colors.highlight },
+  highlighted: { backgroundColor: colors.highlight },
   summaryText: { flexShrink: 1 },
 }));

@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     alignContent: 'center',
     justifyContent: 'flex-end',
-    rowGap: 2,
+    rowGap: spacing.xxs,
     paddingVertical: 7,
   },
   label: {

@@ -86,5 +86,5 @@ export function ComparisonScreen(): ReactElement {
 const styles = StyleSheet.create({
   products: { gap: spacing.sm },
   sideBySide: { flexDirection: 'row' },
-  dashNote: { paddingHorizontal: 2 },
+  dashNote: { paddingHorizontal: spacing.xxs },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/Chip';
-import { PURPOSE_ICONS } from '@/components/PurposeTile';
+import { PURPOSE_ICONS } from '@/components/purposeIcons';
 import { playHaptic } from '@/device/haptics';
 import { PURPOSE_NAMES } from '@/domain/dictionary/purposeNames';
 import { useLanguage } from '@/i18n/useLanguage';

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { AvoidFlag } from '@/components/AvoidFlag';
-import { getCardStyle } from '@/components/Card';
+import { IconText } from '@/components/IconText';
 import { RadioMark } from '@/components/RadioMark';
 import { ScanThumbnail } from '@/components/ScanThumbnail';
 import { Touchable } from '@/components/Touchable';
@@ -17,12 +17,11 @@ import type { Scan } from '@/domain/scan/scan';
 import { getScanAnalysis } from '@/domain/scan/scanAnalysis';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { createUseStyles } from '@/theme/createUseStyles';
+import { getCardSurface, getEmphasizedOutline } from '@/theme/surfaces';
 import { useTheme } from '@/theme/theme';
-import { corners, spacing } from '@/theme/tokens';
+import { corners, iconSizes, spacing } from '@/theme/tokens';
 
 import { historyRowLayout } from './historyRowLayout';
-
-const ICON_SIZE = 13;
 
 interface HistoryRowProps {
   scan: Scan;
@@ -122,7 +121,7 @@ export const HistoryRow = memo(function HistoryRow({
           )}
           {hitCount > 0 && (
             <View style={styles.hitCount}>
-              <AvoidFlag color={colors.onHighlight} size={ICON_SIZE} />
+              <AvoidFlag color={colors.onHighlight} size={iconSizes.tiny} />
               <AppText variant="labelBold" color="onHighlight">
                 {hitCount}
               </AppText>
@@ -130,25 +129,25 @@ export const HistoryRow = memo(function HistoryRow({
           )}
         </View>
         {hasSaveFailed && (
-          <View style={styles.saveFailure}>
-            <CircleAlert color={colors.error} size={ICON_SIZE} />
-            <AppText variant="labelBold" color="error" style={styles.lineText}>
-              {t('history.row.notSaved')}
-            </AppText>
-          </View>
+          <IconText
+            icon={CircleAlert}
+            iconSize="tiny"
+            gap={spacing.xs}
+            variant="labelBold"
+            color="error"
+          >
+            {t('history.row.notSaved')}
+          </IconText>
         )}
       </View>
     </Touchable>
   );
 });
 
-const useStyles = createUseStyles((theme) => ({
-  row: { ...getCardStyle(theme), ...historyRowLayout },
-  selectedRow: {
-    borderColor: theme.colors.primary,
-    boxShadow: `0 0 0 1px ${theme.colors.primary}`,
-  },
-  texts: { flex: 1, gap: 2 },
+const useStyles = createUseStyles(({ colors }) => ({
+  row: { ...getCardSurface(colors), ...historyRowLayout },
+  selectedRow: getEmphasizedOutline(colors.primary),
+  texts: { flex: 1, gap: spacing.xxs },
   line: {
     minHeight: 24,
     flexDirection: 'row',
@@ -159,15 +158,14 @@ const useStyles = createUseStyles((theme) => ({
   lineText: { flexShrink: 1 },
   counts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
   time: { flexShrink: 0, alignSelf: 'flex-start', paddingTop: 3 },
-  match: { backgroundColor: theme.colors.primaryContainer },
+  match: { backgroundColor: colors.primaryContainer },
   hitCount: {
     ...corners.full,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 3,
     paddingHorizontal: spacing.sm,
-    paddingVertical: 2,
-    backgroundColor: theme.colors.highlight,
+    paddingVertical: spacing.xxs,
+    backgroundColor: colors.highlight,
   },
-  saveFailure: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 }));

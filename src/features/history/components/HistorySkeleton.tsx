@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
+import { SCAN_THUMBNAIL_SIZE } from '@/components/ScanThumbnail';
 import { Skeleton } from '@/components/Skeleton';
 import { MIN_TOUCH_TARGET, spacing } from '@/theme/tokens';
 
@@ -19,7 +20,7 @@ export function HistorySkeleton(): ReactElement {
       </View>
       {NAME_WIDTHS.map((nameWidth) => (
         <Card key={nameWidth} style={styles.row}>
-          <Skeleton width={56} height={56} />
+          <Skeleton width={SCAN_THUMBNAIL_SIZE} height={SCAN_THUMBNAIL_SIZE} />
           <View style={styles.texts}>
             <Skeleton width={nameWidth} />
             <Skeleton width="40%" height={12} />

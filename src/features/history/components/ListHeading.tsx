@@ -26,5 +26,10 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
   },
-  title: { flexGrow: 1, paddingVertical: spacing.sm, paddingLeft: 2, paddingRight: spacing.md },
+  title: {
+    flexGrow: 1,
+    paddingVertical: spacing.sm,
+    paddingLeft: spacing.xxs,
+    paddingRight: spacing.md,
+  },
 });

@@ -3,10 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { IconTile } from '@/components/IconTile';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { StatusMessage } from '@/components/StatusMessage';
 import { spacing } from '@/theme/tokens';
 
 interface NoSearchResultsProps {
@@ -17,20 +16,13 @@ interface NoSearchResultsProps {
 /** Compact and at the top, unlike `EmptyState`, because the keyboard covers the lower half. */
 export function NoSearchResults({ query, onClearSearch }: NoSearchResultsProps): ReactElement {
   const { t } = useTranslation();
-  const title = t('history.search.noResults', { query });
-  useAnnouncement(title);
-
   return (
     <View style={styles.container}>
       <IconTile icon={Search} size={56} />
-      <View style={styles.texts}>
-        <AppText variant="heading" role="heading" align="center">
-          {title}
-        </AppText>
-        <AppText variant="label" color="textSecondary" align="center">
-          {t('history.search.noResultsHint')}
-        </AppText>
-      </View>
+      <StatusMessage
+        title={t('history.search.noResults', { query })}
+        detail={t('history.search.noResultsHint')}
+      />
       <Button
         size="small"
         variant="secondary"
@@ -43,5 +35,4 @@ export function NoSearchResults({ query, onClearSearch }: NoSearchResultsProps):
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', gap: spacing.lg, paddingVertical: spacing.xl },
-  texts: { alignSelf: 'stretch', gap: spacing.xs },
 });

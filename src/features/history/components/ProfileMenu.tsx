@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
@@ -27,15 +27,11 @@ export function ProfileMenu(): ReactNode {
   return (
     <>
       <Touchable onPress={() => setIsOpen(true)} style={styles.button}>
-        <View>
-          <AvoidFlag color={colors.primary} size={13} />
-        </View>
+        <AvoidFlag color={colors.primary} size={iconSizes.tiny} />
         <AppText variant="labelBold" color="primary" style={styles.label}>
           {t('history.profileMenu.label', nameOptions)}
         </AppText>
-        <View>
-          <ChevronDown color={colors.primary} size={iconSizes.small} />
-        </View>
+        <ChevronDown color={colors.primary} size={iconSizes.small} />
       </Touchable>
       <OptionSheet
         isOpen={isOpen}

@@ -43,7 +43,7 @@ export function SwipeToDelete({
       renderRightActions={() => (
         <View style={styles.actions}>
           {isRevealed && (
-            <Touchable onPress={() => onDelete()} style={styles.button}>
+            <Touchable onPress={onDelete} style={styles.button}>
               <Trash2 color={colors.onError} size={iconSizes.bar} />
               <AppText variant="labelBold" color="onError" maxFontSizeMultiplier={LARGE_FONT_SCALE}>
                 {t('common.delete')}
@@ -66,7 +66,7 @@ const useStyles = createUseStyles(({ colors }) => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 2,
+    gap: spacing.xxs,
     backgroundColor: colors.error,
   },
 }));

@@ -8,7 +8,7 @@ import { IconButton } from '@/components/IconButton';
 import { AppMark } from '@/components/illustrations/AppMark';
 import { useGoBack } from '@/hooks/useGoBack';
 import { createUseStyles } from '@/theme/createUseStyles';
-import { contentColumn, corners, LARGE_FONT_SCALE, spacing } from '@/theme/tokens';
+import { corners, headerRow, LARGE_FONT_SCALE, spacing } from '@/theme/tokens';
 
 import { ONBOARDING_STEPS, type OnboardingStep } from '../onboardingRoutes';
 
@@ -65,17 +65,11 @@ export function OnboardingHeader({ step }: { step: OnboardingStep }): ReactEleme
 }
 
 const useStyles = createUseStyles(({ colors }) => ({
-  header: {
-    ...contentColumn,
-    minHeight: 56,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-  },
+  header: headerRow,
   appName: { flexShrink: 1 },
   progress: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginLeft: 'auto' },
   dot: { ...corners.full, width: 12, height: 6, backgroundColor: colors.border },
   reachedDot: { backgroundColor: colors.primary },
   currentDot: { width: 28 },
-  progressText: { marginLeft: 2 },
+  progressText: { marginLeft: spacing.xxs },
 }));

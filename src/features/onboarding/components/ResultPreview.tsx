@@ -8,7 +8,7 @@ import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { ChipList } from '@/components/ChipList';
 import { Magnifier } from '@/components/illustrations/Magnifier';
-import { PURPOSE_ICONS } from '@/components/PurposeTile';
+import { PURPOSE_ICONS } from '@/components/purposeIcons';
 import { findAvoidHits } from '@/domain/avoidList/findAvoidHits';
 import { getAllergen, getAllergenName } from '@/domain/dictionary/allergens';
 import { getEntry, getEntryName } from '@/domain/dictionary/entries';

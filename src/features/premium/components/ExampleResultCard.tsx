@@ -6,7 +6,7 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { ChipList } from '@/components/ChipList';
-import { PURPOSE_ICONS } from '@/components/PurposeTile';
+import { PURPOSE_ICONS } from '@/components/purposeIcons';
 import { ScanThumbnail } from '@/components/ScanThumbnail';
 import { Skeleton } from '@/components/Skeleton';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
@@ -14,8 +14,8 @@ import { createUseStyles } from '@/theme/createUseStyles';
 import { useTheme } from '@/theme/theme';
 import { corners, spacing } from '@/theme/tokens';
 
-import { SampleThumbnail } from './SampleThumbnail';
 import { useExampleResult } from '../hooks/useExampleResult';
+import { SampleThumbnail } from './SampleThumbnail';
 
 const THUMBNAIL_SIZE = 44;
 const SKELETON_HEIGHT = 122;

@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { IconText } from '@/components/IconText';
 import { createUseStyles } from '@/theme/createUseStyles';
-import { useTheme } from '@/theme/theme';
-import { iconSizes, spacing } from '@/theme/tokens';
+import { spacing } from '@/theme/tokens';
 
 export function OfferHeadline(): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const styles = useStyles();
 
   return (
@@ -25,12 +24,9 @@ export function OfferHeadline(): ReactElement {
           <AppText variant="display">{t('premium.headline.ending')}</AppText>
         </View>
       </View>
-      <View style={styles.benefit}>
-        <InfinityIcon color={colors.primary} size={iconSizes.regular} />
-        <AppText color="textSecondary" style={styles.benefitText}>
-          {t('premium.benefit')}
-        </AppText>
-      </View>
+      <IconText icon={InfinityIcon} iconSize="regular" iconColor="primary" color="textSecondary">
+        {t('premium.benefit')}
+      </IconText>
     </View>
   );
 }
@@ -46,6 +42,4 @@ const useStyles = createUseStyles(({ colors }) => ({
     height: 12,
     backgroundColor: colors.primaryContainer,
   },
-  benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  benefitText: { flex: 1 },
 }));

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { getCardStyle } from '@/components/Card';
 import { RadioMark } from '@/components/RadioMark';
 import { Touchable } from '@/components/Touchable';
 import type { Plan } from '@/domain/billing/plan';
 import { createUseStyles } from '@/theme/createUseStyles';
+import { getCardSurface, getEmphasizedOutline } from '@/theme/surfaces';
 import { spacing } from '@/theme/tokens';
 
 interface PlanOptionProps {
@@ -49,7 +49,7 @@ export function PlanOption({
       aria-checked={isSelected}
       aria-label={[price, detail].join(t('common.listSeparator'))}
       disabled={isDisabled}
-      onPress={() => onSelect()}
+      onPress={onSelect}
       style={[styles.option, isSelected && styles.selected]}
     >
       <View style={styles.header}>
@@ -69,10 +69,9 @@ export function PlanOption({
   );
 }
 
-const useStyles = createUseStyles((theme) => ({
-  option: { ...getCardStyle(theme), flexGrow: 1, padding: spacing.md },
-  // A shadow doubles the outline without moving the content, as a wider border would.
-  selected: { borderColor: theme.colors.primary, boxShadow: `0 0 0 1px ${theme.colors.primary}` },
+const useStyles = createUseStyles(({ colors }) => ({
+  option: { ...getCardSurface(colors), flexGrow: 1, padding: spacing.md },
+  selected: getEmphasizedOutline(colors.primary),
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   price: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.xs },
 }));

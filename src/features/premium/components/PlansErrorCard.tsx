@@ -4,14 +4,13 @@ import Store from 'lucide-react-native/icons/store';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import type { IconComponent } from '@/components/iconComponent';
 import { IconTile } from '@/components/IconTile';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { StatusMessage } from '@/components/StatusMessage';
 import { spacing } from '@/theme/tokens';
 
 import type { PlansErrorReason } from '../hooks/usePlans';
@@ -29,20 +28,13 @@ interface PlansErrorCardProps {
 
 export function PlansErrorCard({ reason, onRetry }: PlansErrorCardProps): ReactElement {
   const { t } = useTranslation();
-  const title = t(`premium.plansErrors.${reason}.title`);
-  useAnnouncement(title);
-
   return (
     <Card style={styles.card}>
       <IconTile icon={REASON_ICONS[reason]} size={52} />
-      <View style={styles.texts}>
-        <AppText variant="heading" align="center">
-          {title}
-        </AppText>
-        <AppText variant="label" color="textSecondary" align="center">
-          {t(`premium.plansErrors.${reason}.detail`)}
-        </AppText>
-      </View>
+      <StatusMessage
+        title={t(`premium.plansErrors.${reason}.title`)}
+        detail={t(`premium.plansErrors.${reason}.detail`)}
+      />
       <Button
         variant="secondary"
         size="small"
@@ -56,5 +48,4 @@ export function PlansErrorCard({ reason, onRetry }: PlansErrorCardProps): ReactE
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', gap: spacing.md, paddingVertical: spacing.section },
-  texts: { alignSelf: 'stretch', gap: spacing.xs },
 });

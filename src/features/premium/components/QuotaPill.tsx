@@ -1,7 +1,7 @@
 import Ticket from 'lucide-react-native/icons/ticket';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Touchable';
@@ -10,8 +10,8 @@ import { fixedColors } from '@/theme/colors';
 import { useTheme } from '@/theme/theme';
 import { corners, iconSizes, LARGE_FONT_SCALE, MIN_TOUCH_TARGET, spacing } from '@/theme/tokens';
 
-import { QuotaSheet } from './QuotaSheet';
 import { useScanAllowance } from '../hooks/useScanAllowance';
+import { QuotaSheet } from './QuotaSheet';
 
 interface QuotaPillProps {
   /** `camera` is drawn over the preview. */
@@ -37,11 +37,7 @@ export function QuotaPill({ variant }: QuotaPillProps): ReactElement {
           onPress={() => setIsSheetOpen(true)}
           style={[styles.pill, { backgroundColor: container }]}
         >
-          {!isNarrowWindow && (
-            <View>
-              <Ticket color={foreground} size={iconSizes.small} />
-            </View>
-          )}
+          {!isNarrowWindow && <Ticket color={foreground} size={iconSizes.small} />}
           <AppText
             variant="labelBold"
             maxFontSizeMultiplier={LARGE_FONT_SCALE}

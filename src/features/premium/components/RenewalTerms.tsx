@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Touchable } from '@/components/Touchable';
+import { TextLink } from '@/components/TextLink';
 import { CANCELLATION_NOTICE_HOURS } from '@/domain/billing/trial';
 import type { RootNavigation } from '@/navigation/routes';
-import { MIN_TOUCH_TARGET, spacing } from '@/theme/tokens';
+import { spacing } from '@/theme/tokens';
 
 const LEGAL_LINKS = [
   { route: 'Terms', labelKey: 'legal.terms.title' },
@@ -25,16 +25,15 @@ export function RenewalTerms(): ReactElement {
       </AppText>
       <View style={styles.links}>
         {LEGAL_LINKS.map(({ route, labelKey }) => (
-          <Touchable
+          <TextLink
             key={route}
             role="link"
+            label={t(labelKey)}
+            variant="footnote"
+            color="textSecondary"
             onPress={() => navigation.navigate(route)}
             style={styles.link}
-          >
-            <AppText variant="footnote" color="textSecondary" style={styles.linkLabel}>
-              {t(labelKey)}
-            </AppText>
-          </Touchable>
+          />
         ))}
       </View>
     </View>
@@ -50,6 +49,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     marginTop: -spacing.sm,
   },
-  link: { minHeight: MIN_TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: spacing.sm },
-  linkLabel: { textDecorationLine: 'underline' },
+  link: { paddingHorizontal: spacing.sm },
 });

@@ -8,6 +8,7 @@ import { Touchable } from '@/components/Touchable';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { createUseStyles } from '@/theme/createUseStyles';
+import { getOutlinedSurface } from '@/theme/surfaces';
 import { useTheme } from '@/theme/theme';
 import { corners, iconSizes, spacing } from '@/theme/tokens';
 
@@ -37,7 +38,7 @@ export function AllergenTile({
       role="checkbox"
       aria-label={name}
       aria-checked={isAvoided}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[
         styles.tile,
         isLargeText ? styles.halfWidth : styles.thirdWidth,
@@ -58,7 +59,7 @@ export function AllergenTile({
       </AppText>
       {isAvoided && (
         <View style={styles.flag}>
-          <AvoidFlag color={colors.textPrimary} size={13} />
+          <AvoidFlag color={colors.textPrimary} size={iconSizes.tiny} />
         </View>
       )}
     </Touchable>
@@ -68,16 +69,14 @@ export function AllergenTile({
 const useStyles = createUseStyles(({ colors }) => ({
   tile: {
     ...corners.field,
+    ...getOutlinedSurface(colors),
     flexGrow: 1,
     minHeight: 78,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingHorizontal: 2,
+    paddingHorizontal: spacing.xxs,
     paddingVertical: spacing.sm,
-    backgroundColor: colors.surface,
-    borderColor: colors.border,
-    borderWidth: 1,
   },
   condensed: { letterSpacing: -1 },
   thirdWidth: { flexBasis: '30%' },

@@ -1,11 +1,11 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { AvoidFlag } from '@/components/AvoidFlag';
 import { Chip } from '@/components/Chip';
 import { createUseStyles } from '@/theme/createUseStyles';
+import { getOutlinedSurface } from '@/theme/surfaces';
 import { useTheme } from '@/theme/theme';
 import { iconSizes } from '@/theme/tokens';
 
@@ -44,11 +44,7 @@ export function RemovableAvoidChip({ name, onPress }: AvoidChipProps): ReactElem
       aria-label={t('profiles.removeItem', { name })}
       label={name}
       icon={AvoidFlag}
-      trailing={
-        <View>
-          <X color={colors.textPrimary} size={iconSizes.small} />
-        </View>
-      }
+      trailing={<X color={colors.textPrimary} size={iconSizes.small} />}
       onPress={onPress}
       style={styles.avoided}
     />
@@ -56,7 +52,7 @@ export function RemovableAvoidChip({ name, onPress }: AvoidChipProps): ReactElem
 }
 
 const useStyles = createUseStyles(({ colors }) => ({
-  unselected: { backgroundColor: colors.surface, borderColor: colors.border, borderWidth: 1 },
+  unselected: getOutlinedSurface(colors),
   avoided: {
     backgroundColor: colors.highlightContainer,
     borderColor: colors.highlightBorder,

@@ -10,8 +10,9 @@ import { parseBirthMonth } from '@/domain/profile/birthMonth';
 import type { ProfileFormValues } from '@/domain/profile/profileForm';
 import { useFormatDate } from '@/i18n/useFormatDate';
 import { createUseStyles } from '@/theme/createUseStyles';
+import { getFieldSurface } from '@/theme/surfaces';
 import { useTheme } from '@/theme/theme';
-import { corners, iconSizes, spacing } from '@/theme/tokens';
+import { iconSizes, spacing } from '@/theme/tokens';
 
 import { BirthMonthSheet } from './BirthMonthSheet';
 import { FormFieldError } from './FormFieldError';
@@ -60,11 +61,7 @@ export function BirthMonthField(): ReactElement {
 const useStyles = createUseStyles(({ colors }) => ({
   field: { gap: spacing.xs },
   box: {
-    ...corners.field,
-    paddingHorizontal: spacing.lg,
+    ...getFieldSurface(colors),
     paddingVertical: 1,
-    backgroundColor: colors.surface,
-    borderColor: colors.borderControl,
-    borderWidth: 1,
   },
 }));

@@ -13,6 +13,7 @@ import { isFutureMonth, parseBirthMonth, toBirthMonth } from '@/domain/profile/b
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormatDate } from '@/i18n/useFormatDate';
 import { createUseStyles } from '@/theme/createUseStyles';
+import { getOutlinedSurface } from '@/theme/surfaces';
 import { corners, spacing } from '@/theme/tokens';
 
 const MONTHS_PER_YEAR = 12;
@@ -96,14 +97,12 @@ const useStyles = createUseStyles(({ colors }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   month: {
     ...corners.field,
+    ...getOutlinedSurface(colors),
     flexBasis: '30%',
     flexGrow: 1,
     minHeight: 48,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: colors.surface,
-    borderColor: colors.border,
-    borderWidth: 1,
   },
   futureMonth: { backgroundColor: colors.background },
   selectedMonth: { backgroundColor: colors.primary, borderColor: colors.primary },

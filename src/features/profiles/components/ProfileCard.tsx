@@ -6,7 +6,6 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
 import { AvoidFlag } from '@/components/AvoidFlag';
-import { getCardStyle } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { ChipList } from '@/components/ChipList';
 import { Touchable } from '@/components/Touchable';
@@ -14,6 +13,7 @@ import { type AvoidList, countAvoidedItems, type Profile } from '@/domain/profil
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { createUseStyles } from '@/theme/createUseStyles';
+import { getCardSurface } from '@/theme/surfaces';
 import { useTheme } from '@/theme/theme';
 import { iconSizes, spacing } from '@/theme/tokens';
 
@@ -56,7 +56,7 @@ export function ProfileCard({ profile, name, onPress }: ProfileCardProps): React
   const hiddenCount = avoidedCount - shownItems.length;
 
   return (
-    <Touchable onPress={() => onPress()} style={styles.card}>
+    <Touchable onPress={onPress} style={styles.card}>
       <View style={styles.header}>
         <Avatar profile={profile} />
         <View style={styles.texts}>
@@ -87,8 +87,8 @@ export function ProfileCard({ profile, name, onPress }: ProfileCardProps): React
   );
 }
 
-const useStyles = createUseStyles((theme) => ({
-  card: { ...getCardStyle(theme), gap: spacing.md },
+const useStyles = createUseStyles(({ colors }) => ({
+  card: { ...getCardSurface(colors), gap: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
 }));

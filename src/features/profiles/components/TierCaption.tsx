@@ -30,6 +30,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
-    rowGap: 2,
+    rowGap: spacing.xxs,
   },
 });

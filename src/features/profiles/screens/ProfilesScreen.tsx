@@ -4,24 +4,21 @@ import Settings from 'lucide-react-native/icons/settings';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
+import { IconText } from '@/components/IconText';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { TabHeader } from '@/components/TabHeader';
 import { useProfiles } from '@/hooks/useProfiles';
 import type { TabScreenProps } from '@/navigation/routes';
-import { useTheme } from '@/theme/theme';
-import { iconSizes, spacing } from '@/theme/tokens';
+import { spacing } from '@/theme/tokens';
 
 import { DismissibleUnreadableNotice } from '../components/DismissibleUnreadableNotice';
 import { ProfileCard } from '../components/ProfileCard';
 
 export function ProfilesScreen({ navigation }: TabScreenProps<'Profiles'>): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { profiles, getProfileName } = useProfiles();
 
   return (
@@ -62,17 +59,15 @@ export function ProfilesScreen({ navigation }: TabScreenProps<'Profiles'>): Reac
         variant="secondary"
         onPress={() => navigation.navigate('ProfileEditor')}
       />
-      <View style={styles.note}>
-        <Smartphone color={colors.textSecondary} size={iconSizes.small} />
-        <AppText variant="footnote" color="textSecondary" style={styles.noteText}>
-          {t('profiles.storedOnDevice')}
-        </AppText>
-      </View>
+      <IconText
+        icon={Smartphone}
+        align="center"
+        gap={spacing.xs}
+        variant="footnote"
+        color="textSecondary"
+      >
+        {t('profiles.storedOnDevice')}
+      </IconText>
     </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  note: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
-  noteText: { flexShrink: 1 },
-});

@@ -7,6 +7,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
+import { CancelButton } from '@/components/sheet/CancelButton';
 import { TextField } from '@/components/TextField';
 import { UploadFailureNotice } from '@/components/UploadFailureNotice';
 import { UploadPreview } from '@/components/UploadPreview';
@@ -38,12 +39,7 @@ export function ReportSheet({ report }: { report: ReportUpload }): ReactElement 
             </View>
           )}
           {crop && <SendButton partId={crop.partId} report={report} />}
-          <Button
-            variant="text"
-            size="small"
-            label={t('common.cancel')}
-            onPress={sheetProps.onClose}
-          />
+          <CancelButton onPress={sheetProps.onClose} />
         </>
       }
     >

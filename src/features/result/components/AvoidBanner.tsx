@@ -11,14 +11,9 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useProfileNameOptions } from '@/hooks/useProfileNameOptions';
 import { createUseStyles } from '@/theme/createUseStyles';
 import { useTheme } from '@/theme/theme';
-import { corners, durationsMs, iconSizes, spacing } from '@/theme/tokens';
+import { corners, fadeIn, iconSizes, spacing } from '@/theme/tokens';
 
 import { HitBanner, type HitBannerProps } from './HitBanner';
-
-const FADE_IN = {
-  animationName: { from: { opacity: 0 }, to: { opacity: 1 } },
-  animationDuration: durationsMs.selection,
-} as const;
 
 function NoHitsBanner({ profile }: Pick<HitBannerProps, 'profile'>): ReactElement {
   const { t } = useTranslation();
@@ -72,7 +67,7 @@ export function AvoidBanner({
   const isListEmpty = countAvoidedItems(profile) === 0;
 
   return (
-    <Animated.View key={profile.id} style={FADE_IN}>
+    <Animated.View key={profile.id} style={fadeIn}>
       {isListEmpty && <EmptyListBanner onEditAvoidList={onEditAvoidList} />}
       {!isListEmpty && hits.length === 0 && <NoHitsBanner profile={profile} />}
       {hits.length > 0 && <HitBanner {...hitBannerProps} />}

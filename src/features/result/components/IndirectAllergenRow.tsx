@@ -9,11 +9,12 @@ import { getAllergen, getAllergenName } from '@/domain/dictionary/allergens';
 import { MATCH_TYPE_ICONS } from '@/features/cards';
 import { useLanguage } from '@/i18n/useLanguage';
 import { createUseStyles } from '@/theme/createUseStyles';
+import { getDashedOutline } from '@/theme/surfaces';
 import { useTheme } from '@/theme/theme';
 import { iconSizes, MIN_TOUCH_TARGET, spacing } from '@/theme/tokens';
 
-import type { AllergenItemProps } from './AllergenTile';
 import { useDescribeItem } from '../hooks/useDescribeItem';
+import type { AllergenItemProps } from './AllergenTile';
 
 export function IndirectAllergenRow({
   match,
@@ -34,7 +35,7 @@ export function IndirectAllergenRow({
   return (
     <Touchable
       aria-label={describeItem([name, reason, evidence], isAvoided)}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.row}
     >
       <View style={styles.explanation}>
@@ -74,10 +75,5 @@ const useStyles = createUseStyles(({ colors }) => ({
   },
   texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
   chipCell: { maxWidth: '100%' },
-  dashedChip: {
-    backgroundColor: colors.surface,
-    borderColor: colors.borderControl,
-    borderStyle: 'dashed',
-    borderWidth: 1,
-  },
+  dashedChip: { ...getDashedOutline(colors), backgroundColor: colors.surface },
 }));

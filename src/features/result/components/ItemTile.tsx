@@ -23,11 +23,7 @@ export function ItemTile({ name, printedText, isAvoided, tag }: ItemTileProps): 
     <View style={[styles.tile, isAvoided && styles.avoided]}>
       <View style={styles.header}>
         <View style={styles.title}>
-          {isAvoided && (
-            <View>
-              <AvoidFlag color={colors.textPrimary} size={iconSizes.small} />
-            </View>
-          )}
+          {isAvoided && <AvoidFlag color={colors.textPrimary} size={iconSizes.small} />}
           <AppText variant="heading" style={styles.name}>
             {name}
           </AppText>

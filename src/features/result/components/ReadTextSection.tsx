@@ -45,5 +45,5 @@ export function ReadTextSection(props: AnnotatedTextProps): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: spacing.md, paddingTop: spacing.md },
   legend: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  sample: { paddingHorizontal: 2 },
+  sample: { paddingHorizontal: spacing.xxs },
 });

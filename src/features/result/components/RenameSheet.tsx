@@ -4,6 +4,7 @@ import type { TextInput } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
+import { CancelButton } from '@/components/sheet/CancelButton';
 import { TextField } from '@/components/TextField';
 import { MAX_PRODUCT_NAME_LENGTH } from '@/domain/scan/productNameLimit';
 import type { Scan } from '@/domain/scan/scan';
@@ -52,12 +53,7 @@ export function RenameSheet({ scan, isOpen, onClose }: RenameSheetProps): ReactE
       actions={
         <>
           <Button label={t('common.save')} onPress={saveName} />
-          <Button
-            size="small"
-            variant="text"
-            label={t('common.cancel')}
-            onPress={closeWithoutDraft}
-          />
+          <CancelButton onPress={closeWithoutDraft} />
         </>
       }
     >

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { SCAN_THUMBNAIL_SIZE } from '@/components/ScanThumbnail';
 import { Skeleton } from '@/components/Skeleton';
 import { spacing } from '@/theme/tokens';
 
@@ -10,7 +11,7 @@ export function ResultSkeleton(): ReactElement {
   return (
     <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.body}>
       <View style={styles.product}>
-        <Skeleton width={56} height={56} />
+        <Skeleton width={SCAN_THUMBNAIL_SIZE} height={SCAN_THUMBNAIL_SIZE} />
         <View style={styles.texts}>
           <Skeleton width="80%" height={22} />
           <Skeleton width="50%" />

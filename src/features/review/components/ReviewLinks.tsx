@@ -40,7 +40,7 @@ interface LinkProps {
 function Link({ icon: Icon, label, onPress }: LinkProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} style={styles.link}>
+    <Touchable aria-label={label} onPress={onPress} style={styles.link}>
       <Icon color={colors.primary} size={iconSizes.small} />
       <AppText variant="labelBold" color="primary">
         {label}
@@ -50,7 +50,7 @@ function Link({ icon: Icon, label, onPress }: LinkProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: { marginTop: -spacing.sm, paddingHorizontal: 2 },
+  container: { marginTop: -spacing.sm, paddingHorizontal: spacing.xxs },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -7,14 +7,14 @@ import { getSelectedPart } from '@/domain/scanDraft/scanDraft';
 import { useScanDraft } from '@/hooks/useScanDraft';
 import { useStores } from '@/stores/storesContext';
 
-import { CropEditor } from './CropEditor';
 import { usePhotoViewSize } from '../hooks/usePhotoViewSize';
+import { CropEditor } from './CropEditor';
 
-const EDITOR_HEIGHT = 290;
+export const CROP_EDITOR_HEIGHT = 290;
 
 export function SelectedPhoto(): ReactElement {
   const { t } = useTranslation();
-  const viewSize = usePhotoViewSize(EDITOR_HEIGHT);
+  const viewSize = usePhotoViewSize(CROP_EDITOR_HEIGHT);
   const partId = useScanDraft((draft) => draft.selectedPartId);
   const image = useScanDraft((draft) => getSelectedPart(draft).photo?.image);
   // Not subscribed to: the editor needs the crop only when it mounts, and a drag must not re-render it.

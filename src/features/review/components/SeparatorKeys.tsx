@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Touchable';
 import { createUseStyles } from '@/theme/createUseStyles';
+import { getOutlinedSurface } from '@/theme/surfaces';
 import { corners, LARGE_FONT_SCALE, MIN_TOUCH_TARGET, spacing } from '@/theme/tokens';
 
 const KEYS = [
@@ -57,13 +58,11 @@ const useStyles = createUseStyles(({ colors }) => ({
   keys: { flexDirection: 'row', flexGrow: 1, maxWidth: 232, gap: 6 },
   key: {
     ...corners.chip,
+    ...getOutlinedSurface(colors),
     flexGrow: 1,
     minWidth: MIN_TOUCH_TARGET,
     minHeight: MIN_TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: colors.surface,
-    borderColor: colors.border,
-    borderWidth: 1,
   },
 }));

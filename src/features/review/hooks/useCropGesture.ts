@@ -52,7 +52,7 @@ export function useCropGesture({
     'worklet';
     crop.set(newCrop);
     viewport.set(
-      withTiming(focusOnCrop(newCrop, imageSize, viewSize), { duration: durationsMs.sheetIn }),
+      withTiming(focusOnCrop(newCrop, imageSize, viewSize), { duration: durationsMs.cropZoom }),
     );
     scheduleOnRN(onCropChange, newCrop);
   }

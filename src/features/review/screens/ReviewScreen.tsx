@@ -11,15 +11,16 @@ import { isTypedPart } from '@/domain/scanDraft/scanDraft';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useScanDraft } from '@/hooks/useScanDraft';
 import type { RootScreenProps } from '@/navigation/routes';
-import { spacing } from '@/theme/tokens';
+import { MIN_TOUCH_TARGET, spacing } from '@/theme/tokens';
 
 import { DraftDiscardGuard } from '../components/DraftDiscardGuard';
 import { PhotoReview } from '../components/PhotoReview';
+import { CROP_EDITOR_HEIGHT } from '../components/SelectedPhoto';
 import { TypedReview } from '../components/TypedReview';
 import { useDraftLifecycle } from '../hooks/useDraftLifecycle';
 
 /** The photo, the read buttons and the text. */
-const SKELETON_HEIGHTS = [290, 44, 176];
+const SKELETON_HEIGHTS = [CROP_EDITOR_HEIGHT, MIN_TOUCH_TARGET, 176];
 
 export function ReviewScreen({ route }: RootScreenProps<'Review'>): ReactElement {
   const { t } = useTranslation();

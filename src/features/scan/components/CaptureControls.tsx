@@ -10,6 +10,7 @@ import { AppText } from '@/components/AppText';
 import type { IconComponent } from '@/components/iconComponent';
 import { Touchable } from '@/components/Touchable';
 import { createUseStyles } from '@/theme/createUseStyles';
+import { getOutlinedSurface } from '@/theme/surfaces';
 import { useTheme } from '@/theme/theme';
 import { contentColumn, corners, iconSizes, LARGE_FONT_SCALE, spacing } from '@/theme/tokens';
 
@@ -65,7 +66,7 @@ function Shutter({ state, onPress }: { state: ShutterState; onPress: () => void 
       aria-busy={state === 'busy'}
       accessibilityHint={state === 'locked' ? t('scan.lockedHint') : undefined}
       disabled={state === 'starting' || state === 'busy'}
-      onPress={() => onPress()}
+      onPress={onPress}
     >
       <View style={[styles.shutterRing, state === 'starting' && styles.dimmed]}>
         <View style={styles.shutterFace}>
@@ -91,7 +92,7 @@ function SourceButton({ icon: Icon, label, onPress }: SourceButtonProps): ReactE
   const styles = useStyles();
 
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} style={styles.sourceButton}>
+    <Touchable aria-label={label} onPress={onPress} style={styles.sourceButton}>
       <View style={styles.sourceIcon}>
         <Icon color={colors.textPrimary} size={iconSizes.bar} />
       </View>
@@ -132,12 +133,10 @@ const useStyles = createUseStyles(({ colors }) => ({
   sourceButton: { alignItems: 'center', gap: spacing.xs },
   sourceIcon: {
     ...corners.full,
+    ...getOutlinedSurface(colors),
     width: 54,
     height: 54,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: colors.surface,
-    borderColor: colors.border,
-    borderWidth: 1,
   },
 }));

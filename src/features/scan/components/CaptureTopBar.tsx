@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type ColorPair, fixedColors } from '@/theme/colors';
-import { contentColumn, spacing } from '@/theme/tokens';
+import { headerRow } from '@/theme/tokens';
 
 /** Whether the bar lies over the camera preview or on the screen's background. */
 export type TopBarVariant = 'camera' | 'plain';
@@ -25,12 +25,6 @@ export function CaptureTopBar({
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    ...contentColumn,
-    minHeight: 56,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-  },
+  bar: headerRow,
   leading: { flex: 1, flexDirection: 'row' },
 });

@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path, Rect, Text } from 'react-native-svg';
 
-import { AppText } from '@/components/AppText';
+import { IconText } from '@/components/IconText';
 import { fixedColors } from '@/theme/colors';
-import { useTheme } from '@/theme/theme';
-import { corners, iconSizes, spacing } from '@/theme/tokens';
+import { corners, spacing } from '@/theme/tokens';
 import { fontFamilies } from '@/theme/typography';
 
 /** Part of the drawing, so it is Japanese in every language. */
@@ -32,9 +31,7 @@ const BLUR_OFFSETS = ['-0.9 0', '0.9 0', '0 -0.9', '0 0.9'];
 
 export function PhotoExample({ quality }: { quality: 'good' | 'bad' }): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const isGood = quality === 'good';
-  const Icon = isGood ? Check : X;
 
   return (
     <View
@@ -72,12 +69,9 @@ export function PhotoExample({ quality }: { quality: 'good' | 'bad' }): ReactEle
           </G>
         </Svg>
       </View>
-      <View style={styles.caption}>
-        <Icon color={colors.textPrimary} size={iconSizes.small} />
-        <AppText variant="labelBold" style={styles.captionText}>
-          {t(`scan.tips.${quality}Example`)}
-        </AppText>
-      </View>
+      <IconText icon={isGood ? Check : X} align="center" gap={spacing.xs} variant="labelBold">
+        {t(`scan.tips.${quality}Example`)}
+      </IconText>
     </View>
   );
 }
@@ -98,11 +92,4 @@ function PrintedTable(): ReactElement {
 const styles = StyleSheet.create({
   example: { gap: spacing.sm },
   pack: { ...corners.field, height: 124, backgroundColor: fixedColors.illustrationPack },
-  caption: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.xs,
-  },
-  captionText: { flexShrink: 1 },
 });

@@ -26,4 +26,7 @@ export function SettingsGroup({ title, footnote, children }: SettingsGroupProps)
   );
 }
 
-const styles = StyleSheet.create({ group: { gap: spacing.sm }, text: { paddingHorizontal: 2 } });
+const styles = StyleSheet.create({
+  group: { gap: spacing.sm },
+  text: { paddingHorizontal: spacing.xxs },
+});
