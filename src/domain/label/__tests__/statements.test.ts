@@ -138,6 +138,10 @@ describe('summaries and grids', () => {
     },
   );
 
+  it('reads the marks that a colon ties to their names', () => {
+    expect(getAllergenIds('アレルゲン 卵：○ 乳：× 小麦：○')).toEqual(['egg', 'wheat']);
+  });
+
   it('finds nothing in a scope note', () => {
     expect(analyzeLabel('アレルゲン表示は特定原材料8品目が対象です')).toMatchObject({
       allergens: [],
@@ -150,7 +154,7 @@ describe('summaries and grids', () => {
     ['under a heading', `原材料名 米、ごま\nアレルギー物質\n${GRID}`],
     ['directly after the list', `米、ごま\n${GRID}`],
     ['with marks', '米、ごま\n卵● 乳○ 小麦● えび○ かに○ そば○ 落花生○'],
-    ['with crosses', '原材料名 米、ごま\nアレルゲン 卵：○ 乳：× 小麦：○'],
+    ['with crosses', '原材料名 米、ごま\nアレルゲン 卵 ○ 乳 × 小麦 ○'],
     ['without its heading', '原材料名 米、ごま\n内容量 10g\nあわび いか いくら キウイフルーツ'],
     ['with scattered cells', `いか バナナ\n原材料名 米、ごま\n内容量 10g\n${GRID}`],
     ['with dropped cells', '原材料名 米、ごま\nアレルギー物質\nかに そば 落花生 くるみ'],

@@ -18,7 +18,7 @@ function createIngredient(
   parent: Ingredient | null,
 ): Ingredient {
   // No word starts with ー, so there it is a dash used as a bullet.
-  const hasBullet = list.key.charAt(span.start) === 'ー' && span.end - span.start > 1;
+  const hasBullet = list.key.startsWith('ー', span.start);
   const start =
     hasBullet && findAdditiveWord(list.key.slice(span.start + 1, span.end))
       ? span.start + 1

@@ -22,7 +22,11 @@ export function downgradeWeakHits(
   hits: ItemHit[],
   doubtfulRanges: TextRange[],
 ): ItemHit[] {
-  const unknownAdditiveMask = createMask(list, ingredients.filter(isUnknownAdditive));
+  const unknownAdditives = ingredients.filter(isUnknownAdditive);
+  if (unknownAdditives.length + doubtfulRanges.length === 0) {
+    return hits;
+  }
+  const unknownAdditiveMask = createMask(list, unknownAdditives);
   const doubtfulSourceMask = new Uint8Array(list.source.length);
   doubtfulRanges.forEach(({ start, end }) => doubtfulSourceMask.fill(1, start, end));
 

@@ -1,5 +1,5 @@
 import { getLexicon, type Word } from './lexicon';
-import type { NormalizedText, Span } from '../text/normalizedText';
+import { findMatches, type NormalizedText, type Span } from '../text/normalizedText';
 
 export interface WordMatch extends Span {
   word: Word;
@@ -17,10 +17,8 @@ export interface ScannedText extends NormalizedText {
 
 const MAX_JOINED_LENGTH = 10;
 
-/** りんご酸味料 and りんご酸化防止剤 have lost a separator, and neither holds the additive リンゴ酸. */
-function takesStartOfUse(key: string, end: number): boolean {
-  return key[end - 1] === '酸' && (key.startsWith('味料', end) || key.startsWith('化防止', end));
-}
+/** No word ends with this 酸: りんご酸味料 has lost a separator, and does not hold リンゴ酸. */
+const USE_START_PATTERN = /酸(?=味料|化防止)/g;
 
 export function scanWords(text: NormalizedText): ScannedText {
   const { branchByFirstCode } = getLexicon();
@@ -28,10 +26,11 @@ export function scanWords(text: NormalizedText): ScannedText {
   const words: WordMatch[] = [];
   const wordByStart = new Array<WordMatch | undefined>(key.length + 1);
   const wordByEnd = new Array<WordMatch | undefined>(key.length + 1);
+  const invalidEnds = new Set(findMatches(key, USE_START_PATTERN).map(({ index }) => index + 1));
   let start = 0;
 
   function addIfPresent(word: Word): void {
-    if (key.startsWith(word.key, start) && !takesStartOfUse(key, start + word.key.length)) {
+    if (key.startsWith(word.key, start) && !invalidEnds.has(start + word.key.length)) {
       const match = { start, end: start + word.key.length, word };
       words.push(match);
       wordByStart[start] ??= match;

@@ -26,6 +26,7 @@ const MAX_CELL_DISTANCE = 8;
 
 /** The marks for "contained" and "absent". */
 const MARK_PATTERNS = [/[●○◯〇]/, /[×✕]/];
+const CONTAINED_MARK_PATTERN = /^:[●○◯〇]/;
 const DECLARATION_END_PATTERN = toKeyPattern(/^(?:を?含|由来)/);
 const DECLARATION_START_PATTERN = toKeyPattern(/部に$/);
 
@@ -113,5 +114,11 @@ export function findAllergenGridCells(
     gridRuns.length > 0 && fields.some(isListField)
       ? runs.filter(({ field, cells }) => !isListField(field) && isDetached(text, cells))
       : [];
-  return [...gridRuns, ...scatteredRuns].flatMap(({ cells }) => cells);
+  // In 卵:○ 乳:× the colon ties each mark to its name, so 卵 is contained.
+  const hasCrosses = text.plain.includes(':×');
+  return [...gridRuns, ...scatteredRuns]
+    .flatMap(({ cells }) => cells)
+    .filter(
+      ({ end }) => !(hasCrosses && CONTAINED_MARK_PATTERN.test(text.plain.slice(end, end + 2))),
+    );
 }

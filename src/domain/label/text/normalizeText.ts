@@ -13,29 +13,34 @@ const HTML_ENTITY_PATTERN = /&(?:[a-z]{2,6}|#\d{1,5});/g;
 const LINE_BREAK_PATTERN = /\r\n|[\r\v\f\u0085\u2028\u2029]/g;
 const BLANK_LINE_PATTERN = /\n[\0 \t\u00a0\u3000]*\n/g;
 const BLANK_LINE = '\u2029';
-const VOICING_MARKS = '\u3099\u309a';
+const VOICING_MARKS = ['\u3099', '\u309a'];
 /** Stands for removed markup, so that every index still refers to the source. */
 const FILLER = '\0';
 
+/** NFKC can turn one character into several: ㈱ into (株). */
 interface CharacterForms {
-  plain: string;
-  key: string;
+  plain: string[];
+  key: string[];
+  isVoicingMark: boolean;
 }
 
 // On a phone `normalize` is a call into the OS, so each distinct character is converted once.
-const formsByCharacter = new Map<string, CharacterForms>();
+const formsByCodeUnit = new Map<number, CharacterForms>();
 
-/** Both forms are empty for whitespace and for marks that count as whitespace. */
-function getCharacterForms(character: string): CharacterForms {
-  let forms = formsByCharacter.get(character);
-  if (forms === undefined) {
-    const characters = character
-      .normalize('NFKC')
-      .split('')
-      .filter((part) => part.trim() !== '' && !characterFolding.spaces.includes(part));
-    forms = { plain: characters.join(''), key: characters.map(foldCharacter).join('') };
-    formsByCharacter.set(character, forms);
-  }
+/** Both forms are empty for whitespace, for marks that count as whitespace and for `FILLER`. */
+function createCharacterForms(codeUnit: number): CharacterForms {
+  const plain = String.fromCharCode(codeUnit)
+    .normalize('NFKC')
+    .split('')
+    .filter(
+      (part) => part.trim() !== '' && part !== FILLER && !characterFolding.spaces.includes(part),
+    );
+  const forms = {
+    plain,
+    key: plain.map(foldCharacter),
+    isVoicingMark: VOICING_MARKS.includes(plain.join('')),
+  };
+  formsByCodeUnit.set(codeUnit, forms);
   return forms;
 }
 
@@ -55,6 +60,9 @@ function maskMarkup(source: string): string {
 }
 
 function extendGap(gap: Gap, whitespace: string): Gap {
+  if (whitespace === FILLER) {
+    return gap;
+  }
   if (gap === 'blankLine' || whitespace === BLANK_LINE) {
     return 'blankLine';
   }
@@ -71,25 +79,22 @@ export function normalizeText(source: string): NormalizedText {
   let gap: Gap = 'none';
 
   for (let index = 0; index < maskedSource.length; index += 1) {
-    const character = maskedSource.charAt(index);
-    if (character === FILLER) {
-      continue;
-    }
-    const forms = getCharacterForms(character);
-    if (forms.plain === '') {
-      gap = extendGap(gap, character);
-    } else if (VOICING_MARKS.includes(forms.plain) && plain.length > 0) {
+    const codeUnit = maskedSource.charCodeAt(index);
+    const forms = formsByCodeUnit.get(codeUnit) ?? createCharacterForms(codeUnit);
+    if (forms.plain.length === 0) {
+      gap = extendGap(gap, maskedSource.charAt(index));
+    } else if (forms.isVoicingMark && plain.length > 0) {
       // ﾊﾞ and ハ゛ are two characters for バ, and a line can wrap between them.
       const lastIndex = plain.length - 1;
-      const voiced = `${plain[lastIndex]}${forms.plain}`.normalize('NFC').charAt(0);
+      const voiced = `${plain[lastIndex]}${forms.plain[0]}`.normalize('NFC').charAt(0);
       plain[lastIndex] = voiced;
       key[lastIndex] = foldCharacter(voiced);
       sourceEnds[lastIndex] = index + 1;
       gap = 'none';
     } else {
       for (let offset = 0; offset < forms.plain.length; offset += 1) {
-        plain.push(forms.plain.charAt(offset));
-        key.push(forms.key.charAt(offset));
+        plain.push(forms.plain[offset] ?? '');
+        key.push(forms.key[offset] ?? '');
         gaps.push(gap);
         sourceStarts.push(index);
         sourceEnds.push(index + 1);
