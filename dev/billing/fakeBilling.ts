@@ -1,11 +1,11 @@
 import { addMonths } from 'date-fns/addMonths';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { PurchaseOutcome } from '@/domain/billing/billingOutcome';
 import { type Entitlement, FREE_ENTITLEMENT, type PlanId } from '@/domain/billing/entitlement';
 import type { Plan } from '@/domain/billing/plan';
 import { getFirstBillingDate, type TrialPeriod } from '@/domain/billing/trial';
 import { type Billing, StoreUnavailableError } from '@/services/billing/billing';
-import type { PurchaseOutcome } from '@/stores/entitlementStore';
 
 const PRODUCTS = {
   yearly: { displayPrice: '¥3,800', priceAmount: 3800, monthCount: 12 },

@@ -39,7 +39,11 @@ export function eraseRules(ink: GrayImage, characterSize: number): GrayImage {
   const { width } = ink;
   const pixels = ink.pixels.slice();
   const inkIndexes: number[] = [];
-  pixels.forEach((value, index) => value >= INK_THRESHOLD && inkIndexes.push(index));
+  pixels.forEach((value, index) => {
+    if (value >= INK_THRESHOLD) {
+      inkIndexes.push(index);
+    }
+  });
   const reversedIndexes = [...inkIndexes].reverse();
   const directions: Direction[] = [
     {

@@ -3,10 +3,11 @@ import type { RecognizedLine } from '@/domain/recognition/recognizedLine';
 import { eraseRules } from './eraseRules';
 import { extractInk } from './extractInk';
 import { findComponents } from './findComponents';
+import { getQuantile } from './getQuantile';
 import { type GrayImage, invertImage, renderGrayImage } from './grayImage';
 import { measureText } from './measureText';
 import { narrowSlashes } from './narrowSlashes';
-import { getCenterY, getQuantile, type TracedLine, traceLines } from './traceLines';
+import { getCenterY, type TracedLine, traceLines } from './traceLines';
 
 const PREVIEW_EDGE_LENGTH = 1100;
 const MAX_EDGE_LENGTH = 2200;

@@ -1,7 +1,7 @@
 import type { Rect } from '@/domain/image/geometry';
 
 import { getCenter } from './findComponents';
-import { getQuantile } from './traceLines';
+import { getQuantile } from './getQuantile';
 
 const MAX_SKEW_DEGREES = 40;
 const MIN_CHARACTER_SIZE = 8;

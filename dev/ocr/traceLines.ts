@@ -1,6 +1,7 @@
 import type { Rect } from '@/domain/image/geometry';
 
 import { getCenter } from './findComponents';
+import { getQuantile } from './getQuantile';
 
 const MAX_SLOPE = 0.25;
 
@@ -19,12 +20,6 @@ export interface TracedLine {
   height: number;
   /** The components that are tall enough to show where the middle of the line is. */
   anchors: Rect[];
-}
-
-export function getQuantile(values: number[], quantile: number): number {
-  return (
-    [...values].sort((first, second) => first - second)[Math.floor(values.length * quantile)] ?? 0
-  );
 }
 
 /** Returns the middle of the line at `x`, by a linear regression over the anchors near it. */
@@ -84,8 +79,8 @@ function growLine(seed: Rect, unassigned: Set<Rect>): TracedLine {
   return line;
 }
 
-/** Tests for strokes that `other` passed over. Its image shows them all the same. */
-function isPartOf(line: TracedLine, other: TracedLine): boolean {
+/** Tests for components that were not assigned to `other` but lie within its image. */
+function isPartOfLine(line: TracedLine, other: TracedLine): boolean {
   const x = (line.left + line.right) / 2;
   return (
     line.anchors.length < other.anchors.length &&
@@ -105,5 +100,5 @@ export function traceLines(components: Rect[], characterSize: number): TracedLin
     .sort((first, second) => getSizeError(first) - getSizeError(second));
   const unassigned = new Set(components);
   const lines = seeds.flatMap((seed) => (unassigned.has(seed) ? growLine(seed, unassigned) : []));
-  return lines.filter((line) => !lines.some((other) => isPartOf(line, other)));
+  return lines.filter((line) => !lines.some((other) => isPartOfLine(line, other)));
 }

@@ -19,7 +19,8 @@ export function buildProfile(fields: Partial<Profile> = {}, index = 0): Profile 
   return {
     ...EMPTY_PROFILE_DETAILS,
     id: `profile-${index + 1}`,
-    createdAt: new Date(Date.UTC(2027, 0, 1, 0, index)).toISOString(),
+    // In the past, so that a profile which the test adds sorts after the seeded ones.
+    createdAt: new Date(Date.UTC(2020, 0, 1, 0, index)).toISOString(),
     isSelf: false,
     ...fields,
   };

@@ -7,7 +7,7 @@ import { LabelApiError } from '@/api/labelApi';
 import { useShowSnackbar } from '@/components/snackbar/snackbarContext';
 import { checkIsOffline } from '@/device/connectivity';
 import { playHaptic } from '@/device/haptics';
-import type { ImageFile } from '@/services/images/imageFile';
+import type { ImageFile } from '@/domain/image/imageFile';
 import { useServices } from '@/services/servicesContext';
 import { useStores } from '@/stores/storesContext';
 

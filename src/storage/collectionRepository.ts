@@ -21,6 +21,8 @@ export interface CollectionRepository<Item extends CollectionItem> {
   listKeys: () => Promise<string[]>;
   /** Returns the records in the order of `keys`. */
   readRecords: (keys: string[]) => Promise<ReadResult<Item>>;
+  /** Oldest first. */
+  readAllRecords: () => Promise<ReadResult<Item>>;
   writeRecords: (records: Item[]) => Promise<void>;
   deleteRecord: (record: CollectionItem) => Promise<void>;
   /** Moves each unreadable record out of the collection, to a key that keeps its content. */
@@ -59,18 +61,20 @@ export function createCollectionRepository<Item extends CollectionItem>(
     return allKeys.filter((key) => key.startsWith(keyPrefix)).sort();
   }
 
+  async function readRecords(keys: string[]): Promise<ReadResult<Item>> {
+    const decoded = await storage.multiGet(keys).then(
+      (entries) => entries.flatMap((entry) => decodeValue(entry[1])),
+      (error: unknown) => readEachKey(keys, error),
+    );
+    const records = decoded.filter((record) => record !== null);
+    return { records, unreadableCount: decoded.length - records.length };
+  }
+
   return {
     getKey,
     listKeys,
-
-    async readRecords(keys) {
-      const decoded = await storage.multiGet(keys).then(
-        (entries) => entries.flatMap((entry) => decodeValue(entry[1])),
-        (error: unknown) => readEachKey(keys, error),
-      );
-      const records = decoded.filter((record) => record !== null);
-      return { records, unreadableCount: decoded.length - records.length };
-    },
+    readRecords,
+    readAllRecords: async () => readRecords(await listKeys()),
 
     async writeRecords(records) {
       // AsyncStorage rejects an empty list.

@@ -6,8 +6,10 @@ import { type AnalyticsTracker, createAnalyticsTracker } from './analyticsTracke
 import { createEntitlementStore, type EntitlementState } from './entitlementStore';
 import { createProfilesStore, type ProfilesState } from './profilesStore';
 import { createQuotaStore, type QuotaState } from './quotaStore';
-import { createScanDraftStore, type ScanDraftState } from './scanDraft/scanDraftStore';
-import { createScansStore, type ScansState } from './scans/scansStore';
+import type { ScanDraftState } from './scanDraft/scanDraftState';
+import { createScanDraftStore } from './scanDraft/scanDraftStore';
+import type { ScansState } from './scans/scansState';
+import { createScansStore } from './scans/scansStore';
 import { createSettingsStore, type SettingsState } from './settingsStore';
 
 export interface Stores extends AnalyticsTracker {

@@ -1,6 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { PurchaseOutcome, RestoreOutcome } from '@/domain/billing/billingOutcome';
 import {
   type CachedEntitlement,
   type Entitlement,
@@ -8,7 +9,6 @@ import {
   mergeEntitlement,
   type PlanId,
 } from '@/domain/billing/entitlement';
-import type { PurchaseResult } from '@/services/billing/billing';
 import type { Services } from '@/services/services';
 import { createEntitlementRepository } from '@/storage/entitlementRepository';
 
@@ -18,10 +18,6 @@ const UNCHECKED_ENTITLEMENT: CachedEntitlement = { ...FREE_ENTITLEMENT, checkedA
 
 /** `Billing` does not report a declined purchase. Any refresh still finds one approved after this. */
 const PENDING_PURCHASE_TIMEOUT_MS = millisecondsInDay;
-
-export type PurchaseOutcome = PurchaseResult['status'] | 'failed';
-
-export type RestoreOutcome = 'restored' | 'nothingToRestore' | 'failed';
 
 export interface EntitlementState {
   entitlement: CachedEntitlement;

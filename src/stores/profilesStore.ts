@@ -52,9 +52,7 @@ export function createProfilesStore({
       unreadableCount: 0,
 
       async loadProfiles() {
-        const { records, unreadableCount } = await repository.readRecords(
-          await repository.listKeys(),
-        );
+        const { records, unreadableCount } = await repository.readAllRecords();
         setProfiles(records);
         set({ unreadableCount });
       },

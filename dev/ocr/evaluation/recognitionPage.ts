@@ -1,5 +1,9 @@
 /** Runs in Chromium: exposes the app's `readLabelText`, with the dev recognizer, to the script. */
-import type { ImageEditor } from '@/services/images/imageEditor';
+import {
+  type ImageEditor,
+  JPEG_QUALITY,
+  MAX_CROP_EDGE_LENGTH,
+} from '@/services/images/imageEditor';
 import { readLabelText } from '@/services/textRecognition/readLabelText';
 import { createBrowserImageStore } from '@dev/browser/browserImageStore';
 
@@ -11,9 +15,6 @@ declare global {
     readPhotoText: (uri: string) => Promise<string>;
   }
 }
-
-const MAX_CROP_EDGE_LENGTH = 2000;
-const JPEG_QUALITY = 0.85;
 
 /** Scales and rotates as the app's editor does, which itself loads only inside an Expo bundle. */
 const imageEditor: ImageEditor = {

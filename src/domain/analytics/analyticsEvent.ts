@@ -1,3 +1,4 @@
+import type { PurchaseOutcome, RestoreOutcome } from '@/domain/billing/billingOutcome';
 import type { PlanId } from '@/domain/billing/entitlement';
 import type { ScanSource } from '@/domain/scan/scan';
 
@@ -17,9 +18,5 @@ export type AnalyticsEvent =
   | { name: 'aiReadFinished'; outcome: RequestOutcome }
   | { name: 'reportFinished'; outcome: RequestOutcome }
   | { name: 'premiumOpened' }
-  | {
-      name: 'purchaseFinished';
-      plan: PlanId;
-      outcome: 'purchased' | 'pending' | 'canceled' | 'failed';
-    }
-  | { name: 'restoreFinished'; outcome: 'restored' | 'nothingToRestore' | 'failed' };
+  | { name: 'purchaseFinished'; plan: PlanId; outcome: PurchaseOutcome }
+  | { name: 'restoreFinished'; outcome: RestoreOutcome };

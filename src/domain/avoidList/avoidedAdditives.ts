@@ -1,4 +1,5 @@
-import type { DictionaryEntry } from '@/domain/dictionary/dictionaryEntry';
+import { memoizeByIdentity } from '@/domain/caching/memoizeByIdentity';
+import { type DictionaryEntry, isNameOfUse } from '@/domain/dictionary/dictionaryEntry';
 import { findEntry, getEntry, getEntryName } from '@/domain/dictionary/entries';
 import type { Purpose } from '@/domain/dictionary/purpose';
 import { PURPOSE_NAMES } from '@/domain/dictionary/purposeNames';
@@ -6,20 +7,13 @@ import type { AdditiveMatch } from '@/domain/label/labelAnalysis';
 import type { Language } from '@/domain/language';
 import type { AvoidList } from '@/domain/profile/profile';
 
-import { memoizeByIdentity } from './memoizeByIdentity';
-
 /** `possible`: the name stands for several substances, of which only some are avoided. */
 export type AdditiveAvoidance = 'certain' | 'possible' | 'none';
 
 export type AdditiveUsage = Pick<AdditiveMatch, 'entryId' | 'purpose' | 'useEntryIds'>;
 
-/** Tests for a name that says what a substance is for and not which it is: 乳化剤, 保存料. */
-export function isNameOfUse({ kind }: DictionaryEntry): boolean {
-  return kind === 'collective' || kind === 'useName';
-}
-
 /** `covers` of 着色料 holds only examples, so avoiding that name avoids its whole purpose. */
-function namesPurpose(entry: DictionaryEntry): boolean {
+function isNameOfPurpose(entry: DictionaryEntry): boolean {
   return isNameOfUse(entry) && entry.purpose !== 'other';
 }
 
@@ -30,7 +24,7 @@ function getAvoidedEntries(avoidList: AvoidList): DictionaryEntry[] {
 
 const getAdditiveIndex = memoizeByIdentity((avoidList: AvoidList) => {
   const entries = getAvoidedEntries(avoidList);
-  const namedPurposes = entries.filter(namesPurpose).map((entry) => entry.purpose);
+  const namedPurposes = entries.filter(isNameOfPurpose).map((entry) => entry.purpose);
   return {
     entryIds: new Set(entries.flatMap((entry) => [entry.id, ...entry.covers])),
     purposes: new Set([...avoidList.avoidPurposes, ...namedPurposes]),
@@ -90,7 +84,7 @@ export function listAvoidanceReasons(
     (other) =>
       overlappingEntries.includes(other) ||
       usage.useEntryIds.includes(other.id) ||
-      (namesPurpose(other) && purposes.includes(other.purpose)),
+      (isNameOfPurpose(other) && purposes.includes(other.purpose)),
   );
   const names = [
     ...avoidList.avoidPurposes

@@ -1,3 +1,4 @@
+import { memoizeByIdentity } from '@/domain/caching/memoizeByIdentity';
 import { type Allergen, getAllAllergens, getAllergen } from '@/domain/dictionary/allergens';
 import { getEntry } from '@/domain/dictionary/entries';
 import type { AdditiveMatch, AllergenMatch, LabelAnalysis } from '@/domain/label/labelAnalysis';
@@ -6,7 +7,6 @@ import type { AvoidList } from '@/domain/profile/profile';
 import { toSearchKey } from '@/domain/text/searchKey';
 
 import type { AdditiveAvoidHit, AllergenAvoidHit, WordAvoidHit } from './avoidHit';
-import { memoizeByIdentity } from './memoizeByIdentity';
 
 /** Names of only some foods of an allergen, which someone can avoid while eating the others. */
 const PARTIAL_ALLERGEN_NAMES = [
@@ -99,14 +99,17 @@ const getNameKeys = memoizeByIdentity((match: AllergenMatch | AdditiveMatch) =>
   listNames(match).map(toWordKey),
 );
 
-export function namesItem(
+export function isNameOfItem(
   { key }: WordAvoidHit,
   { match }: AllergenAvoidHit | AdditiveAvoidHit,
 ): boolean {
   return getNameKeys(match).includes(key);
 }
 
-export function occursOnlyIn(wordHit: WordAvoidHit, additiveHits: AdditiveAvoidHit[]): boolean {
+export function isOnlyInAdditives(
+  wordHit: WordAvoidHit,
+  additiveHits: AdditiveAvoidHit[],
+): boolean {
   return wordHit.ranges.every(({ start }) =>
     additiveHits.some(({ match }) => match.ranges.some((range) => range.start === start)),
   );

@@ -2,7 +2,12 @@ import type { LabelAnalysis } from '@/domain/label/labelAnalysis';
 import type { AvoidList } from '@/domain/profile/profile';
 
 import { getAdditiveAvoidance } from './avoidedAdditives';
-import { findWordHits, getAvoidedAllergenIds, namesItem, occursOnlyIn } from './avoidedWords';
+import {
+  findWordHits,
+  getAvoidedAllergenIds,
+  isNameOfItem,
+  isOnlyInAdditives,
+} from './avoidedWords';
 import type { AdditiveAvoidHit, AllergenAvoidHit, AvoidHit } from './avoidHit';
 
 function findAllergenHits(analysis: LabelAnalysis, avoidList: AvoidList): AllergenAvoidHit[] {
@@ -36,10 +41,10 @@ export function findAvoidHits(analysis: LabelAnalysis, avoidList: AvoidList): Av
   const itemHits = [...findAllergenHits(analysis, avoidList), ...additiveHits];
   const hits: AvoidHit[] = [...itemHits];
   for (const wordHit of findWordHits(analysis, avoidList.avoidWords)) {
-    const namedHit = itemHits.find((itemHit) => namesItem(wordHit, itemHit));
+    const namedHit = itemHits.find((itemHit) => isNameOfItem(wordHit, itemHit));
     if (namedHit) {
       namedHit.ranges = [...namedHit.ranges, ...wordHit.ranges];
-    } else if (!occursOnlyIn(wordHit, additiveHits)) {
+    } else if (!isOnlyInAdditives(wordHit, additiveHits)) {
       hits.push(wordHit);
     }
   }

@@ -1,8 +1,9 @@
+import { isNameOfUse } from '@/domain/dictionary/dictionaryEntry';
 import { getEntry, getEntryName } from '@/domain/dictionary/entries';
 import type { LabelAnalysis } from '@/domain/label/labelAnalysis';
 import type { AvoidList } from '@/domain/profile/profile';
 
-import { findOverlappingEntries, isNameOfUse } from './avoidedAdditives';
+import { findOverlappingEntries } from './avoidedAdditives';
 import { getAvoidedAllergenIds } from './avoidedWords';
 import { findAvoidHits } from './findAvoidHits';
 

@@ -1,6 +1,6 @@
+import { createLazyGetter } from '@/domain/caching/createLazyGetter';
 import type { LocalizedText } from '@/domain/language';
 
-import { createLazyGetter } from './createLazyGetter';
 import evaluationRecords from './data/adiEvaluations.json';
 import adiNotes from './data/adiNotes.json';
 import { parseEnumValue } from './parseEnumValue';

@@ -1,6 +1,6 @@
+import { createLazyGetter } from '@/domain/caching/createLazyGetter';
 import type { Language } from '@/domain/language';
 
-import { createLazyGetter } from './createLazyGetter';
 import allergenRecords from './data/allergens.json';
 import { parseEnumValue } from './parseEnumValue';
 import { getSource, type Source } from './sources';

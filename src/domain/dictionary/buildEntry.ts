@@ -9,7 +9,7 @@ import {
   type EntryKind,
 } from './dictionaryEntry';
 import { parseEnumValue } from './parseEnumValue';
-import { getSource, type Source } from './sources';
+import { deduplicateSources, getSource, type Source } from './sources';
 import { getUse, type AdditiveUse } from './uses';
 
 /** An entry as the JSON files store it: shared text by id, and empty fields omitted. */
@@ -86,8 +86,7 @@ function collectSources(
     use?.sources ?? EMPTY_LIST,
     getSource(SOURCE_ID_BY_KIND[kind]),
   );
-  const urls = sources.map((source) => source.url);
-  return sources.filter((source, index) => urls.indexOf(source.url) === index);
+  return deduplicateSources(sources);
 }
 
 export function buildEntry(record: EntryRecord, kind: EntryKind): DictionaryEntry {

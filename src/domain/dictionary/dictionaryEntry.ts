@@ -76,3 +76,8 @@ export interface DictionaryEntry {
   sources: readonly Source[];
   evidence: EntryEvidence;
 }
+
+/** Tests for a name that says what a substance is for and not which it is: 乳化剤, 保存料. */
+export function isNameOfUse({ kind }: DictionaryEntry): boolean {
+  return kind === 'collective' || kind === 'useName';
+}

@@ -1,7 +1,7 @@
+import { createLazyGetter } from '@/domain/caching/createLazyGetter';
 import type { Language } from '@/domain/language';
 
 import { buildEntry, type EntryRecord } from './buildEntry';
-import { createLazyGetter } from './createLazyGetter';
 import classNames from './data/classNames.json';
 import collectiveNames from './data/collectiveNames.json';
 import designatedAdditives from './data/designatedAdditives.json';

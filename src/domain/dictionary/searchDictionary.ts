@@ -1,7 +1,9 @@
+import { createLazyGetter } from '@/domain/caching/createLazyGetter';
+import { toKatakana } from '@/domain/text/kana';
 import { toSearchKey } from '@/domain/text/searchKey';
+import { sortByKey } from '@/domain/text/sortByKey';
 
 import { getAllAllergens, type Allergen } from './allergens';
-import { createLazyGetter } from './createLazyGetter';
 import type { DictionaryEntry } from './dictionaryEntry';
 import { getAllEntries } from './entries';
 
@@ -24,7 +26,6 @@ const PUNCTUATION_PATTERN = /[-‐‑–—−'’′.,、・() ]/g;
 // A Japanese keyboard types the hyphen of L-グルタミン酸 or β-カロテン as ー.
 const TYPED_HYPHEN_PATTERN = /(?<=[a-z\dα-ω])ー/g;
 const AMERICAN_SPELLING_PATTERN = /(col|flav)or/g;
-const HIRAGANA_TO_KATAKANA_OFFSET = 'ァ'.charCodeAt(0) - 'ぁ'.charCodeAt(0);
 const VOICING_AND_LENGTH_MARK_PATTERN = /[\u3099-\u309aー]/g;
 const SORTED_NUMBER_WIDTH = 3;
 
@@ -37,16 +38,12 @@ function toQueryKey(query: string): string {
 
 /**
  * Returns a pattern that matches `key` in either kana script. Folding the kana of every name
- * instead would delay the first search by about 7 ms.
+ * instead would delay the first search.
  */
 function toPatternSource(key: string): string {
   return key
     .replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')
-    .replace(
-      /[ぁ-ゖ]/g,
-      (hiragana) =>
-        `[${hiragana}${String.fromCharCode(hiragana.charCodeAt(0) + HIRAGANA_TO_KATAKANA_OFFSET)}]`,
-    );
+    .replace(/[ぁ-ゖ]/g, (hiragana) => `[${hiragana}${toKatakana(hiragana)}]`);
 }
 
 /** Returns a key for kana dictionary order, in which が sorts with か and 2 sorts before 102. */
@@ -58,19 +55,19 @@ function getSortKey(item: DictionaryItem): string {
     .replace(/\d+/, (digits) => digits.padStart(SORTED_NUMBER_WIDTH, '0'));
 }
 
-const getItemsInReadingOrder = createLazyGetter(() =>
-  [
-    ...getAllAllergens().map((allergen): DictionaryItem => ({
-      type: 'allergen',
-      id: allergen.id,
-      allergen,
-    })),
-    ...getAllEntries().map((entry): DictionaryItem => ({ type: 'entry', id: entry.id, entry })),
-  ]
-    .map((item) => ({ item, key: getSortKey(item) }))
-    .sort((first, second) => (first.key < second.key ? -1 : Number(first.key > second.key)))
-    .map(({ item }) => item),
-);
+const getItemsInReadingOrder = createLazyGetter(() => {
+  const allergenItems = getAllAllergens().map((allergen): DictionaryItem => ({
+    type: 'allergen',
+    id: allergen.id,
+    allergen,
+  }));
+  const entryItems = getAllEntries().map((entry): DictionaryItem => ({
+    type: 'entry',
+    id: entry.id,
+    entry,
+  }));
+  return sortByKey([...allergenItems, ...entryItems], getSortKey);
+});
 
 function listInsNumbers(item: DictionaryItem): readonly string[] {
   return item.type === 'entry' ? item.entry.insNumbers : [];

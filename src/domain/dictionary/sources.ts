@@ -1,6 +1,6 @@
+import { createLazyGetter } from '@/domain/caching/createLazyGetter';
 import type { LocalizedText } from '@/domain/language';
 
-import { createLazyGetter } from './createLazyGetter';
 import publicBodies from './data/publicBodies.json';
 import sourceRecords from './data/sources.json';
 
@@ -40,12 +40,18 @@ export function getSource(sourceId: string): Source {
   return source;
 }
 
+/** Keeps the first source for each URL. */
+export function deduplicateSources(sources: Source[]): Source[] {
+  const urls = sources.map(({ url }) => url);
+  return sources.filter(({ url }, index) => urls.indexOf(url) === index);
+}
+
 /** Returns the health ministry's guidance against honey under 12 months of age. */
 export function getHoneySource(): Source {
   return getSource('mhlw_honey');
 }
 
-/** Returns the source of the caveat that an ADI does not apply as it stands under 16 weeks. */
+/** Returns EFSA's guidance on applying an ADI to infants younger than 16 weeks. */
 export function getInfantAdiSource(): Source {
   return getSource('efsa_infant_guidance');
 }

@@ -1,6 +1,6 @@
+import { createLazyGetter } from '@/domain/caching/createLazyGetter';
 import type { LocalizedText } from '@/domain/language';
 
-import { createLazyGetter } from './createLazyGetter';
 import useRecords from './data/uses.json';
 import { parseEnumValue } from './parseEnumValue';
 import { PURPOSES, type Purpose } from './purpose';

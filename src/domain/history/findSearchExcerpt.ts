@@ -1,3 +1,4 @@
+import { findPartitionIndex } from '@/domain/findPartitionIndex';
 import type { LabelAnalysis } from '@/domain/label/labelAnalysis';
 import { toSearchKey } from '@/domain/text/searchKey';
 import type { TextRange } from '@/domain/text/textRange';
@@ -14,19 +15,12 @@ export interface SearchExcerpt {
   after: string;
 }
 
-/** Binary search for the length of the longest prefix of `text` whose key has at most `keyLength`. */
+/** Returns the length of the longest prefix of `text` whose key has at most `keyLength` characters. */
 function findTextOffset(text: string, keyLength: number): number {
-  let low = 0;
-  let high = text.length;
-  while (low < high) {
-    const middle = Math.ceil((low + high) / 2);
-    if (toSearchKey(text.slice(0, middle)).length <= keyLength) {
-      low = middle;
-    } else {
-      high = middle - 1;
-    }
-  }
-  return low;
+  return findPartitionIndex(
+    text.length,
+    (index) => toSearchKey(text.slice(0, index + 1)).length <= keyLength,
+  );
 }
 
 function findKeyRange(text: string, within: TextRange, key: string): TextRange | undefined {

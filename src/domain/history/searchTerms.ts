@@ -1,6 +1,6 @@
-import { isNameOfUse } from '@/domain/avoidList/avoidedAdditives';
+import { createLazyGetter } from '@/domain/caching/createLazyGetter';
 import { getAllAllergens } from '@/domain/dictionary/allergens';
-import { createLazyGetter } from '@/domain/dictionary/createLazyGetter';
+import { isNameOfUse } from '@/domain/dictionary/dictionaryEntry';
 import { getAllEntries } from '@/domain/dictionary/entries';
 import { type Purpose, PURPOSES } from '@/domain/dictionary/purpose';
 import { PURPOSE_NAMES } from '@/domain/dictionary/purposeNames';
@@ -38,7 +38,8 @@ export const getTermIndex = createLazyGetter(() => {
     purposes: PURPOSES.filter((purpose) => purpose !== 'other').map((purpose) => {
       const { ja, en } = PURPOSE_NAMES[purpose];
       const readings = useEntries.find(({ names }) => names.includes(ja))?.kanaAliases ?? [];
-      return { purpose, nameKeys: joinSearchKeys([ja, en, en.replace('our', 'or'), ...readings]) };
+      const americanSpelling = en.replace('our', 'or');
+      return { purpose, nameKeys: joinSearchKeys([ja, en, americanSpelling, ...readings]) };
     }),
     useNameKeys: new Set(useEntries.flatMap(({ names }) => names.map(toSearchKey))),
   };
@@ -47,7 +48,7 @@ export const getTermIndex = createLazyGetter(() => {
 function buildSearchTerm(key: string): SearchTerm {
   const index = getTermIndex();
   const prefix = KEY_SEPARATOR + key;
-  // A reading matches only from its start: いちご is no search for 青色1号 (…いちごう).
+  // A reading matches only from its start: いちご must not find 青色1号 (…いちごう).
   const items = index.items.filter(
     ({ nameKeys, readingKeys }) => nameKeys.includes(key) || readingKeys.includes(prefix),
   );

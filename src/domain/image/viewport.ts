@@ -7,9 +7,9 @@ import type { Point, Rect, Size } from './geometry';
 /** Where the crop editor draws the image: view point = image pixel × `scale` + (`x`, `y`). */
 export type Viewport = { scale: number; x: number; y: number };
 
-/** The least distance from the crop box to the view's edge. With `HANDLE_REACH`, a 44-point target. */
+/** The least distance from the crop box to the view's edge. With `HANDLE_HIT_SLOP`, a 44-point target. */
 const VIEW_MARGIN = 20;
-const HANDLE_REACH = 24;
+const HANDLE_HIT_SLOP = 24;
 
 /** Relative to the scale at which the whole image fits. */
 const MAX_ZOOM = 5;
@@ -69,13 +69,13 @@ export function findCropHandle(touch: Point, box: Rect): CropHandle {
   function findEdge(axis: keyof Point, dimension: keyof Size): DraggedEdges | 'outside' {
     const position = touch[axis] - box[axis];
     const length = box[dimension];
-    if (position < -HANDLE_REACH || position > length + HANDLE_REACH) {
+    if (position < -HANDLE_HIT_SLOP || position > length + HANDLE_HIT_SLOP) {
       return 'outside';
     }
-    if (position <= Math.min(HANDLE_REACH, length / 2)) {
+    if (position <= Math.min(HANDLE_HIT_SLOP, length / 2)) {
       return 'start';
     }
-    return position >= length - HANDLE_REACH ? 'end' : 'none';
+    return position >= length - HANDLE_HIT_SLOP ? 'end' : 'none';
   }
 
   const horizontal = findEdge('x', 'width');

@@ -1,4 +1,4 @@
-import { createLazyGetter } from '@/domain/dictionary/createLazyGetter';
+import { createLazyGetter } from '@/domain/caching/createLazyGetter';
 import type { LabelAnalysis } from '@/domain/label/labelAnalysis';
 import { toKeyPattern } from '@/domain/label/text/characterFolding';
 import { getPrintedText } from '@/domain/label/text/labelToken';

@@ -1,14 +1,15 @@
 import { addMonths } from 'date-fns/addMonths';
 import { addWeeks } from 'date-fns/addWeeks';
 import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
-import { parseISO } from 'date-fns/parseISO';
+
+import { parseBirthMonth } from '@/domain/profile/birthMonth';
 
 const HONEY_MIN_AGE_MONTHS = 12;
 const ADI_MIN_AGE_WEEKS = 16;
 
 /** Only the month is known, so every rule assumes the youngest possible age. */
 function getLatestBirthDate(birthMonth: string): Date {
-  return lastDayOfMonth(parseISO(birthMonth));
+  return lastDayOfMonth(parseBirthMonth(birthMonth));
 }
 
 export function canBeTooYoungForHoney(birthMonth: string | null, now: Date): boolean {

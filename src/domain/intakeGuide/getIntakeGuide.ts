@@ -3,7 +3,7 @@ import {
   type AdiEvaluation,
   type AdiStatus,
 } from '@/domain/dictionary/adiEvaluations';
-import type { DictionaryEntry } from '@/domain/dictionary/dictionaryEntry';
+import { type DictionaryEntry, isNameOfUse } from '@/domain/dictionary/dictionaryEntry';
 import { getEntry, getEntryName } from '@/domain/dictionary/entries';
 
 import type { IntakeGuide, MemberGuide, NonNumericGuide, SubstanceGuide } from './intakeGuide';
@@ -14,7 +14,7 @@ interface Substance extends Omit<MemberGuide, 'guide'> {
   evaluations: readonly AdiEvaluation[];
 }
 
-/** More than any exact ADI × weight product has, and fewer than reach binary rounding error. */
+/** Keeps every digit of an exact ADI × weight product and drops the floating-point error. */
 const SIGNIFICANT_DIGITS = 10;
 
 const GUIDE_TYPE_BY_STATUS: Partial<Record<AdiStatus, NonNumericGuide['type']>> = {
@@ -100,7 +100,7 @@ function buildSubstanceGuide(substances: Substance[], weightKg: number | null): 
  * single guide only if they all share one conclusion.
  */
 export function getIntakeGuide(entry: DictionaryEntry, weightKg: number | null): IntakeGuide {
-  if (entry.kind === 'collective' || entry.kind === 'useName') {
+  if (isNameOfUse(entry)) {
     return { type: 'collective' };
   }
   const coveredEntries = entry.covers.map(getEntry);

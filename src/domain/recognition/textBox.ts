@@ -1,3 +1,5 @@
+import { findPartitionIndex } from '@/domain/findPartitionIndex';
+
 /** Text in page coordinates, in which lines run left to right and follow each other downward. */
 export interface TextBox {
   text: string;
@@ -30,17 +32,7 @@ export function isRightOf(box: TextBox, reference: TextBox): boolean {
 }
 
 function countBoxesAbove(sortedBoxes: TextBox[], y: number): number {
-  let low = 0;
-  let high = sortedBoxes.length;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if ((sortedBoxes[middle]?.centerY ?? y) < y) {
-      low = middle + 1;
-    } else {
-      high = middle;
-    }
-  }
-  return low;
+  return findPartitionIndex(sortedBoxes.length, (index) => (sortedBoxes[index]?.centerY ?? y) < y);
 }
 
 /** Returns the other boxes whose centers are within `maxDistance` heights above or below `box`. */

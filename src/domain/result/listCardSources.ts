@@ -1,5 +1,5 @@
 import type { DictionaryEntry } from '@/domain/dictionary/dictionaryEntry';
-import { getInfantAdiSource, type Source } from '@/domain/dictionary/sources';
+import { deduplicateSources, getInfantAdiSource, type Source } from '@/domain/dictionary/sources';
 import type { IntakeGuide } from '@/domain/intakeGuide/intakeGuide';
 import { listComputableGuides } from '@/domain/intakeGuide/listComputableGuides';
 
@@ -17,5 +17,5 @@ export function listCardSources(entry: DictionaryEntry, intakeGuide: IntakeGuide
     ...evaluations.map(({ source }) => source),
     ...(listComputableGuides(intakeGuide).length > 0 ? [getInfantAdiSource()] : []),
   ];
-  return [...new Map(sources.map((source) => [source.url, source])).values()];
+  return deduplicateSources(sources);
 }

@@ -1,3 +1,5 @@
+import { findPartitionIndex } from '@/domain/findPartitionIndex';
+
 import type { Scan } from './scan';
 
 function isNewer(first: Scan, second: Scan): boolean {
@@ -6,20 +8,12 @@ function isNewer(first: Scan, second: Scan): boolean {
     : first.createdAt > second.createdAt;
 }
 
-/** Binary search for the index that `scan` has, or would have, in `scans`. */
+/** Returns the index that `scan` has, or would have, in `scans`. */
 function findSortedIndex(scans: readonly Scan[], scan: Scan): number {
-  let low = 0;
-  let high = scans.length;
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    const middleScan = scans[middle];
-    if (middleScan !== undefined && isNewer(middleScan, scan)) {
-      low = middle + 1;
-    } else {
-      high = middle;
-    }
-  }
-  return low;
+  return findPartitionIndex(scans.length, (index) => {
+    const other = scans[index];
+    return other !== undefined && isNewer(other, scan);
+  });
 }
 
 /** Returns `scans`, which is sorted newest first, with each of `newScans` inserted or replaced. */

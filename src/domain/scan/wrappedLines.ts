@@ -10,8 +10,9 @@ export function listUnwrappedCharacters({ text, ingredients }: LabelAnalysis): s
   ingredients.forEach(({ range }) => ingredientMask.fill(1, range.start, range.end));
 
   const characters = text.split('');
-  for (const { 0: lineBreak, index: start } of text.matchAll(LINE_BREAK_PATTERN)) {
-    const end = start + lineBreak.length;
+  for (const match of text.matchAll(LINE_BREAK_PATTERN)) {
+    const start = match.index;
+    const end = start + match[0].length;
     const neighbors = text.charAt(start - 1) + text.charAt(end);
     if (ingredientMask[start] === 1 || CONTINUES_LINE_PATTERN.test(neighbors)) {
       characters.fill('', start, end);
@@ -20,6 +21,7 @@ export function listUnwrappedCharacters({ text, ingredients }: LabelAnalysis): s
   return characters;
 }
 
+/** Omits the text and its ranges, which joining lines always changes. */
 function serializeFindings(analysis: LabelAnalysis): string {
   return JSON.stringify({ ...analysis, text: undefined }, (key, value: unknown) =>
     key === 'range' || key === 'ranges' ? undefined : value,

@@ -1,4 +1,5 @@
-import type { Rect, Size } from '@/domain/image/geometry';
+import type { Rect } from '@/domain/image/geometry';
+import type { ImageFile } from '@/domain/image/imageFile';
 import { MAX_LABEL_TEXT_LENGTH } from '@/domain/label/labelTextLimit';
 import { getScanText, type Scan, type ScanSource } from '@/domain/scan/scan';
 
@@ -6,7 +7,7 @@ import { joinPartTexts } from './partTexts';
 
 export interface DraftPhoto {
   /** An upright, downsized temporary file that the draft owns. */
-  image: Size & { uri: string };
+  image: ImageFile;
   crop: Rect;
 }
 
@@ -41,8 +42,8 @@ export interface ScanDraft {
   usedAi: boolean;
   parts: DraftPart[];
   selectedPartId: string;
-  /** The whole text without typing that is still in progress. Notices follow it, so they do not flicker. */
-  settledText: string;
+  /** The whole text at the last read or end of editing. Notices use it, so typing does not change them. */
+  committedText: string;
   isSubmitted: boolean;
 }
 
@@ -68,7 +69,7 @@ export function createDraft(scanId: string, source: ScanSource, firstPart: Draft
     usedAi: false,
     parts: [firstPart],
     selectedPartId: firstPart.id,
-    settledText: '',
+    committedText: '',
     isSubmitted: false,
   };
 }
@@ -93,7 +94,7 @@ export function getPhotoPartIds(draft: ScanDraft): string[] {
   return draft.parts.filter((part) => !isTypedPart(part)).map(({ id }) => id);
 }
 
-export function hasHandEdits({ rawText, text }: PartText): boolean {
+export function hasManualEdits({ rawText, text }: PartText): boolean {
   return text !== rawText && text.trim() !== '';
 }
 
@@ -141,7 +142,7 @@ export function hasUnsavedChanges(draft: ScanDraft): boolean {
   const { savedScan, parts } = draft;
   const hasTextChanges = savedScan
     ? getDraftText(draft) !== getScanText(savedScan)
-    : parts.length > 1 || draft.usedAi || parts.some(hasHandEdits);
+    : parts.length > 1 || draft.usedAi || parts.some(hasManualEdits);
   return (
     hasTextChanges || draft.productName !== (savedScan?.productName ?? '') || hasUnsentReport(draft)
   );

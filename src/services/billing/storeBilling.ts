@@ -1,9 +1,9 @@
-import type { PlanId } from '@/domain/billing/entitlement';
 import { findPlayBillingModule } from '@modules/store-billing/playBillingModule';
 import { findStoreKitModule } from '@modules/store-billing/storeKitModule';
 
 import { type Billing, StoreUnavailableError } from './billing';
 import { createPlayBilling } from './playBilling';
+import type { ProductIds } from './products';
 import { createStoreKitBilling } from './storeKitBilling';
 
 async function rejectRequest(): Promise<never> {
@@ -11,7 +11,7 @@ async function rejectRequest(): Promise<never> {
 }
 
 /** A build contains the native module of its own platform only. */
-export function createStoreBilling(productIds: Record<PlanId, string>): Billing {
+export function createStoreBilling(productIds: ProductIds): Billing {
   const storeKitModule = findStoreKitModule();
   if (storeKitModule !== null) {
     return createStoreKitBilling(storeKitModule, productIds);

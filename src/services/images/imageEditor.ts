@@ -1,6 +1,10 @@
 import type { Rect } from '@/domain/image/geometry';
+import type { ImageFile } from '@/domain/image/imageFile';
 
-import type { ImageFile } from './imageFile';
+export const JPEG_QUALITY = 0.85;
+
+/** At most 4 megapixels, which keeps a JPEG under the server's 5 MB limit. */
+export const MAX_CROP_EDGE_LENGTH = 2000;
 
 /** The steps apply in the order of the fields. */
 export interface ImageTransform {

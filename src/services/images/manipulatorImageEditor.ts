@@ -5,27 +5,18 @@ import {
   SaveFormat,
 } from 'expo-image-manipulator';
 
-import type { Rect, Size } from '@/domain/image/geometry';
+import { roundCrop } from '@/domain/image/crop';
+import type { Size } from '@/domain/image/geometry';
 
-import type { ImageEditor, ImageTransform } from './imageEditor';
-
-const JPEG_QUALITY = 0.85;
-
-/** The native crop needs whole pixels, and its own bounds check omits the right and bottom edges. */
-function toPixelRect(rect: Rect, imageSize: Size): Rect {
-  const x = Math.min(Math.max(Math.round(rect.x), 0), imageSize.width - 1);
-  const y = Math.min(Math.max(Math.round(rect.y), 0), imageSize.height - 1);
-  const right = Math.min(Math.round(rect.x + rect.width), imageSize.width);
-  const bottom = Math.min(Math.round(rect.y + rect.height), imageSize.height);
-  return { x, y, width: Math.max(right - x, 1), height: Math.max(bottom - y, 1) };
-}
+import { type ImageEditor, type ImageTransform, JPEG_QUALITY } from './imageEditor';
 
 function scheduleTransform(
   context: ImageManipulatorContext,
   imageSize: Size,
   { crop, rotationDegrees, maxEdgeLength = Infinity }: ImageTransform,
 ): void {
-  const cropRect = crop && toPixelRect(crop, imageSize);
+  // The native crop's own bounds check omits the right and bottom edges.
+  const cropRect = crop && roundCrop(crop, imageSize);
   const { width, height } = cropRect ?? imageSize;
   if (cropRect) {
     context.crop({ originX: cropRect.x, originY: cropRect.y, width, height });

@@ -1,7 +1,7 @@
+import type { ImageFile } from '@/domain/image/imageFile';
 import { isLabelText, isNoise, scoreLabelText } from '@/domain/recognition/labelTextScore';
 import { orderTextLines } from '@/domain/recognition/orderTextLines';
 
-import type { ImageFile } from '../images/imageFile';
 import type { Services } from '../services';
 
 type RecognitionServices = Pick<Services, 'textRecognizer' | 'imageEditor' | 'imageStore'>;

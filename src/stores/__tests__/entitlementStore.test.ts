@@ -2,6 +2,7 @@ import { setImmediate as flushPromises } from 'node:timers/promises';
 
 import { FREE_ENTITLEMENT } from '@/domain/billing/entitlement';
 import { createFakeBilling } from '@dev/billing/fakeBilling';
+import { createDeferred } from '@dev/testing/deferred';
 import { createMemoryStorage } from '@dev/testing/memoryStorage';
 
 import { createEntitlementStore } from '../entitlementStore';
@@ -18,15 +19,13 @@ beforeEach(() => {
 
 afterEach(() => jest.useRealTimers());
 
-/** Returns a function that answers the refresh and waits for it to finish. */
+/** Returns a function that resolves the refresh's request and waits for it to finish. */
 function startSlowRefresh() {
-  let resolveRequest;
-  jest
-    .spyOn(services.billing, 'getEntitlement')
-    .mockReturnValueOnce(new Promise((resolve) => (resolveRequest = resolve)));
+  const response = createDeferred();
+  jest.spyOn(services.billing, 'getEntitlement').mockReturnValueOnce(response.promise);
   const refresh = store.getState().refreshEntitlement();
   return (entitlement) => {
-    resolveRequest(entitlement);
+    response.resolve(entitlement);
     return refresh;
   };
 }
@@ -86,49 +85,49 @@ it('stops waiting for a pending purchase after a day', async () => {
 
 describe('a slow refresh', () => {
   it('does not overwrite a later purchase', async () => {
-    const answerRefresh = startSlowRefresh();
+    const resolveRefresh = startSlowRefresh();
     await store.getState().purchasePlan('yearly');
 
-    await answerRefresh(FREE_ENTITLEMENT);
+    await resolveRefresh(FREE_ENTITLEMENT);
 
     expect(store.getState().entitlement.isPremium).toBe(true);
   });
 
   it('does not overwrite the purchase during which it started', async () => {
     const purchase = store.getState().purchasePlan('yearly');
-    const answerRefresh = startSlowRefresh();
+    const resolveRefresh = startSlowRefresh();
     await purchase;
 
-    await answerRefresh(FREE_ENTITLEMENT);
+    await resolveRefresh(FREE_ENTITLEMENT);
 
     expect(store.getState().entitlement.isPremium).toBe(true);
   });
 
   it('does not overwrite a later restore', async () => {
     services.billing.purchaseOnAnotherDevice('yearly');
-    const answerRefresh = startSlowRefresh();
+    const resolveRefresh = startSlowRefresh();
     await store.getState().restorePurchases();
 
-    await answerRefresh(FREE_ENTITLEMENT);
+    await resolveRefresh(FREE_ENTITLEMENT);
 
     expect(store.getState().entitlement.isPremium).toBe(true);
   });
 
   it('does not overwrite a later refresh', async () => {
-    const answerFirstRefresh = startSlowRefresh();
-    const answerSecondRefresh = startSlowRefresh();
-    await answerSecondRefresh(YEARLY);
+    const resolveFirstRefresh = startSlowRefresh();
+    const resolveSecondRefresh = startSlowRefresh();
+    await resolveSecondRefresh(YEARLY);
 
-    await answerFirstRefresh(FREE_ENTITLEMENT);
+    await resolveFirstRefresh(FREE_ENTITLEMENT);
 
     expect(store.getState().entitlement.isPremium).toBe(true);
   });
 
-  it('applies while a later refresh is still unanswered', async () => {
-    const answerFirstRefresh = startSlowRefresh();
+  it('applies while a later refresh is still pending', async () => {
+    const resolveFirstRefresh = startSlowRefresh();
     startSlowRefresh();
 
-    await answerFirstRefresh(YEARLY);
+    await resolveFirstRefresh(YEARLY);
 
     expect(store.getState().entitlement.isPremium).toBe(true);
   });

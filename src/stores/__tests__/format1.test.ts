@@ -1,8 +1,9 @@
 import { createTestServices, type TestServices } from '@dev/testing/createTestServices';
 
-import { createStores, loadStartupState, type Stores } from '../createStores';
-// What phones hold. When a test here fails, change the code and never this file.
+import type { Stores } from '../createStores';
+// Records as installed apps store them. When a test here fails, change the code, never the fixture.
 import storedRecords from './fixtures/format1.json';
+import { launchStores } from './launchStores';
 
 let services: TestServices;
 let stores: Stores;
@@ -16,10 +17,7 @@ beforeAll(async () => {
     services.imageStore.fileNames.add(name),
   );
 
-  stores = createStores(services);
-  await loadStartupState(stores);
-  await stores.scans.getState().cleanUpAfterLaunch();
-  await stores.scans.getState().loadScans();
+  stores = await launchStores(services);
 });
 
 function listStoredData(keyPrefix: string) {

@@ -1,20 +1,13 @@
 import { seedStorage } from '@dev/seed/seedStorage';
 import { createTestServices, type TestServices } from '@dev/testing/createTestServices';
 
-import { createStores, loadStartupState, type Stores } from '../createStores';
+import type { Stores } from '../createStores';
+import { launchStores } from './launchStores';
 import { buildScanInput, createTemporaryPhoto } from '../scans/__tests__/scansStoreSetup';
 
 /** Writes of keys and of image files, deletions included, that `runOperations` makes. */
 const WRITE_COUNT = 17;
 const WRITE_NUMBERS = Array.from({ length: WRITE_COUNT }, (_, index) => index + 1);
-
-async function launchStores(services: TestServices) {
-  const stores = createStores(services);
-  await loadStartupState(stores);
-  await stores.scans.getState().cleanUpAfterLaunch();
-  await stores.scans.getState().loadScans();
-  return stores;
-}
 
 async function runOperations(services: TestServices, stores: Stores) {
   const scans = stores.scans.getState();

@@ -37,7 +37,7 @@ export async function loadDraft(
       text: texts[index] ?? '',
     })),
     selectedPartId: (photoParts[0] ?? typedPart).id,
-    settledText: getScanText(scan),
+    committedText: getScanText(scan),
     isSubmitted: false,
   };
 }

@@ -1,7 +1,7 @@
 import type { Rect } from '@/domain/image/geometry';
+import type { ImageFile } from '@/domain/image/imageFile';
 import type { Scan, ScanSource } from '@/domain/scan/scan';
 import type { DraftPhoto, ScanDraft } from '@/domain/scanDraft/scanDraft';
-import type { ImageFile } from '@/services/images/imageFile';
 
 /** An action on a draft or a part that no longer exists does nothing. */
 export interface ScanDraftState {
@@ -29,9 +29,9 @@ export interface ScanDraftState {
   readPart: (partId: string) => Promise<void>;
   applyAiText: (partId: string, text: string) => void;
   restoreEarlierText: (partId: string) => void;
-  /** Leaves `settledText` as it is until `settleText`. */
+  /** Leaves `committedText` as it is until `commitText`. */
   editText: (partId: string, text: string) => void;
-  settleText: () => void;
+  commitText: () => void;
   setProductName: (productName: string) => void;
   setReportText: (partId: string, reportText: string | null) => void;
 }

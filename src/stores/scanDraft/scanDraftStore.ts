@@ -11,6 +11,7 @@ import {
   getPhotoPartIds,
   type ScanDraft,
 } from '@/domain/scanDraft/scanDraft';
+import { MAX_CROP_EDGE_LENGTH } from '@/services/images/imageEditor';
 import type { Services } from '@/services/services';
 import { readLabelText } from '@/services/textRecognition/readLabelText';
 
@@ -18,11 +19,6 @@ import type { TrackEvent } from '../analyticsTracker';
 import { createTaskQueue } from '../taskQueue';
 import { loadDraft } from './loadDraft';
 import type { ScanDraftState } from './scanDraftState';
-
-export type { ScanDraftState } from './scanDraftState';
-
-/** At most 4 megapixels, which keeps a JPEG under the server's 5 MB limit. */
-const MAX_CROP_EDGE_LENGTH = 2000;
 
 export function createScanDraftStore(
   services: Pick<Services, 'generateId' | 'imageEditor' | 'imageStore' | 'textRecognizer'>,
@@ -119,7 +115,7 @@ export function createScanDraftStore(
         const lastPart = parts.at(-1);
         if (removedPart !== undefined && lastPart !== undefined) {
           updateDraft((draft) => ({ ...draft, parts, selectedPartId: lastPart.id }));
-          get().settleText();
+          get().commitText();
           deletePhoto(removedPart);
         }
       },
@@ -185,14 +181,14 @@ export function createScanDraftStore(
           updatePart(partId, { readStatus: 'unreadable' });
         } else {
           updateDraft((draft) => applyReadText(draft, partId, text));
-          get().settleText();
+          get().commitText();
         }
       },
 
       applyAiText(partId, text) {
         if (findPart(partId) !== undefined) {
           updateDraft((draft) => ({ ...applyReadText(draft, partId, text), usedAi: true }));
-          get().settleText();
+          get().commitText();
         }
       },
 
@@ -202,12 +198,12 @@ export function createScanDraftStore(
           earlierText: null,
           readStatus: 'idle',
         });
-        get().settleText();
+        get().commitText();
       },
 
       editText: (partId, text) => updatePart(partId, { text, readStatus: 'idle' }),
 
-      settleText: () => updateDraft((draft) => ({ ...draft, settledText: getDraftText(draft) })),
+      commitText: () => updateDraft((draft) => ({ ...draft, committedText: getDraftText(draft) })),
 
       setProductName: (productName) => updateDraft((draft) => ({ ...draft, productName })),
 

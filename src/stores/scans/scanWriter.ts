@@ -43,27 +43,27 @@ export function createScanWriter({
     return { imageFileNames, imageCrops };
   }
 
-  async function readListedFileNames(scan: CollectionItem): Promise<string[]> {
+  async function readCleanupFileNames(scan: CollectionItem): Promise<string[]> {
     const { records } = await cleanups.readRecords([cleanups.getKey(scan)]);
     return records[0]?.imageFileNames ?? [];
   }
 
-  async function listForCleanup(scan: CollectionItem, fileNames: string[]): Promise<void> {
+  async function registerImageCleanup(scan: CollectionItem, fileNames: string[]): Promise<void> {
     if (fileNames.length > 0) {
-      const imageFileNames = [...new Set([...(await readListedFileNames(scan)), ...fileNames])];
+      const imageFileNames = [...new Set([...(await readCleanupFileNames(scan)), ...fileNames])];
       await cleanups.writeRecords([{ id: scan.id, createdAt: scan.createdAt, imageFileNames }]);
     }
   }
 
   async function deleteUnreferencedImages(scan: ImageCleanup): Promise<void> {
     const storedImages = await readStoredImages(scan);
-    const listedFileNames = await readListedFileNames(scan);
-    for (const fileName of new Set([...listedFileNames, ...scan.imageFileNames])) {
+    const cleanupFileNames = await readCleanupFileNames(scan);
+    for (const fileName of new Set([...cleanupFileNames, ...scan.imageFileNames])) {
       if (!storedImages.imageFileNames.includes(fileName)) {
         await imageStore.deleteImage(fileName);
       }
     }
-    if (listedFileNames.length > 0) {
+    if (cleanupFileNames.length > 0) {
       await cleanups.deleteRecord(scan);
     }
   }
@@ -78,7 +78,7 @@ export function createScanWriter({
       const addedImages = [...unsavedImageUris].filter(([fileName]) =>
         scan.imageFileNames.includes(fileName),
       );
-      await listForCleanup(scan, [
+      await registerImageCleanup(scan, [
         ...addedImages.map(([fileName]) => fileName),
         ...storedImages.imageFileNames.filter(
           (fileName) => !scan.imageFileNames.includes(fileName),
@@ -101,17 +101,14 @@ export function createScanWriter({
     async deleteRecord(scan) {
       const { imageFileNames } = await readStoredImages(scan);
       // Deleting is how a user frees a full disk, so it cannot depend on this write.
-      await listForCleanup(scan, imageFileNames).catch(() => undefined);
+      await registerImageCleanup(scan, imageFileNames).catch(() => undefined);
       await scans.deleteRecord(scan);
     },
 
     cleanUpImages,
 
     async cleanUpAllImages() {
-      const pending = await cleanups
-        .listKeys()
-        .then(cleanups.readRecords)
-        .catch(() => null);
+      const pending = await cleanups.readAllRecords().catch(() => null);
       for (const cleanup of pending?.records ?? []) {
         await cleanUpImages(cleanup);
       }

@@ -4,8 +4,8 @@ import type { Scan, ScanSummary } from '@/domain/scan/scan';
 import type { UnsavedImageUris } from './scanWriter';
 
 /**
- * A temporary photo is the image editor's output, which is stored as it is. The store takes the file
- * over: it deletes it after a successful save and keeps it for the retry after a failed one.
+ * A temporary photo is the image editor's output, which is stored as it is. The store then owns
+ * the file: it deletes it after a successful save and keeps it for the retry after a failed one.
  */
 export type ScanPhoto = { temporaryUri: string } | { fileName: string };
 

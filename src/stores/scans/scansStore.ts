@@ -14,9 +14,7 @@ import { runInBatches } from './runInBatches';
 import type { ScanPhoto, ScansState } from './scansState';
 import { createScanWriter } from './scanWriter';
 
-export type { ScanChanges, ScanInput, ScanPhoto, ScansState } from './scansState';
-
-/** Each is about half a frame of work; see the history benchmark. */
+/** Each is about half a frame of work; see the loading benchmark. */
 const READ_BATCH_SIZE = 50;
 const ANALYSIS_BATCH_SIZE = 5;
 

@@ -1,11 +1,11 @@
 import { analyzeLabel } from '@/domain/label/analyzeLabel';
-import { type AvoidList, EMPTY_PROFILE_DETAILS } from '@/domain/profile/profile';
+import { buildProfile } from '@dev/seed/seedStorage';
 
 import { compareLabels } from '../compareLabels';
 
 /** Formats each row as its item's id and its cells; an avoided cell ends in `!`. */
-function formatRows(texts: string[], avoidList: Partial<AvoidList> = {}) {
-  const rows = compareLabels(texts.map(analyzeLabel), { ...EMPTY_PROFILE_DETAILS, ...avoidList });
+function formatRows(texts: string[], avoidList = {}) {
+  const rows = compareLabels(texts.map(analyzeLabel), buildProfile(avoidList));
   return rows.map(({ item, cells }) => [
     item.id,
     ...cells.map((cell) => cell && cell.presence + (cell.isAvoided ? '!' : '')),

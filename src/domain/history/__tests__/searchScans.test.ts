@@ -92,11 +92,14 @@ it.each([
   expect(isFound(query, '小麦粉、砂糖／香料')).toBe(expected);
 });
 
-it.each(['.*', '[', '\\', '^', '{{name}}'])('treats %s as plain text', (query) => {
-  expect([isFound(query, '砂糖／香料'), isFound(query, '砂糖', `菓子${query}`)]).toEqual([
-    false,
-    true,
-  ]);
+describe.each(['.*', '[', '\\', '^', '{{name}}'])('the query %s', (query) => {
+  it('is not interpreted as a pattern', () => {
+    expect(isFound(query, '砂糖／香料')).toBe(false);
+  });
+
+  it('finds a product name that contains it', () => {
+    expect(isFound(query, '砂糖', `菓子${query}`)).toBe(true);
+  });
 });
 
 it('lists every scan for a blank query', () => {

@@ -1,4 +1,4 @@
-import { createLazyGetter } from '@/domain/dictionary/createLazyGetter';
+import { createLazyGetter } from '@/domain/caching/createLazyGetter';
 
 import type { AllergenHit } from './allergenHit';
 import { isNote } from '../items/isNote';

@@ -1,4 +1,4 @@
-import { createLazyGetter } from '@/domain/dictionary/createLazyGetter';
+import { createLazyGetter } from '@/domain/caching/createLazyGetter';
 
 import placeNames from '../data/placeNames.json';
 import { canStandAlone } from '../lexicon/lexicon';

@@ -1,4 +1,4 @@
-import { createLazyGetter } from '@/domain/dictionary/createLazyGetter';
+import { createLazyGetter } from '@/domain/caching/createLazyGetter';
 
 import characterFolding from '../data/characterFolding.json';
 

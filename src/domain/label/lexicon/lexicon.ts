@@ -1,4 +1,4 @@
-import { createLazyGetter } from '@/domain/dictionary/createLazyGetter';
+import { createLazyGetter } from '@/domain/caching/createLazyGetter';
 import type { DictionaryEntry } from '@/domain/dictionary/dictionaryEntry';
 import { getAllEntries } from '@/domain/dictionary/entries';
 

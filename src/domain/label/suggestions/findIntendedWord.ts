@@ -1,4 +1,4 @@
-import { createLazyGetter } from '@/domain/dictionary/createLazyGetter';
+import { createLazyGetter } from '@/domain/caching/createLazyGetter';
 
 import { findSimilarWords, getAdditiveIndex, getAllergenIndex } from './findSimilarWords';
 import type { Ingredient } from '../additives/ingredient';

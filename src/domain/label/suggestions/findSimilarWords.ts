@@ -1,15 +1,16 @@
-import { createLazyGetter } from '@/domain/dictionary/createLazyGetter';
+import { createLazyGetter } from '@/domain/caching/createLazyGetter';
 
 import { isDefiniteTerm } from '../lexicon/allergenTerms';
 import { getLexicon, type Word } from '../lexicon/lexicon';
 
-/** Keys in one string, which the engine searches faster than a map of bigrams can be built. */
+/** An index by bigram that is filled on demand, since building all of it delays the first result. */
 interface WordIndex {
   /** Every key, with `KEY_BOUNDARY` on both sides. */
   joinedKeys: string;
   words: Word[];
   /** For each offset in `joinedKeys`, the index in `words` of the key that it is in or before. */
   wordIndexByOffset: Uint16Array;
+  wordsByBigram: Map<string, Word[]>;
 }
 
 const KEY_BOUNDARY = '\n';
@@ -26,7 +27,7 @@ function buildWordIndex(isIncluded: (word: Word) => boolean): WordIndex {
     wordIndexByOffset.fill(wordIndex, start, end);
     start = end;
   });
-  return { joinedKeys, words, wordIndexByOffset };
+  return { joinedKeys, words, wordIndexByOffset, wordsByBigram: new Map() };
 }
 
 export const getAdditiveIndex = createLazyGetter(() =>
@@ -36,30 +37,45 @@ export const getAllergenIndex = createLazyGetter(() =>
   buildWordIndex(({ allergenTerms }) => allergenTerms.some(isDefiniteTerm)),
 );
 
+function getWordsWithBigram(index: WordIndex, bigram: string): Word[] {
+  let words = index.wordsByBigram.get(bigram);
+  if (words === undefined) {
+    words = [];
+    let offset = index.joinedKeys.indexOf(bigram);
+    while (offset !== -1) {
+      const word = index.words[index.wordIndexByOffset[offset] ?? 0];
+      if (word) {
+        words.push(word);
+      }
+      offset = index.joinedKeys.indexOf(bigram, offset + 1);
+    }
+    index.wordsByBigram.set(bigram, words);
+  }
+  return words;
+}
+
 /** Returns the few words that share enough bigrams with `key` to be worth an edit distance. */
-export function findSimilarWords(
-  { joinedKeys, words, wordIndexByOffset }: WordIndex,
-  key: string,
-): Word[] {
+export function findSimilarWords(index: WordIndex, key: string): Word[] {
   const boundedKey = KEY_BOUNDARY + key + KEY_BOUNDARY;
   const bigramCount = boundedKey.length - 1;
   const minSharedCount = Math.ceil(bigramCount * MIN_SHARED_BIGRAM_RATIO);
+  const minLength = key.length - MAX_LENGTH_DIFFERENCE;
+  const maxLength = key.length + MAX_LENGTH_DIFFERENCE;
   const sharedCountByWord = new Map<Word, number>();
   const similarWords: Word[] = [];
 
-  for (let start = 0; start < bigramCount; start += 1) {
-    const bigram = boundedKey.slice(start, start + 2);
-    let offset = joinedKeys.indexOf(bigram);
-    for (; offset !== -1; offset = joinedKeys.indexOf(bigram, offset + 1)) {
-      const word = words[wordIndexByOffset[offset] ?? 0];
-      if (word && Math.abs(word.key.length - key.length) <= MAX_LENGTH_DIFFERENCE) {
-        const sharedCount = (sharedCountByWord.get(word) ?? 0) + 1;
-        sharedCountByWord.set(word, sharedCount);
-        if (sharedCount === minSharedCount) {
-          similarWords.push(word);
-        }
+  function countSharedBigram(word: Word): void {
+    if (word.key.length >= minLength && word.key.length <= maxLength) {
+      const sharedCount = (sharedCountByWord.get(word) ?? 0) + 1;
+      sharedCountByWord.set(word, sharedCount);
+      if (sharedCount === minSharedCount) {
+        similarWords.push(word);
       }
     }
+  }
+
+  for (let start = 0; start < bigramCount; start += 1) {
+    getWordsWithBigram(index, boundedKey.slice(start, start + 2)).forEach(countSharedBigram);
   }
   return similarWords;
 }

@@ -18,22 +18,22 @@ export function DraftWarnings({
   hidesWhileTyping = false,
   onAddPhoto,
 }: DraftWarningsProps): ReactElement {
-  const { settleText } = useScanDraftActions();
-  const settledText = useScanDraft((draft) =>
-    hidesWhileTyping && draft.settledText !== getDraftText(draft) ? '' : draft.settledText,
+  const { commitText } = useScanDraftActions();
+  const committedText = useScanDraft((draft) =>
+    hidesWhileTyping && draft.committedText !== getDraftText(draft) ? '' : draft.committedText,
   );
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const warnings = useMemo(() => {
-    const isAnalyzable = settledText !== '' && settledText.length <= MAX_LABEL_TEXT_LENGTH;
-    return isAnalyzable ? analyzeLabel(settledText).warnings : [];
-  }, [settledText]);
+    const isAnalyzable = committedText !== '' && committedText.length <= MAX_LABEL_TEXT_LENGTH;
+    return isAnalyzable ? analyzeLabel(committedText).warnings : [];
+  }, [committedText]);
 
   // Android's back button hides the keyboard without blurring the field.
   useEffect(() => {
     if (!isKeyboardVisible) {
-      settleText();
+      commitText();
     }
-  }, [isKeyboardVisible, settleText]);
+  }, [isKeyboardVisible, commitText]);
 
   return <ReadWarnings warnings={warnings} onAddPhoto={onAddPhoto} />;
 }

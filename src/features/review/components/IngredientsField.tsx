@@ -14,7 +14,7 @@ export interface IngredientsFieldHandle {
 
 export function IngredientsField({ ref }: { ref: Ref<IngredientsFieldHandle> }): ReactElement {
   const { t } = useTranslation();
-  const { editText, settleText } = useScanDraftActions();
+  const { editText, commitText } = useScanDraftActions();
   const { id: partId, text } = useScanDraft(getSelectedPart);
   const inputRef = useRef<TextInput>(null);
   // Null while the caret is at the end of the text.
@@ -54,7 +54,7 @@ export function IngredientsField({ ref }: { ref: Ref<IngredientsFieldHandle> }):
         setForcedSelection(undefined);
         selectionRef.current = nativeEvent.selection;
       }}
-      onBlur={settleText}
+      onBlur={commitText}
       style={styles.input}
     />
   );

@@ -14,17 +14,17 @@ export function PartNotices({ partId }: { partId: string }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const { restoreEarlierText } = useScanDraftActions();
-  const { earlierText, settledText, hasFailedReread } = useScanDraft((draft) => {
+  const { earlierText, committedText, hasFailedReread } = useScanDraft((draft) => {
     const part = getPart(draft, partId);
     return {
       earlierText: part.earlierText,
-      settledText: draft.settledText,
+      committedText: draft.committedText,
       hasFailedReread: part.readStatus === 'unreadable' && !isBlankAfterRead(part),
     };
   });
   const lostAllergenIds = useMemo(
-    () => (earlierText ? findLostAllergenIds(earlierText.text, settledText) : []),
-    [earlierText, settledText],
+    () => (earlierText ? findLostAllergenIds(earlierText.text, committedText) : []),
+    [earlierText, committedText],
   );
   const names = lostAllergenIds.map((id) => getAllergenName(getAllergen(id), language));
 

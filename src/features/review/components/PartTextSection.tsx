@@ -68,7 +68,7 @@ interface PartTextInputProps {
 
 function PartTextInput({ partId, label, minHeight }: PartTextInputProps): ReactElement {
   const { t } = useTranslation();
-  const { editText, selectPart, settleText } = useScanDraftActions();
+  const { editText, selectPart, commitText } = useScanDraftActions();
   const text = useScanDraft((draft) => getPart(draft, partId).text);
   const isSelected = useScanDraft((draft) => draft.selectedPartId === partId);
 
@@ -84,7 +84,7 @@ function PartTextInput({ partId, label, minHeight }: PartTextInputProps): ReactE
       value={text}
       onChangeText={(newText) => editText(partId, newText)}
       onFocus={() => selectPart(partId)}
-      onBlur={settleText}
+      onBlur={commitText}
       style={{ minHeight }}
     />
   );

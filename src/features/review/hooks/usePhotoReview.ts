@@ -5,7 +5,7 @@ import { Keyboard } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useShowSnackbar } from '@/components/snackbar/snackbarContext';
-import { getSelectedPart, hasHandEdits, isBlankAfterRead } from '@/domain/scanDraft/scanDraft';
+import { getSelectedPart, hasManualEdits, isBlankAfterRead } from '@/domain/scanDraft/scanDraft';
 import { type AiRead, useAiRead } from '@/features/aiRead';
 import { type ReportUpload, useReport } from '@/features/report';
 import { useScanDraft, useScanDraftActions } from '@/hooks/useScanDraft';
@@ -60,7 +60,7 @@ export function usePhotoReview(): PhotoReview {
 
   function requestRead(method: ReadMethod): void {
     const { draft } = scanDraft.getState();
-    if (draft && hasHandEdits(getSelectedPart(draft))) {
+    if (draft && hasManualEdits(getSelectedPart(draft))) {
       setRequestedMethod(method);
       setIsConfirmingReplace(true);
     } else {

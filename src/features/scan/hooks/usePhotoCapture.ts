@@ -8,9 +8,9 @@ import { playHaptic } from '@/device/haptics';
 import { getFullCrop } from '@/domain/image/crop';
 import { getFrameGuideCrop } from '@/domain/image/frameGuide';
 import type { Size } from '@/domain/image/geometry';
+import type { ImageFile } from '@/domain/image/imageFile';
 import type { ScanSource } from '@/domain/scan/scan';
 import type { DraftPhoto } from '@/domain/scanDraft/scanDraft';
-import type { ImageFile } from '@/services/images/imageFile';
 import { useServices } from '@/services/servicesContext';
 
 /** Leaves about 1,300 pixels across the frame guide: over 30 for each character of a 40-character line. */

@@ -1,3 +1,5 @@
+import { setImmediate as flushPromises } from 'node:timers/promises';
+
 import { getDraftText } from '@/domain/scanDraft/scanDraft';
 import { buildScan } from '@dev/seed/seedScans';
 import { createDeferred } from '@dev/testing/deferred';
@@ -26,7 +28,6 @@ beforeEach(() => {
 
 const getDraft = () => store.getState().draft;
 const getPart = (index = 0) => getDraft().parts[index];
-const flushPromises = () => new Promise(setImmediate);
 
 async function createPhoto() {
   return { image: await services.imageEditor.transformImage('capture', {}), crop: CROP };
@@ -42,14 +43,14 @@ async function startDraftFromScan(seed) {
   await store.getState().startDraftFromScan(buildScan(seed), services.imageStore.getImageUri);
 }
 
-function reread(text: string, partIndex = 0) {
+function rereadPart(text: string, partIndex = 0) {
   services.textRecognizer.text = text;
   return store.getState().readPart(getPart(partIndex).id);
 }
 
 describe('a late recognition result', () => {
   it.each([
-    ['a newer read', () => reread(WHEAT_TEXT)],
+    ['a newer read', () => rereadPart(WHEAT_TEXT)],
     ['an edit', () => store.getState().editText(getPart().id, WHEAT_TEXT)],
     ['an AI read', () => store.getState().applyAiText(getPart().id, WHEAT_TEXT)],
     ['the next draft', () => startDraft(WHEAT_TEXT)],
@@ -70,16 +71,16 @@ describe('replaced text', () => {
   it('is not kept when the new text has all of its allergens', async () => {
     await startDraft(WHEAT_TEXT);
 
-    await reread(MILK_TEXT);
+    await rereadPart(MILK_TEXT);
 
     expect(getPart().earlierText).toBeNull();
   });
 
-  it('stays on offer through a second read that also lacks its allergen', async () => {
+  it('is kept through a second read that also lacks its allergen', async () => {
     await startDraft(MILK_TEXT);
 
-    await reread(WHEAT_TEXT);
-    await reread(WHEAT_TEXT);
+    await rereadPart(WHEAT_TEXT);
+    await rereadPart(WHEAT_TEXT);
 
     expect(getPart().earlierText.text).toBe(MILK_TEXT);
   });
@@ -153,7 +154,7 @@ describe('a draft of a saved scan', () => {
       imageFileNames: ['a.jpg'],
     });
 
-    await reread(WHEAT_TEXT, 1);
+    await rereadPart(WHEAT_TEXT, 1);
 
     expect(getDraftText(getDraft())).toBe(`卵、\n\n${WHEAT_TEXT}`);
   });

@@ -1,7 +1,7 @@
 import type { TestServices } from '@dev/testing/createTestServices';
 import { readStoredScans } from '@dev/testing/storedState';
 
-import type { ScansState } from '../scansStore';
+import type { ScansState } from '../scansState';
 import {
   buildScanInput,
   createSeededServices,

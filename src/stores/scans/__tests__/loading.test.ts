@@ -3,7 +3,8 @@ import type { TestServices } from '@dev/testing/createTestServices';
 import { readStoredScans } from '@dev/testing/storedState';
 
 import { createStores, loadStartupState } from '../../createStores';
-import { createScansStore, type ScansState } from '../scansStore';
+import type { ScansState } from '../scansState';
+import { createScansStore } from '../scansStore';
 import { buildScanInput, createSeededServices, launchStore } from './scansStoreSetup';
 
 const OUTDATED_SEED = { rawText: '小麦粉', analysisVersion: 'old', allergenIds: [] };

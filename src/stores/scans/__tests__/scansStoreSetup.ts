@@ -1,7 +1,8 @@
 import { type ScanSeed, seedScans } from '@dev/seed/seedScans';
 import { createTestServices, type TestServices } from '@dev/testing/createTestServices';
 
-import { createScansStore, type ScanInput } from '../scansStore';
+import type { ScanInput } from '../scansState';
+import { createScansStore } from '../scansStore';
 
 export async function createSeededServices(seeds: ScanSeed[] = []) {
   const services = createTestServices();

@@ -1,4 +1,4 @@
-import type { Size } from '@/domain/image/geometry';
+import type { Size } from './geometry';
 
 /** An image and its size in pixels. */
 export interface ImageFile extends Size {

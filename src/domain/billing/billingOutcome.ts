@@ -1,0 +1,3 @@
+export type PurchaseOutcome = 'purchased' | 'pending' | 'canceled' | 'failed';
+
+export type RestoreOutcome = 'restored' | 'nothingToRestore' | 'failed';
