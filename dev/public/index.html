@@ -12,6 +12,13 @@
         margin: 0;
         overflow: hidden;
       }
+      /* Approximates the line break strategies that AppText selects on a phone. */
+      body {
+        text-wrap-style: pretty;
+      }
+      [style*='text-align: center'] {
+        text-wrap-style: balance;
+      }
       #root {
         display: flex;
         height: 100%;
@@ -36,6 +43,7 @@
       /* A phone's multiline field grows with its text. */
       textarea {
         field-sizing: content;
+        text-wrap-style: auto;
       }
       .photo-picker {
         width: 420px;

@@ -6,7 +6,7 @@ import { useTheme } from '@/theme/theme';
 import { LARGE_FONT_SCALE, MAX_FONT_SCALE } from '@/theme/tokens';
 import { type TextVariant, typography } from '@/theme/typography';
 
-const TITLE_VARIANTS: TextVariant[] = ['metric', 'display', 'title'];
+const TITLE_VARIANTS: TextVariant[] = ['metric', 'display', 'title', 'titleSmall'];
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;

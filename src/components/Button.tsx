@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import type { ColorToken } from '@/theme/colors';
 import { useTheme } from '@/theme/theme';
 import { corners, iconSizes, MAX_FONT_SCALE, MIN_TOUCH_TARGET, spacing } from '@/theme/tokens';
@@ -59,7 +60,10 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const { background, foreground } = getButtonColors(variant, isDisabled);
-  const textVariant = size === 'small' ? 'bodyBold' : 'heading';
+  const isNarrow = useIsNarrowWindow();
+  const textVariant = size === 'small' || isNarrow ? 'bodyBold' : 'heading';
+  // In a narrow window, two small buttons fit side by side only without their icons.
+  const hasRoomForIcon = size === 'regular' || !isNarrow;
 
   return (
     <Touchable
@@ -75,7 +79,7 @@ export function Button({
       ]}
     >
       <View style={[styles.content, isBusy && styles.hidden]}>
-        {Icon && <Icon color={colors[foreground]} size={iconSizes[size]} />}
+        {Icon && hasRoomForIcon && <Icon color={colors[foreground]} size={iconSizes[size]} />}
         <AppText
           variant={textVariant}
           color={foreground}

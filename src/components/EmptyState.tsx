@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useTitleVariant } from '@/hooks/useTitleVariant';
 import { spacing } from '@/theme/tokens';
 
 import { AppText } from './AppText';
@@ -23,11 +24,12 @@ export function EmptyState({
   hasIllustration = true,
   children,
 }: EmptyStateProps): ReactElement {
+  const titleVariant = useTitleVariant();
   return (
     <View style={styles.container}>
       {hasIllustration && <StateIllustration icon={icon} />}
       <View style={styles.group}>
-        <AppText variant="title" role="heading" align="center">
+        <AppText variant={titleVariant} role="heading" align="center">
           {title}
         </AppText>
         <AppText color="textSecondary" align="center">

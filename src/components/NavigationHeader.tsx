@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useGoBack } from '@/hooks/useGoBack';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { headerRow, LARGE_FONT_SCALE, MIN_TOUCH_TARGET } from '@/theme/tokens';
 
 import { AppText } from './AppText';
@@ -23,6 +24,7 @@ export function NavigationHeader({
 }: NavigationHeaderProps): ReactElement {
   const { t } = useTranslation();
   const goBack = useGoBack();
+  const isNarrow = useIsNarrowWindow();
   const [actionWidth, setActionWidth] = useState(MIN_TOUCH_TARGET);
 
   return (
@@ -36,7 +38,7 @@ export function NavigationHeader({
         />
       </View>
       <AppText
-        variant="heading"
+        variant={isNarrow ? 'bodyBold' : 'heading'}
         role="heading"
         align="center"
         maxFontSizeMultiplier={LARGE_FONT_SCALE}

@@ -16,6 +16,7 @@ export const typography = {
   metric: { fontFamily: bold, fontSize: 44, lineHeight: 48 },
   display: { fontFamily: bold, fontSize: 28, lineHeight: 38 },
   title: { fontFamily: bold, fontSize: 22, lineHeight: 30 },
+  titleSmall: { fontFamily: bold, fontSize: 18, lineHeight: 26 },
   heading: { fontFamily: bold, fontSize: 17, lineHeight: 24 },
   body: { fontFamily: regular, fontSize: 15, lineHeight: 24 },
   bodyBold: { fontFamily: bold, fontSize: 15, lineHeight: 24 },

@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useScrollOverflow } from '@/hooks/useScrollOverflow';
 import { useSingleTap } from '@/hooks/useSingleTap';
+import { useTitleVariant } from '@/hooks/useTitleVariant';
 import { createUseStyles } from '@/theme/createUseStyles';
 import { contentColumn, corners, spacing } from '@/theme/tokens';
 
@@ -43,6 +44,7 @@ export function SheetPanel({
 }: SheetPanelProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const titleVariant = useTitleVariant();
   const insets = useSafeAreaInsets();
   const scrimHandlers = useSingleTap(onClose);
   const { dragGesture, scrimStyle, panelStyle, onPanelLayout } = useSheetMotion(isOpen, onClose);
@@ -76,7 +78,7 @@ export function SheetPanel({
                 {leading}
                 <View style={styles.fill}>
                   {overline}
-                  <AppText variant="title" role="heading">
+                  <AppText variant={titleVariant} role="heading">
                     {title}
                   </AppText>
                 </View>

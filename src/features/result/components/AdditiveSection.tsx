@@ -14,6 +14,7 @@ import { PURPOSE_NAMES } from '@/domain/dictionary/purposeNames';
 import type { AdditiveMatch } from '@/domain/label/labelAnalysis';
 import { groupAdditives } from '@/domain/result/displayOrder';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useLanguage } from '@/i18n/useLanguage';
 import { spacing } from '@/theme/tokens';
 
@@ -27,6 +28,8 @@ function PurposeGroup({
   const { t } = useTranslation();
   const language = useLanguage();
   const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowWindow();
+  const hasFullWidthChips = isLargeText || isNarrow;
   const chips = <ChipList>{children}</ChipList>;
   return (
     <>
@@ -41,10 +44,10 @@ function PurposeGroup({
               {t(`common.purposeHints.${purpose}`)}
             </AppText>
           </View>
-          {!isLargeText && chips}
+          {!hasFullWidthChips && chips}
         </View>
       </View>
-      {isLargeText && chips}
+      {hasFullWidthChips && chips}
     </>
   );
 }

@@ -86,5 +86,5 @@ const useStyles = createUseStyles(({ colors }) => ({
   texts: { flex: 1, gap: spacing.xs },
   prompt: { flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.section },
   promptText: { flexGrow: 1, flexBasis: 170 },
-  button: { backgroundColor: colors.surface },
+  button: { paddingHorizontal: spacing.lg, backgroundColor: colors.surface },
 }));

@@ -7,6 +7,7 @@ import { ScanThumbnail } from '@/components/ScanThumbnail';
 import { Touchable } from '@/components/Touchable';
 import type { Scan } from '@/domain/scan/scan';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useTitleVariant } from '@/hooks/useTitleVariant';
 import { useFormatDate } from '@/i18n/useFormatDate';
 import { spacing } from '@/theme/tokens';
 
@@ -24,6 +25,7 @@ export function ProductHeader({ scan, isSaved }: ProductHeaderProps): ReactEleme
   const { t } = useTranslation();
   const formatDate = useFormatDate();
   const isLargeText = useIsLargeText();
+  const titleVariant = useTitleVariant();
   const [isRenaming, setIsRenaming] = useState(false);
   const name = scan.productName ?? t('common.unnamedLabel');
   const isThisYear = new Date(scan.createdAt).getFullYear() === new Date().getFullYear();
@@ -34,7 +36,10 @@ export function ProductHeader({ scan, isSaved }: ProductHeaderProps): ReactEleme
       <View style={styles.header}>
         {!isLargeText && <ScanThumbnail imageFileName={scan.imageFileNames[0]} />}
         <View style={styles.texts}>
-          <AppText variant={name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'} role="heading">
+          <AppText
+            variant={name.length > MAX_TITLE_LENGTH ? 'heading' : titleVariant}
+            role="heading"
+          >
             {name}
           </AppText>
           <View style={styles.details}>

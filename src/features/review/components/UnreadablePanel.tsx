@@ -12,6 +12,7 @@ import { IconTile } from '@/components/IconTile';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useTitleVariant } from '@/hooks/useTitleVariant';
 import { spacing } from '@/theme/tokens';
 
 interface UnreadablePanelProps extends PropsWithChildren {
@@ -30,12 +31,13 @@ export function UnreadablePanel({
   children,
 }: UnreadablePanelProps): ReactElement {
   const { t } = useTranslation();
+  const titleVariant = useTitleVariant();
   useAnnouncement(t('review.unreadable.title'));
 
   return (
     <View style={styles.panel}>
       <View style={styles.texts}>
-        <AppText variant="title" role="heading" align="center">
+        <AppText variant={titleVariant} role="heading" align="center">
           {t('review.unreadable.title')}
         </AppText>
         <AppText color="textSecondary" align="center">
