@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 
-import { defineConfig, type Project } from '@playwright/test';
+import { defineConfig, type PlaywrightTestOptions, type Project } from '@playwright/test';
 
 import type { AppOptions } from './e2e/support/appFixture';
 
@@ -14,11 +14,13 @@ process.env.TZ = TIME_ZONE;
 
 const VIEWPORTS = { regular: { width: 390, height: 844 }, small: { width: 320, height: 568 } };
 
+type TestOptions = PlaywrightTestOptions & AppOptions;
+
 function createScreenshotProject(
   layoutName: string,
   locale: string,
-  options: Project<AppOptions>['use'],
-): Project<AppOptions> {
+  options: Partial<TestOptions>,
+): Project<TestOptions> {
   return {
     name: `screenshots-${layoutName}-${locale}`,
     testDir: 'e2e/screenshots',

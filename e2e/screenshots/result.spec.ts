@@ -75,7 +75,6 @@ test('hits, no hits and failures', async ({ app }) => {
   await captureSection(app, t('result.unmatched.title'), 'result-did-you-mean');
 
   await switchScan(app, CRACKER.productName);
-  await selectProfile(app, 'はると');
   await app.captureScreenshot('result-no-hits');
   await app.pressButton(t('result.rename'));
   await app.page.getByRole('textbox', { name: t('result.productName') }).fill('おやつのせんべい');
@@ -89,7 +88,7 @@ test('hits, no hits and failures', async ({ app }) => {
   await app.captureScreenshot('result-save-failed');
 });
 
-test('own words, notes and honey', async ({ app }) => {
+test('own words, notes and notices', async ({ app }) => {
   await app.launch({
     profiles: [
       {
@@ -106,6 +105,8 @@ test('own words, notes and honey', async ({ app }) => {
         rawText: '大麦、砂糖、ヘーゼルナッツペースト／乳化剤、カラメル色素',
       },
       { productName: 'カステラ', rawText: '卵、砂糖、小麦粉、はちみつ／膨張剤' },
+      { productName: 'ラムネ', rawText: '栄養成分表示 エネルギー 100kcal' },
+      { productName: 'ボーロ', rawText: '砂糖、〓〓粉、食塩／香料' },
     ],
   });
   await openSavedScan(app, 'グラノーラ');
@@ -113,6 +114,10 @@ test('own words, notes and honey', async ({ app }) => {
   await captureSection(app, app.t('result.allergens.title'), 'result-possible-hit');
   await switchScan(app, 'カステラ');
   await app.captureScreenshot('result-honey');
+  await switchScan(app, 'ラムネ');
+  await app.captureScreenshot('result-no-ingredient-list');
+  await switchScan(app, 'ボーロ');
+  await app.captureScreenshot('result-illegible-text');
 });
 
 test('eight profiles, a long name and forty additives', async ({ app }) => {

@@ -55,6 +55,14 @@ test('a read label, AI read and a report', async ({ app }) => {
   await app.pressButton(t('report.title'));
   await app.getButton(t('report.send')).waitFor();
   await app.captureScreenshot('report');
+  await getTextField(app, t('report.text')).fill('砂糖、小麦粉／乳化剤');
+  await app.pressButton(t('common.cancel'));
+  await app.pressButton(t('review.analyze'));
+  await app.getText(t('report.unsent.title')).waitFor();
+  await app.captureScreenshot('report-unsent');
+  await app.pressButton(t('common.cancel'));
+
+  await app.pressButton(t('report.title'));
   await app.pressButton(t('report.send'));
   await app.captureScreenshot('report-failed');
   await page.context().setOffline(true);
