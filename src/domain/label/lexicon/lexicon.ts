@@ -1,5 +1,5 @@
 import { createLazyGetter } from '@/domain/caching/createLazyGetter';
-import type { DictionaryEntry } from '@/domain/dictionary/dictionaryEntry';
+import { isNameOfUse, type DictionaryEntry } from '@/domain/dictionary/dictionaryEntry';
 import { getAllEntries } from '@/domain/dictionary/entries';
 
 import { readAllergenTerms, type AllergenTerm } from './allergenTerms';
@@ -135,7 +135,7 @@ export function findWord(key: string): Word | undefined {
 
 /** Tests for the name of a use, which a bracket of substances can follow: 着色料, 酸味料. */
 export function isUse(entry: DictionaryEntry | null | undefined): boolean {
-  return entry?.kind === 'useName' || entry?.kind === 'collective';
+  return entry ? isNameOfUse(entry) : false;
 }
 
 /** Apart from 卵 and 乳, a single character is more often a part of a word than an item: 牛, 金. */
