@@ -4,6 +4,7 @@ const { useLocales } = require('expo-localization');
 const { Dimensions } = require('react-native');
 
 const { resetDeviceState } = require('./deviceState');
+const { resetFakeCamera } = require('./fakeCamera');
 
 let consoleMessages = [];
 
@@ -12,6 +13,7 @@ beforeEach(() => {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
   jest.clearAllMocks();
   resetDeviceState();
+  resetFakeCamera();
   useLocales.mockReturnValue([{ languageCode: 'ja' }]);
   Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 

@@ -21,7 +21,7 @@ const WORKING_CAMERA: FakeCamera = {
   takePicture: async () => ({ uri: 'file:///cache/capture.jpg' }),
 };
 
-/** Drives this module, which replaces expo-camera in Jest. A test file that changes it resets it. */
+/** Drives this module, which replaces expo-camera in Jest. */
 export const fakeCamera: FakeCamera = { ...WORKING_CAMERA };
 
 export function resetFakeCamera(): void {

@@ -3,7 +3,7 @@ import type { ImageEditor, ImageTransform } from '@/services/images/imageEditor'
 import type { ImageStore } from '@/services/images/imageStore';
 
 /** The size of any image that the fake editor did not write: a capture or a picked photo. */
-export const FAKE_PHOTO_SIZE: Size = { width: 3000, height: 4000 };
+const FAKE_PHOTO_SIZE: Size = { width: 3000, height: 4000 };
 
 const STORED_URI_PREFIX = 'file:///documents/';
 

@@ -1,14 +1,20 @@
 import type { Profile } from '@/domain/profile/profile';
 
+import type { StorageSeed } from '../seed/seedStorage';
 import type { TestServices } from './createTestServices';
 import { renderApp } from './renderApp';
 import { readStoredProfiles } from './storedState';
 import { openTab, pressButton } from './userActions';
 
+export async function renderProfiles(seed: StorageSeed = {}): Promise<TestServices> {
+  const services = await renderApp(seed);
+  await openTab('家族');
+  return services;
+}
+
 /** Renders the app with one child, はると, and opens that profile's editor. */
 export async function renderProfileEditor(fields: Partial<Profile> = {}): Promise<TestServices> {
-  const services = await renderApp({ profiles: [{ ...fields, name: 'はると' }] });
-  await openTab('家族');
+  const services = await renderProfiles({ profiles: [{ ...fields, name: 'はると' }] });
   await pressButton(/はると/);
   return services;
 }

@@ -7,7 +7,8 @@ import { seedStorage, type StorageSeed } from '@dev/seed/seedStorage';
 import { createTestServices, type TestServices } from './createTestServices';
 
 interface RenderAppOptions extends StorageSeed {
-  services?: TestServices;
+  /** Replaces some of the default fakes. */
+  services?: Partial<TestServices>;
 }
 
 async function launchApp(services: TestServices): Promise<void> {
@@ -18,9 +19,10 @@ async function launchApp(services: TestServices): Promise<void> {
 
 /** Renders the whole app, in Japanese, on fakes and a seeded storage. */
 export async function renderApp({
-  services = createTestServices(),
+  services: serviceOverrides,
   ...seed
 }: RenderAppOptions = {}): Promise<TestServices> {
+  const services = { ...createTestServices(), ...serviceOverrides };
   await seedStorage(services.keyValueStorage, seed);
   await resumeCachedSubscription(services.billing, services.keyValueStorage);
   await launchApp(services);

@@ -1,10 +1,20 @@
+import type { StorageSeed } from '../seed/seedStorage';
 import type { TestServices } from './createTestServices';
-import { openTab, pressButton } from './userActions';
+import { openSavedScan } from './historyActions';
+import { renderApp } from './renderApp';
+import { pressButton } from './userActions';
 
 /** From a camera screen to Review, with a photo that reads as `text`. */
 export async function photographLabel(services: TestServices, text: string): Promise<void> {
   services.textRecognizer.text = text;
   await pressButton('ラベルを撮影');
+}
+
+/** Renders the app and opens Review with a photo that reads as `text`. */
+export async function renderReview(text: string, seed: StorageSeed = {}): Promise<TestServices> {
+  const services = await renderApp(seed);
+  await photographLabel(services, text);
+  return services;
 }
 
 /** From Scan to Result, with a photo that reads as `text`. */
@@ -15,7 +25,6 @@ export async function scanLabel(services: TestServices, text: string): Promise<v
 
 /** From any tab to Review of the saved scan with this name. */
 export async function editSavedScan(productName: RegExp): Promise<void> {
-  await openTab('履歴');
-  await pressButton(productName);
+  await openSavedScan(productName);
   await pressButton('文字を修正');
 }

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { EXHAUSTED_QUOTA } from '@dev/seed/seedBilling';
+import { advanceTime } from '@dev/testing/deviceState';
 import { renderProfileEditor } from '@dev/testing/profileActions';
 import { renderApp } from '@dev/testing/renderApp';
 import { renderResult } from '@dev/testing/resultActions';
@@ -43,70 +44,72 @@ describe('after a tap on the locked shutter, a tap on Subscribe', () => {
   });
 });
 
-it('closes one screen', async () => {
-  await renderResult('砂糖');
-  await pressButton('文字を修正');
+describe('a double tap', () => {
+  it('closes one screen', async () => {
+    await renderResult('砂糖');
+    await pressButton('文字を修正');
 
-  await tapButton('戻る');
-  await tapButton('戻る');
+    await tapButton('戻る');
+    await tapButton('戻る');
 
-  expect(screen.getByRole('heading', { name: '結果' })).toBeOnTheScreen();
-});
+    expect(screen.getByRole('heading', { name: '結果' })).toBeOnTheScreen();
+  });
 
-it('leaves a sheet open when the second tap lands on its scrim', async () => {
-  await renderResult('砂糖／アドバンテーム');
+  it('leaves a sheet open when the second tap lands on its scrim', async () => {
+    await renderResult('砂糖／アドバンテーム');
 
-  await tapButton('アドバンテーム');
-  await tapElement(screen.getByTestId('sheet-scrim'));
-  await act(() => jest.advanceTimersByTimeAsync(1000));
+    await tapButton('アドバンテーム');
+    await tapElement(screen.getByTestId('sheet-scrim'));
+    await advanceTime(1000);
 
-  expect(screen.getByRole('heading', { name: 'アドバンテーム' })).toBeOnTheScreen();
-});
+    expect(screen.getByRole('heading', { name: 'アドバンテーム' })).toBeOnTheScreen();
+  });
 
-it('adds an allergen to the avoid list without removing it again', async () => {
-  await renderResult('全粉乳', { profiles: [{ name: 'はると' }] });
-  await pressButton(/^乳、義務/);
+  it('adds an allergen to the avoid list without removing it again', async () => {
+    await renderResult('全粉乳', { profiles: [{ name: 'はると' }] });
+    await pressButton(/^乳、義務/);
 
-  await tapButton(/^はるとの避けたいものに/);
-  await tapButton(/^はるとの避けたいものに/);
+    await tapButton(/^はるとの避けたいものに/);
+    await tapButton(/^はるとの避けたいものに/);
 
-  expect(screen.getByRole('radio', { name: /^はると、.*1件/ })).toBeOnTheScreen();
-});
+    expect(screen.getByRole('radio', { name: /^はると、.*1件/ })).toBeOnTheScreen();
+  });
 
-it('accepts one suggestion', async () => {
-  await renderResult('砂糖／パブリカ色素、スクラロ一ヌ');
+  it('accepts one suggestion', async () => {
+    await renderResult('砂糖／パブリカ色素、スクラロ一ヌ');
 
-  await tapButton('直す');
-  await tapButton('直す');
+    await tapButton('直す');
+    await tapButton('直す');
 
-  expect(screen.getByText('砂糖／パプリカ色素、スクラロ一ヌ')).toBeOnTheScreen();
-});
+    expect(screen.getByText('砂糖／パプリカ色素、スクラロ一ヌ')).toBeOnTheScreen();
+  });
 
-it('removes one chip from an avoid list', async () => {
-  await renderProfileEditor({ avoidPurposes: ['colour', 'sweetener'] });
+  it('removes one chip from an avoid list', async () => {
+    await renderProfileEditor({ avoidPurposes: ['colour', 'sweetener'] });
 
-  await tapButton(/を外す$/);
-  await tapButton(/を外す$/);
+    await tapButton(/を外す$/);
+    await tapButton(/を外す$/);
 
-  expect(screen.getAllByRole('button', { name: /を外す$/ })).toHaveLength(1);
-});
+    expect(screen.getAllByRole('button', { name: /を外す$/ })).toHaveLength(1);
+  });
 
-it('does not pass the analytics switch in onboarding', async () => {
-  await renderApp({ settings: { hasCompletedOnboarding: false } });
-  await pressButton('確認してつぎへ');
+  it('does not pass the analytics switch in onboarding', async () => {
+    await renderApp({ settings: { hasCompletedOnboarding: false } });
+    await pressButton('確認してつぎへ');
 
-  await tapButton('あとで登録する');
-  await tapButton('つづける');
+    await tapButton('あとで登録する');
+    await tapButton('つづける');
 
-  expect(screen.getByRole('switch')).toBeOnTheScreen();
-});
+    expect(screen.getByRole('switch')).toBeOnTheScreen();
+  });
 
-it('types a separator twice', async () => {
-  await renderApp();
-  await pressButton('文字を入力');
+  it('types a separator twice', async () => {
+    await renderApp();
+    await pressButton('文字を入力');
 
-  await tapButton('終わりかっこを入力');
-  await tapButton('終わりかっこを入力');
+    await tapButton('終わりかっこを入力');
+    await tapButton('終わりかっこを入力');
 
-  expect(screen.getByLabelText('原材料名')).toHaveDisplayValue('））');
+    expect(screen.getByLabelText('原材料名')).toHaveDisplayValue('））');
+  });
 });

@@ -3,7 +3,7 @@ import axios from 'axios';
 
 import { createHttpLabelApi } from '@/api/httpLabelApi';
 import { createOtlpAnalyticsSink } from '@/services/analytics/otlpAnalyticsSink';
-import { createTestServices } from '@dev/testing/createTestServices';
+import { advanceTime } from '@dev/testing/deviceState';
 import { renderApp } from '@dev/testing/renderApp';
 import { scanLabel } from '@dev/testing/scanActions';
 import { enterText, openTab, pressButton, pressControl } from '@dev/testing/userActions';
@@ -13,6 +13,9 @@ const MARKER_PATTERN = /marker/i;
 const LABEL_TEXT = '原材料名 小麦粉、砂糖、LabelMarker／乳化剤';
 const CHILD_NAME = 'ChildMarker';
 const ANALYTICS_SWITCH = /匿名の利用状況を送る/;
+
+/** Longer than the analytics sink holds an event in its queue. */
+const FLUSH_DELAY_MS = 60_000;
 
 const defaultErrorHandler = jest.fn();
 let requests: string[];
@@ -32,15 +35,10 @@ beforeEach(() => {
 /** Uses the release's HTTP clients, so that every request reaches the recorder. */
 function renderConnectedApp(settings = {}) {
   const services = {
-    ...createTestServices(),
     labelApi: createHttpLabelApi('https://api.example'),
     analyticsSink: createOtlpAnalyticsSink('https://collector.example/v1/logs'),
   };
   return renderApp({ services, settings });
-}
-
-async function advanceOneMinute() {
-  await act(() => jest.advanceTimersByTimeAsync(60_000));
 }
 
 async function throwUncaughtError() {
@@ -72,10 +70,10 @@ async function runWholeJourney({ turnsAnalyticsOff }) {
   await pressButton('つづけてスキャン');
   await openTab('履歴');
   await enterText('商品名・原材料・添加物で検索', 'LabelMarker');
-  await advanceOneMinute();
+  await advanceTime(FLUSH_DELAY_MS);
   await throwUncaughtError();
   await throwRenderingError(services);
-  await advanceOneMinute();
+  await advanceTime(FLUSH_DELAY_MS);
 }
 
 describe('over onboarding, a scan, a search and two crashes', () => {
@@ -111,7 +109,7 @@ describe('acceptance check 12', () => {
     const services = await renderConnectedApp({ analyticsEnabled: false });
 
     await scanLabel(services, LABEL_TEXT);
-    await advanceOneMinute();
+    await advanceTime(FLUSH_DELAY_MS);
 
     expect(requests).toEqual([]);
   });
@@ -121,7 +119,7 @@ it('sends nothing before onboarding has shown the switch', async () => {
   await renderConnectedApp({ hasCompletedOnboarding: false });
 
   await throwUncaughtError();
-  await advanceOneMinute();
+  await advanceTime(FLUSH_DELAY_MS);
 
   expect(requests).toEqual([]);
 });
@@ -133,7 +131,7 @@ it('drops the queued events when the switch is turned off', async () => {
 
   await pressButton('設定');
   await pressControl('switch', ANALYTICS_SWITCH);
-  await advanceOneMinute();
+  await advanceTime(FLUSH_DELAY_MS);
 
   expect(requests).toEqual([]);
 });

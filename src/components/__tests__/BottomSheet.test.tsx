@@ -1,11 +1,12 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { createI18n } from '@/i18n/createI18n';
+import { advanceTime } from '@dev/testing/deviceState';
 import { FakeModal } from '@dev/testing/FakeModal';
 import { pressButton } from '@dev/testing/userActions';
 
@@ -33,7 +34,7 @@ function TwoSheets({ onFirstClosed }) {
 }
 
 async function finishAnimation() {
-  await act(() => jest.advanceTimersByTimeAsync(300));
+  await advanceTime(300);
 }
 
 async function dragSheet(translationY) {
@@ -41,7 +42,7 @@ async function dragSheet(translationY) {
     { translationY: 0 },
     { translationY, velocityY: 0 },
   ]);
-  await act(() => jest.advanceTimersByTimeAsync(0));
+  await advanceTime(0);
 }
 
 it("closes on Android's back button", async () => {
@@ -50,7 +51,7 @@ it("closes on Android's back button", async () => {
   fireEvent(screen.getByTestId('modal'), 'requestClose');
   await finishAnimation();
 
-  expect(screen.queryByText('First')).toBeNull();
+  expect(screen.queryByText('First')).not.toBeOnTheScreen();
 });
 
 it('closes on a tap on the scrim', async () => {
@@ -59,7 +60,7 @@ it('closes on a tap on the scrim', async () => {
   fireEvent.press(screen.getByTestId('sheet-scrim'));
   await finishAnimation();
 
-  expect(screen.queryByText('First')).toBeNull();
+  expect(screen.queryByText('First')).not.toBeOnTheScreen();
 });
 
 it('closes on a long drag', async () => {
@@ -68,7 +69,7 @@ it('closes on a long drag', async () => {
   await dragSheet(200);
   await finishAnimation();
 
-  expect(screen.queryByText('First')).toBeNull();
+  expect(screen.queryByText('First')).not.toBeOnTheScreen();
 });
 
 it('stays open after a short drag', async () => {
@@ -80,12 +81,12 @@ it('stays open after a short drag', async () => {
   expect(screen.getByText('First')).toBeOnTheScreen();
 });
 
-it('holds a second sheet back while the first is closing', async () => {
+it('does not present a second sheet while the first is closing', async () => {
   render(<TwoSheets />);
 
   await pressButton('Next');
 
-  expect(screen.queryByText('Second')).toBeNull();
+  expect(screen.queryByText('Second')).not.toBeOnTheScreen();
 });
 
 it('presents the second sheet once the first has closed', async () => {
@@ -105,7 +106,7 @@ it('presents the second sheet even when the dismissal of the first is never repo
 
   await pressButton('Next');
   await finishAnimation();
-  await act(() => jest.advanceTimersByTimeAsync(1000));
+  await advanceTime(1000);
 
   expect(screen.getByTestId('modal')).toHaveTextContent('Second');
   modalSpy.mockRestore();

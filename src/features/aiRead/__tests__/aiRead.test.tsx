@@ -3,8 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { LabelApiError } from '@/api/labelApi';
 import { createDeferred } from '@dev/testing/deferred';
 import { setIsConnected } from '@dev/testing/deviceState';
-import { renderApp } from '@dev/testing/renderApp';
-import { photographLabel } from '@dev/testing/scanActions';
+import { renderReview } from '@dev/testing/scanActions';
 import { readStoredScans } from '@dev/testing/storedState';
 import { doubleTapButton, enterText, pressButton } from '@dev/testing/userActions';
 
@@ -14,11 +13,12 @@ const AI_TEXT = '砂糖、小麦粉/乳化剤';
 let services;
 
 beforeEach(async () => {
-  services = await renderApp();
-  await photographLabel(services, READ_TEXT);
+  services = await renderReview(READ_TEXT);
 });
 
-const getField = () => screen.getByLabelText('読み取った文字');
+function getField() {
+  return screen.getByLabelText('読み取った文字');
+}
 
 async function runAiRead() {
   await pressButton('AIで読み取る');
@@ -109,11 +109,14 @@ it.each([
   ['timeout', '読み取れませんでした。もう一度お試しください'],
   ['refused', '読み取れませんでした。もう一度お試しください'],
 ])('keeps the text and does not retry after the failure %s', async (reason, message) => {
-  jest.spyOn(services.labelApi, 'transcribeImage').mockRejectedValueOnce(new LabelApiError(reason));
+  const transcribeImage = jest
+    .spyOn(services.labelApi, 'transcribeImage')
+    .mockRejectedValueOnce(new LabelApiError(reason));
 
   await runAiRead();
 
   expect(screen.getByText(message)).toBeOnTheScreen();
+  expect(transcribeImage).toHaveBeenCalledTimes(1);
   expect(getField()).toHaveDisplayValue(READ_TEXT);
 });
 

@@ -7,7 +7,7 @@ import { renderResult } from '@dev/testing/resultActions';
 import { enterText, pressButton, pressControl } from '@dev/testing/userActions';
 
 /** Opens the card of the only additive on a label, for a child of 10 kg. */
-async function openCard(additiveName, profile = {}, scans = []) {
+async function renderCard(additiveName, profile = {}, scans = []) {
   const services = await renderResult(`砂糖／${additiveName}`, {
     profiles: [{ name: 'はると', weightKg: 10, ...profile }],
     scans,
@@ -18,7 +18,7 @@ async function openCard(additiveName, profile = {}, scans = []) {
 
 describe('acceptance check 6', () => {
   it('shows 50 mg a day for an ADI of 5 and a weight of 10 kg', async () => {
-    await openCard('アドバンテーム');
+    await renderCard('アドバンテーム');
 
     expect(screen.getByText('50 mg/日')).toBeOnTheScreen();
   });
@@ -26,7 +26,7 @@ describe('acceptance check 6', () => {
 
 describe('the intake guide', () => {
   it('leads from a missing weight to the editor and back to the same card', async () => {
-    await openCard('アドバンテーム', { weightKg: null });
+    await renderCard('アドバンテーム', { weightKg: null });
     expect(screen.getByText('体重を入れると目安を表示します')).toBeOnTheScreen();
 
     await pressButton('体重を入力');
@@ -39,7 +39,7 @@ describe('the intake guide', () => {
   it.each(['アドバンテーム', 'カラメル色素'])(
     'explains why %s has no guide under 16 weeks',
     async (additiveName) => {
-      await openCard(additiveName, { birthMonth: format(new Date(), 'yyyy-MM') });
+      await renderCard(additiveName, { birthMonth: format(new Date(), 'yyyy-MM') });
 
       expect(screen.getByText('生後16週までは目安を表示しません')).toBeOnTheScreen();
       expect(screen.queryByText(/mg\/日/)).not.toBeOnTheScreen();
@@ -47,7 +47,7 @@ describe('the intake guide', () => {
   );
 
   it("states a foreign value's year and conditions", async () => {
-    await openCard('安息香酸ナトリウム');
+    await renderCard('安息香酸ナトリウム');
 
     expect(screen.getByText('JECFAの評価（2021年）')).toBeOnTheScreen();
     expect(
@@ -56,7 +56,7 @@ describe('the intake guide', () => {
   });
 
   it("shows another body's different value", async () => {
-    await openCard('食用赤色102号');
+    await renderCard('食用赤色102号');
 
     expect(screen.getByText(/ADIは、体重1kgあたり1日0.7mgとされています/)).toBeOnTheScreen();
   });
@@ -66,13 +66,13 @@ describe('the intake guide', () => {
     ['カンゾウ抽出物', /ADIは設定されていません/],
     ['グリシン', 'この辞書にはADIの記載がありません'],
   ])('says why %s has no number', async (additiveName, sentence) => {
-    await openCard(additiveName);
+    await renderCard(additiveName);
 
     expect(screen.getByText(sentence)).toBeOnTheScreen();
   });
 
   it('gives each member of a class its own guide', async () => {
-    await openCard('カラメル色素');
+    await renderCard('カラメル色素');
 
     expect(screen.getByRole('button', { name: /^ADI 160/ })).toHaveTextContent(/1600 mg\/日/);
   });
@@ -80,7 +80,7 @@ describe('the intake guide', () => {
 
 describe('a collective name', () => {
   it('reveals the rest of its members', async () => {
-    await openCard('乳化剤');
+    await renderCard('乳化剤');
 
     await pressButton(/^すべて見る/);
 
@@ -88,7 +88,7 @@ describe('a collective name', () => {
   });
 
   it('reveals a long list a page at a time', async () => {
-    await openCard('着色料');
+    await renderCard('着色料');
 
     await pressButton('さらに見る（残り98件）');
 
@@ -96,13 +96,13 @@ describe('a collective name', () => {
   });
 
   it('titles an incomplete list as examples', async () => {
-    await openCard('乳化剤');
+    await renderCard('乳化剤');
 
     expect(screen.getByText('この名前で表示できるものの例')).toBeOnTheScreen();
   });
 
   it("returns from a member's card on Android's back button", async () => {
-    await openCard('乳化剤');
+    await renderCard('乳化剤');
     await pressButton('植物レシチン');
 
     fireEvent(screen.getByTestId('modal'), 'requestClose');
@@ -111,7 +111,7 @@ describe('a collective name', () => {
   });
 
   it("returns from a member's card", async () => {
-    await openCard('乳化剤');
+    await renderCard('乳化剤');
     await pressButton('植物レシチン');
     expect(screen.getByRole('heading', { name: '植物レシチン' })).toBeOnTheScreen();
 
@@ -121,8 +121,8 @@ describe('a collective name', () => {
   });
 });
 
-it('keeps its content during the exit animation', async () => {
-  await openCard('アドバンテーム');
+it("keeps a card's content during the exit animation", async () => {
+  await renderCard('アドバンテーム');
 
   fireEvent.press(screen.getByRole('button', { name: '閉じる' }));
 
@@ -130,22 +130,22 @@ it('keeps its content during the exit animation', async () => {
   await waitFor(() => expect(screen.queryByText('50 mg/日')).not.toBeOnTheScreen());
 });
 
-it('announces no guide when only a component has an ADI', async () => {
-  await openCard('ウコン色素');
+it('shows no guide when only a component has an ADI', async () => {
+  await renderCard('ウコン色素');
 
   expect(screen.getByText('ADI 3 mg/kg体重/日')).toBeOnTheScreen();
   expect(screen.queryByText('はるとの体重での目安')).not.toBeOnTheScreen();
 });
 
 it('does not present the name of a use as a collective name', async () => {
-  await openCard('消泡剤');
+  await renderCard('消泡剤');
 
   expect(screen.getByText('物質ではなく、用途を表す名前です')).toBeOnTheScreen();
   expect(screen.getByText('この用途で使われるものの例')).toBeOnTheScreen();
 });
 
 it('states the date of a delisting', async () => {
-  await openCard('シソ抽出物');
+  await renderCard('シソ抽出物');
 
   expect(screen.getByText('2025年8月25日に、既存添加物の名簿から削除されました')).toBeOnTheScreen();
 });
@@ -160,7 +160,7 @@ it("lists the words found on an allergen's card", async () => {
 
 describe('a source link', () => {
   it('opens in the in-app browser', async () => {
-    await openCard('アドバンテーム');
+    await renderCard('アドバンテーム');
 
     await pressControl('link', '食品安全委員会');
 
@@ -168,7 +168,7 @@ describe('a source link', () => {
   });
 
   it('asks for a connection when offline', async () => {
-    await openCard('アドバンテーム');
+    await renderCard('アドバンテーム');
     setIsConnected(false);
 
     await pressControl('link', '食品安全委員会');
@@ -179,7 +179,7 @@ describe('a source link', () => {
 
 describe('the avoid button', () => {
   it('adds an additive to the selected avoid list', async () => {
-    await openCard('アドバンテーム');
+    await renderCard('アドバンテーム');
 
     await pressButton('はるとの避けたいものに追加');
 
@@ -196,7 +196,7 @@ describe('the avoid button', () => {
   });
 
   it('reports a failed save and leaves the list unchanged', async () => {
-    const services = await openCard('アドバンテーム');
+    const services = await renderCard('アドバンテーム');
     services.keyValueStorage.shouldFailWrite = () => true;
 
     await pressButton('はるとの避けたいものに追加');
@@ -227,7 +227,7 @@ it.each([
 
 describe("the user's own scans", () => {
   beforeEach(() =>
-    openCard('アドバンテーム', {}, [
+    renderCard('アドバンテーム', {}, [
       { productName: 'ラムネ', rawText: 'ぶどう糖／甘味料（アドバンテーム）' },
       { productName: 'せんべい', rawText: '米、食塩' },
     ]),

@@ -3,9 +3,9 @@ import { format } from 'date-fns/format';
 import { Platform } from 'react-native';
 
 import type { StorageSeed } from '@dev/seed/seedStorage';
-import { renderApp } from '@dev/testing/renderApp';
+import { renderHistory } from '@dev/testing/historyActions';
 import { performSystemBack } from '@dev/testing/systemBack';
-import { openTab, pressButton, pressControl } from '@dev/testing/userActions';
+import { pressButton, pressControl } from '@dev/testing/userActions';
 
 const BISCUIT = {
   productName: 'ビスケット',
@@ -15,12 +15,11 @@ const CRACKER = { productName: 'せんべい', rawText: 'うるち米、しょ�
 const JELLY = { productName: 'ゼリー', rawText: '砂糖、ぶどう果汁' };
 
 async function startSelection(seed: StorageSeed = {}) {
-  await renderApp({ scans: [BISCUIT, CRACKER, JELLY], ...seed });
-  await openTab('履歴');
+  await renderHistory({ scans: [BISCUIT, CRACKER, JELLY], ...seed });
   await pressButton('くらべる');
 }
 
-async function openComparison(seed: StorageSeed = {}) {
+async function renderComparison(seed: StorageSeed = {}) {
   await startSelection(seed);
   await pressControl('checkbox', /^ビスケット/);
   await pressControl('checkbox', /^せんべい/);
@@ -35,18 +34,15 @@ function listRowLabels() {
 
 describe('choosing two scans', () => {
   async function startSelectionFromResult(seed: StorageSeed) {
-    await renderApp(seed);
-    await openTab('履歴');
+    await renderHistory(seed);
     await pressButton(/^せんべい/);
     await pressButton('くらべる');
   }
 
   it('is not offered below two scans', async () => {
-    await renderApp({ scans: [BISCUIT] });
+    await renderHistory({ scans: [BISCUIT] });
 
-    await openTab('履歴');
-
-    expect(screen.queryByRole('button', { name: 'くらべる' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'くらべる' })).not.toBeOnTheScreen();
   });
 
   it('cannot be confirmed with one scan', async () => {
@@ -63,7 +59,7 @@ describe('choosing two scans', () => {
     await pressControl('checkbox', /^ビスケット/);
     await pressControl('checkbox', /^ビスケット/);
 
-    expect(screen.queryByRole('checkbox', { checked: true })).toBeNull();
+    expect(screen.queryByRole('checkbox', { checked: true })).not.toBeOnTheScreen();
   });
 
   it('replaces the second scan with a third', async () => {
@@ -121,7 +117,7 @@ describe('choosing two scans', () => {
 
 describe('the comparison', () => {
   it('shows the allergens and additives of both products side by side', async () => {
-    await openComparison();
+    await renderComparison();
 
     expect(listRowLabels()).toEqual([
       '小麦、1つ目：あり、2つ目：推定',
@@ -133,7 +129,7 @@ describe('the comparison', () => {
   });
 
   it('puts avoided allergens, words and purposes first in their tables', async () => {
-    await openComparison({
+    await renderComparison({
       profiles: [
         {
           name: 'はると',
@@ -155,7 +151,7 @@ describe('the comparison', () => {
   });
 
   it("counts each product's hits for the person who is chosen", async () => {
-    await openComparison({
+    await renderComparison({
       profiles: [{ name: 'はると' }, { name: 'ゆい', avoidAllergenIds: ['soybean'] }],
     });
 
@@ -166,14 +162,16 @@ describe('the comparison', () => {
   });
 
   it('shows a read warning under the name of its product', async () => {
-    await openComparison({ scans: [BISCUIT, { ...CRACKER, rawText: 'うるち米、（一部に小麦・' }] });
+    await renderComparison({
+      scans: [BISCUIT, { ...CRACKER, rawText: 'うるち米、（一部に小麦・' }],
+    });
 
     expect(screen.getByRole('heading', { name: 'せんべい' })).toBeOnTheScreen();
     expect(screen.getByText('文字が途中で切れているようです')).toBeOnTheScreen();
   });
 
   it('shows the honey guidance for an infant who is not selected', async () => {
-    await openComparison({
+    await renderComparison({
       scans: [BISCUIT, { ...CRACKER, rawText: 'うるち米、はちみつ' }],
       profiles: [{ name: 'はると' }, { name: 'ゆい', birthMonth: format(new Date(), 'yyyy-MM') }],
     });
@@ -182,7 +180,7 @@ describe('the comparison', () => {
   });
 
   it('keeps both tables when neither label has an item', async () => {
-    await openComparison({
+    await renderComparison({
       scans: [BISCUIT, CRACKER].map((scan) => ({ ...scan, rawText: '砂糖' })),
     });
 
@@ -190,7 +188,7 @@ describe('the comparison', () => {
   });
 
   it('opens the card of a row', async () => {
-    await openComparison();
+    await renderComparison();
 
     await pressButton(/^食用赤色102号/);
 
@@ -198,7 +196,7 @@ describe('the comparison', () => {
   });
 
   it('opens the Result of a product', async () => {
-    await openComparison();
+    await renderComparison();
 
     await pressButton(/^2、せんべい/);
 

@@ -1,6 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createDeferred } from '@dev/testing/deferred';
+import { advanceTime } from '@dev/testing/deviceState';
+import { renderHistory } from '@dev/testing/historyActions';
 import { renderApp } from '@dev/testing/renderApp';
 import { enterText, openTab } from '@dev/testing/userActions';
 
@@ -16,12 +18,11 @@ const SCANS = [
 
 async function typeQuery(query: string) {
   await enterText(SEARCH_FIELD, query);
-  await act(() => jest.advanceTimersByTimeAsync(DEBOUNCE_DELAY_MS));
+  await advanceTime(DEBOUNCE_DELAY_MS);
 }
 
 async function searchHistory(query: string) {
-  const services = await renderApp({ scans: SCANS });
-  await openTab('履歴');
+  const services = await renderHistory({ scans: SCANS });
   await typeQuery(query);
   return services;
 }
@@ -51,8 +52,7 @@ it('shows the words of the label that match', async () => {
 });
 
 it('searches once for several quick keystrokes, and reports only the count', async () => {
-  const services = await renderApp({ scans: SCANS });
-  await openTab('履歴');
+  const services = await renderHistory({ scans: SCANS });
 
   await enterText(SEARCH_FIELD, 'し');
   await typeQuery('しらす');
@@ -93,7 +93,7 @@ describe('while the history is loading', () => {
   it('does not report that nothing matches', async () => {
     await searchDuringLoad('しらす');
 
-    expect(screen.queryByText(/一致する履歴はありません/)).toBeNull();
+    expect(screen.queryByText(/一致する履歴はありません/)).not.toBeOnTheScreen();
     expect(screen.getByRole('progressbar')).toBeOnTheScreen();
   });
 
@@ -108,17 +108,16 @@ describe('while the history is loading', () => {
 
 describe('when only the newest scans have loaded', () => {
   async function searchPartialHistory(query: string, readOlderScans: () => Promise<never>) {
-    const { keyValueStorage } = await renderApp({
+    const { keyValueStorage } = await renderHistory({
       scans: [...SCANS, ...Array(50).fill({ rawText: '食塩' })],
     });
-    await openTab('履歴');
     jest.spyOn(keyValueStorage, 'multiGet').mockImplementation(readOlderScans);
     jest.spyOn(keyValueStorage, 'getItem').mockImplementation(readOlderScans);
     await typeQuery(query);
   }
 
   it('says that the number of results is not final', async () => {
-    await searchPartialHistory('しらす', () => new Promise(() => undefined));
+    await searchPartialHistory('しらす', () => createDeferred().promise);
 
     expect(screen.getByRole('heading', { name: '1件・検索中…' })).toBeOnTheScreen();
   });

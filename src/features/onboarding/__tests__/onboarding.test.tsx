@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { createTestServices, type TestServices } from '@dev/testing/createTestServices';
+import type { TestServices } from '@dev/testing/createTestServices';
+import { createDeferred } from '@dev/testing/deferred';
 import { createFakeTrackingPermission } from '@dev/testing/fakeTrackingPermission';
 import { relaunchApp, renderApp } from '@dev/testing/renderApp';
 import { readStoredProfiles, readStoredSettings } from '@dev/testing/storedState';
@@ -9,7 +10,7 @@ import { enterText, pressButton, pressControl } from '@dev/testing/userActions';
 
 function renderWelcomeStep(overrides: Partial<TestServices> = {}) {
   return renderApp({
-    services: { ...createTestServices(), ...overrides },
+    services: overrides,
     settings: { hasCompletedOnboarding: false },
   });
 }
@@ -166,7 +167,7 @@ describe('the privacy step', () => {
     await renderPrivacyStep({
       trackingPermission: {
         ...createFakeTrackingPermission('denied'),
-        requestPermission: () => new Promise(() => undefined),
+        requestPermission: () => createDeferred().promise,
       },
     });
 

@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 
-import { setIsConnected } from '@dev/testing/deviceState';
+import { setIsConnected, setSmallWindow } from '@dev/testing/deviceState';
 import { pressButton, pressControl } from '@dev/testing/userActions';
 
-import { openPremium, START_TRIAL } from './openPremium';
+import { renderPremium, START_TRIAL } from './renderPremium';
 
 const SUBSCRIBE = 'プレミアムをはじめる';
 
@@ -12,14 +11,14 @@ beforeEach(() => jest.setSystemTime(new Date('2027-01-31T09:41')));
 
 describe('the plans', () => {
   it("show the store's prices, with the yearly plan selected", async () => {
-    await openPremium();
+    await renderPremium();
 
     expect(screen.getByRole('radio', { name: '年額¥3,800、月あたり約¥317' })).toBeChecked();
     expect(screen.getByRole('radio', { name: '月額¥480、1か月ごとに更新' })).not.toBeChecked();
   });
 
   it('state the first billing date with the price of the selected plan', async () => {
-    await openPremium();
+    await renderPremium();
 
     await pressControl('radio', /^月額/);
 
@@ -27,28 +26,28 @@ describe('the plans', () => {
   });
 
   it('state the cancellation deadline with its time', async () => {
-    await openPremium();
+    await renderPremium();
 
     expect(screen.getByText('2月6日')).toBeOnTheScreen();
     expect(screen.getByText(/^9:41までに/)).toBeOnTheScreen();
   });
 
   it('bill a one-month trial from January 31 on February 28', async () => {
-    await openPremium({ trial: 'month' });
+    await renderPremium({ trial: 'month' });
 
     expect(screen.getByRole('button', { name: '1か月無料ではじめる' })).toBeEnabled();
     expect(screen.getByText('2027年2月28日から 年額¥3,800')).toBeOnTheScreen();
   });
 
   it('bill from today when there is no trial', async () => {
-    await openPremium({ trial: 'none' });
+    await renderPremium({ trial: 'none' });
 
     expect(screen.getByText('今日から 年額¥3,800')).toBeOnTheScreen();
-    expect(screen.queryByText(/無料体験|無料ではじめる/)).toBeNull();
+    expect(screen.queryByText(/無料体験|無料ではじめる/)).not.toBeOnTheScreen();
   });
 
   it('cannot be bought while they load', async () => {
-    await openPremium({ mode: 'paused' });
+    await renderPremium({ mode: 'paused' });
 
     expect(screen.getByLabelText('読み込み中')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: SUBSCRIBE })).toBeDisabled();
@@ -58,7 +57,7 @@ describe('the plans', () => {
     ['failing', 'プランを読み込めませんでした'],
     ['unavailable', 'この端末ではストアを利用できません'],
   ])('are replaced by the reason when the store is %s', async (mode, expectedTitle) => {
-    await openPremium({ mode });
+    await renderPremium({ mode });
 
     expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: SUBSCRIBE })).toBeDisabled();
@@ -66,7 +65,7 @@ describe('the plans', () => {
 
   it('load on a retry once the connection is back', async () => {
     setIsConnected(false);
-    await openPremium();
+    await renderPremium();
     expect(screen.getByText('インターネット接続が必要です')).toBeOnTheScreen();
 
     setIsConnected(true);
@@ -78,7 +77,7 @@ describe('the plans', () => {
 
 describe('the example result', () => {
   it('analyzes a sample label when the history is empty', async () => {
-    await openPremium();
+    await renderPremium();
 
     expect(await screen.findByText('いちごクリームビスケット')).toBeOnTheScreen();
     expect(screen.getByText('乳化剤')).toBeOnTheScreen();
@@ -92,7 +91,7 @@ describe('the example result', () => {
       { productName: 'たまごボーロ', rawText: '砂糖、卵' },
     ];
 
-    await openPremium({}, { scans });
+    await renderPremium({}, { scans });
 
     expect(await screen.findByText('えびせん')).toBeOnTheScreen();
   });
@@ -100,7 +99,7 @@ describe('the example result', () => {
   it('keeps an avoided allergen and says that it is an excerpt', async () => {
     const profiles = [{ name: 'はると', avoidAllergenIds: ['sesame'] }];
 
-    await openPremium({}, { profiles, scans: [{ rawText: '小麦粉、卵、えび、かに、ごま' }] });
+    await renderPremium({}, { profiles, scans: [{ rawText: '小麦粉、卵、えび、かに、ごま' }] });
 
     expect(await screen.findByLabelText('ごま、避けたいもの')).toBeOnTheScreen();
     expect(screen.getByText('結果の例（5件のうち2件）')).toBeOnTheScreen();
@@ -109,15 +108,15 @@ describe('the example result', () => {
 
 describe('the renewal terms', () => {
   it.each([1, 2])('appear once at a font scale of %d', async (fontScale) => {
-    Dimensions.set({ window: { width: 320, height: 568, scale: 2, fontScale } });
+    setSmallWindow({ fontScale });
 
-    await openPremium();
+    await renderPremium();
 
     expect(screen.getByText(/^更新の24時間前までに/)).toBeOnTheScreen();
   });
 
   it.each(['利用規約', 'プライバシー'])('link to %s', async (name) => {
-    await openPremium();
+    await renderPremium();
 
     await pressControl('link', name);
 

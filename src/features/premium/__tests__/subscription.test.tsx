@@ -1,12 +1,13 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 
 import { PREMIUM_ENTITLEMENT } from '@dev/seed/seedBilling';
-import { setIsConnected } from '@dev/testing/deviceState';
+import { createDeferred } from '@dev/testing/deferred';
+import { advanceTime, setIsConnected } from '@dev/testing/deviceState';
 import { relaunchApp, renderApp } from '@dev/testing/renderApp';
-import { pressButton, pressControl } from '@dev/testing/userActions';
+import { doubleTapButton, pressButton, pressControl } from '@dev/testing/userActions';
 
-import { openPremium, START_TRIAL } from './openPremium';
+import { renderPremium, START_TRIAL } from './renderPremium';
 
 const ACTIVE_TITLE = 'プレミアムをご利用中です';
 const PENDING_NOTICE = '購入の承認を待っています';
@@ -15,7 +16,7 @@ beforeEach(() => jest.setSystemTime(new Date('2027-01-09T09:41')));
 
 describe('Subscribe', () => {
   it('starts the trial of the selected plan', async () => {
-    await openPremium();
+    await renderPremium();
 
     await pressControl('radio', /^月額/);
     await pressButton(START_TRIAL);
@@ -26,21 +27,17 @@ describe('Subscribe', () => {
   });
 
   it('starts one purchase on a double tap', async () => {
-    const { billing } = await openPremium();
+    const { billing } = await renderPremium();
     const purchaseSpy = jest.spyOn(billing, 'purchase');
-    const button = screen.getByRole('button', { name: START_TRIAL });
 
-    await act(async () => {
-      fireEvent.press(button);
-      fireEvent.press(button);
-    });
+    await doubleTapButton(START_TRIAL);
 
     expect(purchaseSpy).toHaveBeenCalledTimes(1);
   });
 
   it('is busy until the store answers, also after reopening the screen', async () => {
-    const { billing } = await openPremium();
-    jest.spyOn(billing, 'purchase').mockReturnValue(new Promise(() => undefined));
+    const { billing } = await renderPremium();
+    jest.spyOn(billing, 'purchase').mockReturnValue(createDeferred().promise);
     await pressButton(START_TRIAL);
 
     await pressButton('閉じる');
@@ -50,7 +47,7 @@ describe('Subscribe', () => {
   });
 
   it('completes after the user leaves the screen', async () => {
-    const { billing } = await openPremium();
+    const { billing } = await renderPremium();
     billing.state.setState({ mode: 'paused' });
     await pressButton(START_TRIAL);
     await pressButton('閉じる');
@@ -61,16 +58,16 @@ describe('Subscribe', () => {
   });
 
   it('shows no message when the user cancels', async () => {
-    await openPremium({ purchaseOutcome: 'canceled' });
+    await renderPremium({ purchaseOutcome: 'canceled' });
 
     await pressButton(START_TRIAL);
 
     expect(screen.getByRole('button', { name: START_TRIAL })).toBeEnabled();
-    expect(screen.queryByText(/できませんでした|待っています/)).toBeNull();
+    expect(screen.queryByText(/できませんでした|待っています/)).not.toBeOnTheScreen();
   });
 
   it('reports a failure', async () => {
-    await openPremium({ purchaseOutcome: 'failed' });
+    await renderPremium({ purchaseOutcome: 'failed' });
 
     await pressButton(START_TRIAL);
 
@@ -78,7 +75,7 @@ describe('Subscribe', () => {
   });
 
   it('can be retried after a failure', async () => {
-    const { billing } = await openPremium({ purchaseOutcome: 'failed' });
+    const { billing } = await renderPremium({ purchaseOutcome: 'failed' });
     await pressButton(START_TRIAL);
 
     billing.state.setState({ purchaseOutcome: 'purchased' });
@@ -88,7 +85,7 @@ describe('Subscribe', () => {
   });
 
   it('tracks the plan and the outcome', async () => {
-    const { analyticsSink } = await openPremium();
+    const { analyticsSink } = await renderPremium();
 
     await pressButton(START_TRIAL);
 
@@ -101,7 +98,7 @@ describe('Subscribe', () => {
 
 describe('a pending purchase', () => {
   async function startPendingPurchase() {
-    const services = await openPremium({ purchaseOutcome: 'pending' });
+    const services = await renderPremium({ purchaseOutcome: 'pending' });
     await pressButton(START_TRIAL);
     return services;
   }
@@ -109,10 +106,10 @@ describe('a pending purchase', () => {
   it('grants nothing while it waits', async () => {
     await startPendingPurchase();
 
-    await act(() => jest.advanceTimersByTimeAsync(5000));
+    await advanceTime(5000);
 
     expect(screen.getByText(PENDING_NOTICE)).toBeOnTheScreen();
-    expect(screen.queryByText(ACTIVE_TITLE)).toBeNull();
+    expect(screen.queryByText(ACTIVE_TITLE)).not.toBeOnTheScreen();
   });
 
   it('activates Premium when it is approved while the app is open', async () => {
@@ -120,10 +117,10 @@ describe('a pending purchase', () => {
     await pressButton('閉じる');
 
     billing.approvePendingPurchase();
-    await act(() => jest.advanceTimersByTimeAsync(5000));
+    await advanceTime(5000);
 
     expect(screen.getByText('無料体験中')).toBeOnTheScreen();
-    expect(screen.queryByText(PENDING_NOTICE)).toBeNull();
+    expect(screen.queryByText(PENDING_NOTICE)).not.toBeOnTheScreen();
   });
 
   it('activates Premium when it is approved while the app is closed', async () => {
@@ -132,13 +129,13 @@ describe('a pending purchase', () => {
     services.billing.approvePendingPurchase();
     await relaunchApp(services);
 
-    expect(screen.queryByText(/^今日はあと/)).toBeNull();
+    expect(screen.queryByText(/^今日はあと/)).not.toBeOnTheScreen();
   });
 });
 
 describe('Restore', () => {
   it('says when there is nothing to restore', async () => {
-    await openPremium();
+    await renderPremium();
 
     await pressButton('購入を復元');
 
@@ -146,7 +143,7 @@ describe('Restore', () => {
   });
 
   it.each(['failing', 'unavailable'])('reports a failure when the store is %s', async (mode) => {
-    await openPremium({ mode });
+    await renderPremium({ mode });
 
     await pressButton('購入を復元');
 
@@ -155,7 +152,7 @@ describe('Restore', () => {
 });
 
 it.each([START_TRIAL, '購入を復元'])('%s needs a connection', async (buttonName) => {
-  await openPremium();
+  await renderPremium();
   setIsConnected(false);
 
   await pressButton(buttonName);
@@ -172,7 +169,7 @@ describe('an active subscription', () => {
   }
 
   it('shows the end of its period, which holds whether or not it renews', async () => {
-    await openPremium({ trial: 'none' });
+    await renderPremium({ trial: 'none' });
 
     await pressButton('プレミアムをはじめる');
 

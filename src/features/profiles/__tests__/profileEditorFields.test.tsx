@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 
 import * as sectionModule from '@/components/Section';
+import { setSmallWindow } from '@dev/testing/deviceState';
 import { renderProfileEditor, saveProfile } from '@dev/testing/profileActions';
 import { performSystemBack } from '@dev/testing/systemBack';
 import { enterText, pressButton, pressControl } from '@dev/testing/userActions';
@@ -23,7 +23,7 @@ it.each(['なまえ', '体重（任意）', '言葉を入力'])(
 );
 
 it('shows the name error once when large text stacks the fields', async () => {
-  Dimensions.set({ window: { width: 320, height: 568, scale: 2, fontScale: 2 } });
+  setSmallWindow({ fontScale: 2 });
   await renderProfileEditor();
 
   await enterText('なまえ', '');
@@ -72,7 +72,7 @@ describe('ids that the dictionary lacks', () => {
     avoidAdditiveIds: ['removed_additive'],
   };
 
-  it('survive an edit', async () => {
+  it('are kept through an edit', async () => {
     const services = await renderProfileEditor(UNKNOWN_IDS);
 
     await pressControl('checkbox', '卵');

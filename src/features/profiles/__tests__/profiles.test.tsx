@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 
-import { renderProfileEditor, saveProfile } from '@dev/testing/profileActions';
+import { renderProfileEditor, renderProfiles, saveProfile } from '@dev/testing/profileActions';
 import { relaunchApp, renderApp } from '@dev/testing/renderApp';
 import { readStoredProfiles } from '@dev/testing/storedState';
 import { performSystemBack } from '@dev/testing/systemBack';
@@ -14,8 +14,7 @@ function waitUntilEditorCloses() {
 }
 
 async function renderNewProfileEditor() {
-  const services = await renderApp();
-  await openTab('家族');
+  const services = await renderProfiles();
   await pressButton('家族を追加');
   return services;
 }
@@ -28,8 +27,7 @@ async function openAdvantameCard() {
 
 describe('the list', () => {
   it('has Me on a fresh install', async () => {
-    await renderApp();
-    await openTab('家族');
+    await renderProfiles();
 
     expect(screen.getByRole('button', { name: /わたし/ })).toHaveTextContent(
       /体重は未登録 · 避けたいものは未登録/,
@@ -37,7 +35,7 @@ describe('the list', () => {
   });
 
   it('shows the weight and every kind of avoided item', async () => {
-    await renderApp({
+    await renderProfiles({
       profiles: [
         {
           name: 'はると',
@@ -49,7 +47,6 @@ describe('the list', () => {
         },
       ],
     });
-    await openTab('家族');
 
     expect(screen.getByRole('button', { name: /はると/ })).toHaveTextContent(
       /14.5 kg · 避けたいもの 4件乳たらこ着色料すべてアスパルテーム/,
@@ -57,8 +54,7 @@ describe('the list', () => {
   });
 
   it('summarizes the items beyond the eighth', async () => {
-    await renderApp({ profiles: [{ name: 'はると', avoidWords: [...'abcdefghij'] }] });
-    await openTab('家族');
+    await renderProfiles({ profiles: [{ name: 'はると', avoidWords: [...'abcdefghij'] }] });
 
     expect(screen.getByText('ほか2件')).toBeOnTheScreen();
   });
@@ -115,8 +111,7 @@ describe('saving', () => {
   });
 
   it('requires no name for Me', async () => {
-    const services = await renderApp();
-    await openTab('家族');
+    const services = await renderProfiles();
     await pressButton(/わたし/);
 
     await enterText('体重（任意）', '52');
@@ -185,8 +180,7 @@ describe('the weight field', () => {
   });
 
   it('has the focus when a card asks for the weight', async () => {
-    await renderApp();
-    await openTab('家族');
+    await renderProfiles();
     await openAdvantameCard();
 
     await pressButton('体重を入力');
@@ -284,8 +278,7 @@ describe('deletion', () => {
   });
 
   it('is not offered for Me', async () => {
-    await renderApp();
-    await openTab('家族');
+    await renderProfiles();
 
     await pressButton(/わたし/);
 

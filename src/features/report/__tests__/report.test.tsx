@@ -2,21 +2,19 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { LabelApiError } from '@/api/labelApi';
 import { setIsConnected } from '@dev/testing/deviceState';
-import { renderApp } from '@dev/testing/renderApp';
-import { photographLabel } from '@dev/testing/scanActions';
+import { renderReview } from '@dev/testing/scanActions';
 import { doubleTapButton, enterText, pressButton } from '@dev/testing/userActions';
 
 const READ_TEXT = '原材料名 小麦粉、砂糖、食塩／香料';
 
-async function openReport(readText = READ_TEXT) {
-  const services = await renderApp();
-  await photographLabel(services, readText);
+async function renderReport(readText = READ_TEXT) {
+  const services = await renderReview(readText);
   await pressButton(/^このラベルを報告/);
   return services.labelApi;
 }
 
 it('sends the previewed crop and the read text, once on a double tap', async () => {
-  const labelApi = await openReport();
+  const labelApi = await renderReport();
   const [previewSource] = screen.getByLabelText('送信する画像').props.source;
 
   await doubleTapButton('匿名で送信');
@@ -26,21 +24,21 @@ it('sends the previewed crop and the read text, once on a double tap', async () 
 });
 
 it('states that the report is deleted within 90 days', async () => {
-  await openReport();
+  await renderReport();
 
   expect(screen.getByText(/読み取りの改善にだけ使い、90日以内に削除します。/)).toBeOnTheScreen();
 });
 
 it('sends an unreadable label with empty text', async () => {
-  const labelApi = await openReport('');
+  const labelApi = await renderReport('');
 
   await pressButton('匿名で送信');
 
   expect(labelApi.reports).toMatchObject([{ text: '' }]);
 });
 
-it("leaves the scan's text alone when the report's is edited", async () => {
-  await openReport();
+it("does not change the scan's text when the report's is edited", async () => {
+  await renderReport();
 
   await enterText('いっしょに送る文字', '小麦粉');
 
@@ -48,7 +46,7 @@ it("leaves the scan's text alone when the report's is edited", async () => {
 });
 
 it('needs a connection and sends nothing offline', async () => {
-  const labelApi = await openReport();
+  const labelApi = await renderReport();
   setIsConnected(false);
 
   await pressButton('匿名で送信');
@@ -58,7 +56,7 @@ it('needs a connection and sends nothing offline', async () => {
 });
 
 it('keeps a failed draft for a retry after the sheet has closed', async () => {
-  const labelApi = await openReport();
+  const labelApi = await renderReport();
   jest.spyOn(labelApi, 'sendReport').mockRejectedValueOnce(new LabelApiError('refused'));
   await enterText('いっしょに送る文字', '小麦粉');
   await pressButton('匿名で送信');
@@ -73,7 +71,7 @@ it('keeps a failed draft for a retry after the sheet has closed', async () => {
 });
 
 it('refuses more than 20,000 characters', async () => {
-  await openReport();
+  await renderReport();
 
   await enterText('いっしょに送る文字', '卵'.repeat(20_001));
 
@@ -82,7 +80,7 @@ it('refuses more than 20,000 characters', async () => {
 
 describe('Analyse with an edited, unsent report', () => {
   beforeEach(async () => {
-    await openReport();
+    await renderReport();
     await enterText('いっしょに送る文字', '小麦粉');
     await pressButton('キャンセル');
     await pressButton('この内容で調べる');

@@ -4,10 +4,11 @@ import { subMonths } from 'date-fns/subMonths';
 import { openBrowserAsync } from 'expo-web-browser';
 import { AccessibilityInfo } from 'react-native';
 
+import { openSavedScan } from '@dev/testing/historyActions';
 import { relaunchApp, renderApp } from '@dev/testing/renderApp';
 import { renderResult } from '@dev/testing/resultActions';
 import { scanLabel } from '@dev/testing/scanActions';
-import { openTab, pressButton, pressControl } from '@dev/testing/userActions';
+import { pressButton, pressControl } from '@dev/testing/userActions';
 
 const HARUTO = { name: 'はると', avoidAllergenIds: ['milk'] };
 
@@ -75,13 +76,12 @@ it('remembers the selected profile', async () => {
 
   await pressControl('radio', /^はると/);
   await relaunchApp(services);
-  await openTab('履歴');
-  await pressButton(/^おやつ/);
+  await openSavedScan(/^おやつ/);
 
   expect(screen.getByRole('heading', { name: 'はるとの避けたいもの 1件' })).toBeOnTheScreen();
 });
 
-it('does not present no hits as an all-clear', async () => {
+it('says that having no hits does not prove absence', async () => {
   await renderForHaruto('米、食塩');
 
   expect(screen.getByText('含まれていないという意味ではありません。')).toBeOnTheScreen();

@@ -4,7 +4,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { installFakeKeyboard } from '@dev/testing/keyboardState';
 import { relaunchApp, renderApp } from '@dev/testing/renderApp';
-import { editSavedScan, photographLabel, scanLabel } from '@dev/testing/scanActions';
+import { editSavedScan, photographLabel, renderReview, scanLabel } from '@dev/testing/scanActions';
 import { readStoredScans } from '@dev/testing/storedState';
 import { enterText, pressButton, pressControl } from '@dev/testing/userActions';
 
@@ -20,7 +20,7 @@ beforeEach(() => {
 });
 
 /** The photo is 1800 x 2400 pixels, drawn from (81.25, 20) to (268.75, 270) at 9.6 pixels a point. */
-async function openPickedPhoto() {
+async function renderPickedPhoto() {
   const services = await renderApp();
   await pressButton('写真から');
   return services;
@@ -56,7 +56,7 @@ async function findRerenderedElements(action: () => Promise<void>) {
 
 describe('the crop box', () => {
   it('maps a dragged corner to pixels', async () => {
-    const services = await openPickedPhoto();
+    const services = await renderPickedPhoto();
 
     await dragBottomRightCorner(-50, -100);
 
@@ -64,7 +64,7 @@ describe('the crop box', () => {
   });
 
   it('turns with the photo', async () => {
-    const services = await openPickedPhoto();
+    const services = await renderPickedPhoto();
     await dragBottomRightCorner(-50, -100);
 
     await pressButton('写真を回転');
@@ -73,7 +73,7 @@ describe('the crop box', () => {
   });
 
   it('follows screen-reader actions', async () => {
-    const services = await openPickedPhoto();
+    const services = await renderPickedPhoto();
 
     for (const actionName of ['shrink', 'moveLeft']) {
       await act(async () =>
@@ -86,8 +86,8 @@ describe('the crop box', () => {
     expect(await readCropOfReread(services)).toEqual({ x: 0, y: 120, width: 1620, height: 2160 });
   });
 
-  it('is where it was left when the saved scan is edited', async () => {
-    const services = await openPickedPhoto();
+  it('is restored when the saved scan is edited', async () => {
+    const services = await renderPickedPhoto();
     await dragBottomRightCorner(-50, -100);
     await pressButton('この内容で調べる');
 
@@ -99,7 +99,7 @@ describe('the crop box', () => {
 
 describe('rendering', () => {
   it('does not happen during or after a drag', async () => {
-    await openPickedPhoto();
+    await renderPickedPhoto();
 
     expect(await findRerenderedElements(() => dragBottomRightCorner(-50, -100))).toEqual([]);
   });
@@ -121,7 +121,7 @@ describe('rendering', () => {
 });
 
 it('shrinks the photo to its crop while the keyboard is open', async () => {
-  await openPickedPhoto();
+  await renderPickedPhoto();
   const field = screen.getByLabelText('読み取った文字');
 
   setIsKeyboardVisible(true);
@@ -131,7 +131,7 @@ it('shrinks the photo to its crop while the keyboard is open', async () => {
 });
 
 it('updates the warnings when the keyboard closes without a blur', async () => {
-  await openPickedPhoto();
+  await renderPickedPhoto();
   setIsKeyboardVisible(true);
   await enterText('読み取った文字', CUT_OFF_TEXT);
 
@@ -141,16 +141,15 @@ it('updates the warnings when the keyboard closes without a blur', async () => {
 });
 
 describe('with another photo', () => {
-  async function openTwoPhotos(secondText = SECOND_TEXT) {
-    const services = await renderApp();
-    await photographLabel(services, FIRST_TEXT);
+  async function renderTwoPhotos(secondText = SECOND_TEXT) {
+    const services = await renderReview(FIRST_TEXT);
     await pressButton('写真を追加');
     await photographLabel(services, secondText);
     return services;
   }
 
   it('the text is appended after a blank line, in one scan with one charge', async () => {
-    const services = await openTwoPhotos();
+    const services = await renderTwoPhotos();
 
     await pressButton('この内容で調べる');
     await pressButton('戻る');
@@ -165,7 +164,7 @@ describe('with another photo', () => {
   });
 
   it("an AI read of one photo keeps the other's corrected text", async () => {
-    await openTwoPhotos();
+    await renderTwoPhotos();
     await enterText('写真2の文字', '卵\n\nえび');
 
     await pressControl('radio', '写真1');
@@ -177,7 +176,7 @@ describe('with another photo', () => {
   });
 
   it("Re-read area on the saved scan keeps the other photo's corrected text", async () => {
-    const services = await openTwoPhotos();
+    const services = await renderTwoPhotos();
     await enterText('写真1の文字', `${FIRST_TEXT}\n\nえび`);
     await pressButton('この内容で調べる');
     await relaunchApp(services);
@@ -192,7 +191,7 @@ describe('with another photo', () => {
   });
 
   it('the first can still be analyzed when the second is unreadable', async () => {
-    await openTwoPhotos('');
+    await renderTwoPhotos('');
 
     await pressButton('この内容で調べる');
 
@@ -200,7 +199,7 @@ describe('with another photo', () => {
   });
 
   it('deleting it leaves the first photo and its text', async () => {
-    await openTwoPhotos();
+    await renderTwoPhotos();
 
     await pressButton('この写真を削除');
     await pressButton('削除');

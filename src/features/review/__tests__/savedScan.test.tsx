@@ -2,49 +2,51 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { EXHAUSTED_QUOTA } from '@dev/seed/seedBilling';
 import { createDeferred } from '@dev/testing/deferred';
+import { renderHistory } from '@dev/testing/historyActions';
 import { renderApp } from '@dev/testing/renderApp';
 import { renderResult } from '@dev/testing/resultActions';
 import { editSavedScan, photographLabel, scanLabel } from '@dev/testing/scanActions';
-import { enterText, openTab, pressButton } from '@dev/testing/userActions';
+import { enterText, pressButton } from '@dev/testing/userActions';
 
 const WHEAT_TEXT = '原材料名 小麦粉、砂糖、食塩／香料';
 const CUT_OFF_TEXT = '原材料名 小麦粉、砂糖／香料、（一部に小麦・';
 const SAVED_SCAN = { productName: 'パン', rawText: WHEAT_TEXT };
 
-it('can be corrected when no scan is left', async () => {
-  await renderApp({ scans: [SAVED_SCAN], quota: EXHAUSTED_QUOTA });
-  await editSavedScan(/^パン/);
+describe('a saved scan', () => {
+  it('can be corrected when no scan is left', async () => {
+    await renderApp({ scans: [SAVED_SCAN], quota: EXHAUSTED_QUOTA });
+    await editSavedScan(/^パン/);
 
-  await enterText('原材料名', '小麦粉、全粉乳');
-  await pressButton('この内容で調べる');
+    await enterText('原材料名', '小麦粉、全粉乳');
+    await pressButton('この内容で調べる');
 
-  expect(screen.getByRole('button', { name: '乳、義務、全粉乳' })).toBeOnTheScreen();
-});
-
-it('keeps its text editable when its image is missing', async () => {
-  await renderApp({ scans: [{ ...SAVED_SCAN, imageFileNames: ['missing.jpg'] }] });
-
-  await editSavedScan(/^パン/);
-
-  expect(screen.getByText('保存した写真を開けませんでした')).toBeOnTheScreen();
-  expect(screen.getByLabelText('読み取った文字')).toHaveDisplayValue(WHEAT_TEXT);
-});
-
-it('says that it cannot be opened after its deletion', async () => {
-  await renderApp({ scans: [SAVED_SCAN] });
-  await openTab('履歴');
-  const row = await screen.findByRole('button', { name: /^パン/ });
-  await pressButton(/^パン/);
-
-  await act(async () => {
-    row.props.onAccessibilityAction({ nativeEvent: { actionName: 'delete' } });
-    fireEvent.press(screen.getByRole('button', { name: '文字を修正' }));
+    expect(screen.getByRole('button', { name: '乳、義務、全粉乳' })).toBeOnTheScreen();
   });
 
-  expect(screen.getByText('このスキャンを開けませんでした')).toBeOnTheScreen();
+  it('keeps its text editable when its image is missing', async () => {
+    await renderApp({ scans: [{ ...SAVED_SCAN, imageFileNames: ['missing.jpg'] }] });
+
+    await editSavedScan(/^パン/);
+
+    expect(screen.getByText('保存した写真を開けませんでした')).toBeOnTheScreen();
+    expect(screen.getByLabelText('読み取った文字')).toHaveDisplayValue(WHEAT_TEXT);
+  });
+
+  it('says that it cannot be opened after its deletion', async () => {
+    await renderHistory({ scans: [SAVED_SCAN] });
+    const row = await screen.findByRole('button', { name: /^パン/ });
+    await pressButton(/^パン/);
+
+    await act(async () => {
+      row.props.onAccessibilityAction({ nativeEvent: { actionName: 'delete' } });
+      fireEvent.press(screen.getByRole('button', { name: '文字を修正' }));
+    });
+
+    expect(screen.getByText('このスキャンを開けませんでした')).toBeOnTheScreen();
+  });
 });
 
-describe('while its photo is loading', () => {
+describe("while a saved scan's photo is loading", () => {
   let services;
   let finishLoading;
 

@@ -2,9 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { EXHAUSTED_QUOTA, PREMIUM_ENTITLEMENT } from '@dev/seed/seedBilling';
 import { createDeferred } from '@dev/testing/deferred';
-import { changeAppState } from '@dev/testing/deviceState';
+import { returnFromBackground } from '@dev/testing/deviceState';
 import { renderApp } from '@dev/testing/renderApp';
-import { photographLabel, scanLabel } from '@dev/testing/scanActions';
+import { renderReview, scanLabel } from '@dev/testing/scanActions';
 import { readStoredScans } from '@dev/testing/storedState';
 import { performSystemBack } from '@dev/testing/systemBack';
 import { doubleTapButton, enterText, pressButton } from '@dev/testing/userActions';
@@ -13,18 +13,17 @@ const MILK_TEXT = '原材料名 小麦粉、砂糖、全粉乳、食塩／香料
 const WHEAT_TEXT = '原材料名 小麦粉、砂糖、食塩／香料';
 const CUT_OFF_TEXT = '原材料名 小麦粉、砂糖／香料、（一部に小麦・';
 
-async function openReview(text = MILK_TEXT) {
-  const services = await renderApp();
-  await photographLabel(services, text);
-  return services;
+function getField() {
+  return screen.getByLabelText('読み取った文字');
 }
 
-const getField = () => screen.getByLabelText('読み取った文字');
-const getAnalyzeButton = () => screen.getByRole('button', { name: 'この内容で調べる' });
+function getAnalyzeButton() {
+  return screen.getByRole('button', { name: 'この内容で調べる' });
+}
 
 describe('Analyse', () => {
   it('makes one scan and one charge on a double tap', async () => {
-    const services = await openReview();
+    const services = await renderReview(MILK_TEXT);
 
     await doubleTapButton('この内容で調べる');
     await pressButton('戻る');
@@ -36,19 +35,21 @@ describe('Analyse', () => {
   });
 
   it('stores the photo and leaves no temporary image', async () => {
-    const { imageStore } = await openReview();
+    const { imageStore } = await renderReview(MILK_TEXT);
 
     await pressButton('この内容で調べる');
 
-    expect([imageStore.fileNames.size, imageStore.temporaryUris.size]).toEqual([1, 0]);
+    expect(imageStore.fileNames.size).toBe(1);
+    expect(imageStore.temporaryUris.size).toBe(0);
   });
 
   it('opens Premium over the draft when Premium has expired since the capture', async () => {
-    const services = await renderApp({ quota: EXHAUSTED_QUOTA, entitlement: PREMIUM_ENTITLEMENT });
-    await photographLabel(services, MILK_TEXT);
+    const services = await renderReview(MILK_TEXT, {
+      quota: EXHAUSTED_QUOTA,
+      entitlement: PREMIUM_ENTITLEMENT,
+    });
     services.billing.expireSubscription();
-    await changeAppState('background');
-    await changeAppState('active');
+    await returnFromBackground();
 
     await pressButton('この内容で調べる');
     await pressButton('閉じる');
@@ -57,7 +58,7 @@ describe('Analyse', () => {
   });
 
   it('is disabled during a read', async () => {
-    const services = await openReview();
+    const services = await renderReview(MILK_TEXT);
     jest.spyOn(services.textRecognizer, 'recognizeText').mockReturnValue(createDeferred().promise);
 
     await pressButton('範囲を再読み取り');
@@ -66,7 +67,7 @@ describe('Analyse', () => {
   });
 
   it('is disabled for blank text', async () => {
-    await openReview();
+    await renderReview(MILK_TEXT);
 
     await enterText('読み取った文字', '　\n');
 
@@ -74,7 +75,7 @@ describe('Analyse', () => {
   });
 
   it('refuses more than 20,000 characters with a message', async () => {
-    await openReview();
+    await renderReview(MILK_TEXT);
 
     await enterText('読み取った文字', '卵'.repeat(20_001));
 
@@ -114,7 +115,7 @@ describe('an unreadable label', () => {
   });
 
   it('can be typed beside its photo', async () => {
-    const services = await openReview('');
+    const services = await renderReview('');
 
     await pressButton(/^文字を入力/);
     await enterText('読み取った文字', WHEAT_TEXT);
@@ -128,7 +129,7 @@ describe('an unreadable label', () => {
 
 describe('Re-read area', () => {
   async function rereadAs(text: string) {
-    const services = await openReview();
+    const services = await renderReview(MILK_TEXT);
     services.textRecognizer.text = text;
     await pressButton('範囲を再読み取り');
   }
@@ -150,7 +151,7 @@ describe('Re-read area', () => {
   });
 
   it('replaces corrections only after a confirmation', async () => {
-    await openReview();
+    await renderReview(MILK_TEXT);
     await enterText('読み取った文字', WHEAT_TEXT);
 
     await pressButton('範囲を再読み取り');
@@ -163,16 +164,16 @@ describe('Re-read area', () => {
 
 describe('the cut-off warning', () => {
   it('appears after a read', async () => {
-    await openReview(CUT_OFF_TEXT);
+    await renderReview(CUT_OFF_TEXT);
 
     expect(screen.getByText('文字が途中で切れているようです')).toBeOnTheScreen();
   });
 
   it('waits until the user stops typing', async () => {
-    await openReview();
+    await renderReview(MILK_TEXT);
 
     await enterText('読み取った文字', CUT_OFF_TEXT);
-    expect(screen.queryByText('文字が途中で切れているようです')).toBeNull();
+    expect(screen.queryByText('文字が途中で切れているようです')).not.toBeOnTheScreen();
     fireEvent(getField(), 'blur');
 
     expect(screen.getByText('文字が途中で切れているようです')).toBeOnTheScreen();
@@ -180,8 +181,8 @@ describe('the cut-off warning', () => {
 });
 
 describe('leaving', () => {
-  it('abandons an untouched capture at no cost and deletes it', async () => {
-    const services = await openReview();
+  it('deletes an unedited capture without charging the quota', async () => {
+    const services = await renderReview(MILK_TEXT);
 
     await pressButton('戻る');
 
@@ -190,7 +191,7 @@ describe('leaving', () => {
   });
 
   it("keeps corrections when the system's back is canceled", async () => {
-    await openReview();
+    await renderReview(MILK_TEXT);
     await enterText('読み取った文字', WHEAT_TEXT);
 
     await performSystemBack();
@@ -225,7 +226,7 @@ describe('typed text', () => {
     ]);
   });
 
-  it('takes a separator key after the text typed since the last one', async () => {
+  it('inserts a separator after the text typed since the last one', async () => {
     await renderApp();
     await pressButton('文字を入力');
 
@@ -236,7 +237,7 @@ describe('typed text', () => {
     expect(screen.getByLabelText('原材料名')).toHaveDisplayValue('（赤102）');
   });
 
-  it('takes separator keys at the caret', async () => {
+  it('inserts separators at the caret', async () => {
     await renderApp();
     await pressButton('文字を入力');
     await enterText('原材料名', '着色料、香料');

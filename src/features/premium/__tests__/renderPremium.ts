@@ -5,7 +5,7 @@ import { pressButton } from '@dev/testing/userActions';
 export const START_TRIAL = '7日間無料ではじめる';
 
 /** Launches the app with the fake store in `billingState`, and opens Premium from Settings. */
-export async function openPremium(billingState = {}, seed = {}) {
+export async function renderPremium(billingState = {}, seed = {}) {
   const services = createTestServices();
   services.billing.state.setState(billingState);
   await renderApp({ services, ...seed });
