@@ -6,14 +6,16 @@ from contextlib import aclosing, asynccontextmanager
 from fastapi import FastAPI
 from starlette.types import Lifespan
 
+from app.ai_read.call_limits import LimitedTranscriber
 from app.ai_read.router import router as ai_read_router
-from app.ai_read.transcriber import LimitedTranscriber, Transcriber
+from app.ai_read.transcriber import Transcriber
 from app.error_handlers import add_error_handlers
 from app.health import router as health_router
 from app.reports.retention import schedule_retention_job
 from app.reports.router import router as reports_router
 from app.reports.store import ReportStore
 from app.settings import LimitSettings
+from app.uploads.memory_limiter import MemoryLimiter
 from app.uploads.rate_limiter import RateLimiter
 
 
@@ -51,5 +53,6 @@ def create_app(
     app.state.transcriber = LimitedTranscriber(transcriber, limits)
     app.state.report_store = report_store
     app.state.rate_limiter = RateLimiter(limits.rate_limit_per_minute)
+    app.state.memory_limiter = MemoryLimiter(limits.upload_memory_mebibytes)
     app.state.upload_timeout_seconds = limits.upload_timeout_seconds
     return app

@@ -5,6 +5,8 @@ from typing import Any
 
 from pydantic import BaseModel, Field
 
+BUSY_RETRY_AFTER_SECONDS = 5
+
 
 class ErrorCode(StrEnum):
     NOT_FOUND = auto()
@@ -16,6 +18,7 @@ class ErrorCode(StrEnum):
     INVALID_IMAGE = auto()
     RATE_LIMITED = auto()
     INTERNAL_ERROR = auto()
+    SERVER_BUSY = auto()
     AI_INVALID_REPLY = auto()
     AI_UNAVAILABLE = auto()
     AI_BUSY = auto()
@@ -35,6 +38,7 @@ STATUS_CODES = {
     ErrorCode.RATE_LIMITED: 429,
     ErrorCode.INTERNAL_ERROR: 500,
     ErrorCode.AI_INVALID_REPLY: 502,
+    ErrorCode.SERVER_BUSY: 503,
     ErrorCode.AI_UNAVAILABLE: 503,
     ErrorCode.AI_BUSY: 503,
     ErrorCode.AI_DAILY_LIMIT_REACHED: 503,

@@ -26,8 +26,8 @@ class RedactingFormatter(logging.Formatter):
             chain.append(error)
             error = error.__cause__ or error.__context__
         return "Caused by ".join(
-            f"{type(link).__name__}\n{''.join(traceback.format_tb(link.__traceback__))}"
-            for link in chain
+            f"{type(exception).__name__}\n{''.join(traceback.format_tb(exception.__traceback__))}"
+            for exception in chain
         ).rstrip()
 
 

@@ -47,6 +47,8 @@ class EnvironmentSettings(BaseSettings):
 class LimitSettings(EnvironmentSettings):
     rate_limit_per_minute: PositiveInt = 120
     upload_timeout_seconds: float = Field(default=30, gt=0)
+    # One client gets a quarter, which must hold the largest body.
+    upload_memory_mebibytes: int = Field(default=32, ge=20)
     ai_timeout_seconds: TimeoutSeconds = 15
     ai_max_concurrent_calls: PositiveInt = 16
     ai_max_daily_calls: PositiveInt = 2_000

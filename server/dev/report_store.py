@@ -20,9 +20,6 @@ class InMemoryReportStore:
         self._reports = [report for report in self._reports if report.created_at >= cutoff]
         return previous_count - len(self._reports)
 
-    async def count_reports(self) -> int:
-        return len(self._reports)
-
     async def aclose(self) -> None:
         pass
 
@@ -32,6 +29,7 @@ class SwitchableReportStore:
 
     def __init__(self, store: ReportStore, mode: ReportStoreMode) -> None:
         self.mode = mode
+        self.report_count = 0
         self._store = store
 
     async def add_report(self, report: Report) -> None:
@@ -40,12 +38,10 @@ class SwitchableReportStore:
                 ErrorCode.REPORTS_UNAVAILABLE, "stand-in has report_store_mode=unavailable"
             )
         await self._store.add_report(report)
+        self.report_count += 1
 
     async def delete_reports_before(self, cutoff: datetime) -> int:
         return await self._store.delete_reports_before(cutoff)
-
-    async def count_reports(self) -> int:
-        return await self._store.count_reports()
 
     async def aclose(self) -> None:
         await self._store.aclose()

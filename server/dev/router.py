@@ -29,7 +29,7 @@ def create_dev_router(transcriber: FakeTranscriber, store: SwitchableReportStore
             ai_read_mode=transcriber.mode,
             report_store_mode=store.mode,
             ai_call_count=transcriber.call_count,
-            report_count=await store.count_reports(),
+            report_count=store.report_count,
         )
 
     @router.patch("/state")

@@ -10,7 +10,7 @@ def get_warnings(caplog):
     return [record.message for record in caplog.records if record.levelno >= logging.WARNING]
 
 
-async def abandon_ai_read(client, transcriber):
+async def cancel_ai_read(client, transcriber):
     task = asyncio.create_task(post_ai_read(client))
     await wait_until(lambda: transcriber.call_count == 1)
     task.cancel()
@@ -22,7 +22,7 @@ async def test_a_disconnect_cancels_the_ai_call_and_releases_its_slot():
     app = create_test_app(transcriber, ai_max_concurrent_calls=1)
 
     async with serve_app(app) as port, create_socket_client(port) as client:
-        await abandon_ai_read(client, transcriber)
+        await cancel_ai_read(client, transcriber)
         transcriber.mode = "success"
 
         assert (await post_ai_read(client)).status_code == 200
@@ -33,7 +33,7 @@ async def test_a_disconnect_during_an_ai_call_logs_no_warning(caplog):
     app = create_test_app(transcriber)
 
     async with serve_app(app) as port, create_socket_client(port) as client:
-        await abandon_ai_read(client, transcriber)
+        await cancel_ai_read(client, transcriber)
 
     assert get_warnings(caplog) == []
 

@@ -44,6 +44,7 @@ def test_names_every_missing_variable(monkeypatch, caplog):
         ("AI_API_KEY", " "),
         ("AI_TIMEOUT_SECONDS", "20"),
         ("AI_MAX_DAILY_CALLS", "0"),
+        ("UPLOAD_MEMORY_MEBIBYTES", "19"),
         ("FORWARDED_ALLOW_IPS", "*"),
     ],
 )

@@ -2,6 +2,7 @@
 
 import json
 from base64 import b64encode
+from contextlib import aclosing
 
 import httpx
 
@@ -33,14 +34,15 @@ def build_body_template(settings: AiProviderSettings) -> bytes:
 class ChatCompletionsTranscriber:
     def __init__(self, settings: AiProviderSettings) -> None:
         self._body_template = build_body_template(settings)
-        self._client = httpx.AsyncClient(
-            base_url=str(settings.ai_base_url),
-            headers={
-                "Authorization": f"Bearer {settings.ai_api_key.get_secret_value()}",
-                "Content-Type": "application/json",
-            },
-            # httpx's timeout restarts with every chunk; LimitedTranscriber sets the deadline.
-            timeout=None,
+        self._url = httpx.URL(f"{str(settings.ai_base_url).rstrip('/')}/chat/completions")
+        self._headers = {
+            "Authorization": f"Bearer {settings.ai_api_key.get_secret_value()}",
+            "Content-Type": "application/json",
+            "User-Agent": "label-mikke-server",
+        }
+        # Unlike AsyncClient, the transport spends no CPU on cookies and redirects.
+        # It has no timeout; LimitedTranscriber sets the deadline.
+        self._transport = httpx.AsyncHTTPTransport(
             # No keep-alive: a stale connection would fail a call, which is never retried, and
             # the pool's work per request is quadratic in the number of idle connections.
             limits=httpx.Limits(max_connections=None, max_keepalive_connections=0),
@@ -48,8 +50,10 @@ class ChatCompletionsTranscriber:
 
     async def transcribe_image(self, jpeg: bytes) -> str:
         body = self._body_template.replace(IMAGE_PLACEHOLDER.encode(), b64encode(jpeg))
+        request = httpx.Request("POST", self._url, headers=self._headers, content=body)
         try:
-            response = await self._client.post("chat/completions", content=body)
+            async with aclosing(await self._transport.handle_async_request(request)) as response:
+                await response.aread()
         except httpx.HTTPError as error:
             raise ApiError(
                 ErrorCode.AI_UNAVAILABLE, f"provider request failed with {type(error).__name__}"
@@ -62,4 +66,4 @@ class ChatCompletionsTranscriber:
         return parse_reply(response.content)
 
     async def aclose(self) -> None:
-        await self._client.aclose()
+        await self._transport.aclose()

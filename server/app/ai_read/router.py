@@ -3,9 +3,9 @@ from typing import Annotated
 from fastapi import APIRouter, Depends, File, Request
 from pydantic import BaseModel, Field
 
+from app.ai_read.call_limits import LimitedTranscriber
 from app.ai_read.disconnect import cancel_on_disconnect
 from app.ai_read.prompt import ILLEGIBLE_MARK
-from app.ai_read.transcriber import LimitedTranscriber
 from app.errors import ErrorCode, describe_errors
 from app.uploads.form import CropForm
 from app.uploads.route import UPLOAD_ERROR_CODES, UploadRoute

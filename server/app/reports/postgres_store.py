@@ -3,7 +3,7 @@ from collections.abc import Awaitable, Callable
 from datetime import datetime
 from typing import TypeVar
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete, select
 from sqlalchemy.exc import SQLAlchemyError
 from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker, create_async_engine
 
@@ -11,7 +11,8 @@ from app.errors import ApiError, ErrorCode
 from app.reports.models import Report
 from app.settings import DatabaseSettings
 
-POOL_SIZE = 10
+# A connection keeps a send buffer as large as its largest insert.
+POOL_SIZE = 5
 # Keeps each transaction within the timeout, however large the backlog is.
 DELETE_BATCH_SIZE = 100
 
@@ -57,12 +58,6 @@ class PostgresReportStore:
         while row_count := await self._run_with_timeout(delete_batch):
             deleted_count += row_count
         return deleted_count
-
-    async def count_reports(self) -> int:
-        async def count_rows(session: AsyncSession) -> int:
-            return (await session.scalars(select(func.count(Report.id)))).one()
-
-        return await self._run_with_timeout(count_rows)
 
     async def aclose(self) -> None:
         await self._engine.dispose()

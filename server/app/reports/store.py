@@ -13,6 +13,4 @@ class ReportStore(Protocol):
     async def delete_reports_before(self, cutoff: datetime) -> int:
         """Delete the reports created before `cutoff` and return their count."""
 
-    async def count_reports(self) -> int: ...
-
     async def aclose(self) -> None: ...

@@ -1,5 +1,7 @@
 """Validates an uploaded JPEG and reduces it to upright pixels."""
 
+import asyncio
+from concurrent.futures import ThreadPoolExecutor
 from io import BytesIO
 
 from PIL.Image import Image
@@ -12,12 +14,17 @@ from app.uploads.jpeg_segments import remove_metadata, split_segments
 
 MAX_PIXEL_COUNT = 25_000_000
 # Transposing takes 8 bytes per pixel, so a larger image is decoded at half scale.
-MAX_FULL_SCALE_PIXEL_COUNT = 12_500_000
+MAX_FULL_SCALE_PIXEL_COUNT = 6_250_000
+# Decoding a progressive image takes up to 8 bytes per pixel at any scale.
+MAX_PROGRESSIVE_DECODE_PIXEL_COUNT = 12_500_000
 TRANSPOSED_ORIENTATIONS = range(2, 9)
 REENCODE_QUALITY = 90
 
+# One thread, so that only one image is decoded at a time.
+transpose_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="transpose")
 
-def sanitize_jpeg(content: bytes) -> bytes:
+
+async def sanitize_jpeg(content: bytes) -> bytes:
     """Return `content` upright and without metadata, or raise an `ApiError`."""
     segments = split_segments(content)
     orientation = find_orientation(segments)
@@ -25,23 +32,28 @@ def sanitize_jpeg(content: bytes) -> bytes:
     try:
         # Reads the header only. Pixels are decoded only if they must be transposed.
         with JpegImageFile(BytesIO(jpeg)) as image:
-            check_pixel_count(image.width * image.height)
+            check_pixel_count(image, MAX_PIXEL_COUNT)
             if orientation in TRANSPOSED_ORIENTATIONS:
-                return encode_upright(image, orientation)
+                return await asyncio.get_running_loop().run_in_executor(
+                    transpose_executor, encode_upright, image, orientation
+                )
     except (OSError, SyntaxError):  # Pillow raises SyntaxError for a malformed header.
         raise ApiError(ErrorCode.INVALID_IMAGE, "image is not a decodable JPEG") from None
     return jpeg
 
 
-def check_pixel_count(pixel_count: int) -> None:
-    if pixel_count > MAX_PIXEL_COUNT:
+def check_pixel_count(image: Image, max_pixel_count: int) -> None:
+    pixel_count = image.width * image.height
+    if pixel_count > max_pixel_count:
         raise ApiError(
             ErrorCode.IMAGE_TOO_LARGE,
-            f"pixel_count={pixel_count} exceeds max_pixel_count={MAX_PIXEL_COUNT}",
+            f"pixel_count={pixel_count} exceeds max_pixel_count={max_pixel_count}",
         )
 
 
 def encode_upright(image: Image, orientation: int) -> bytes:
+    if "progressive" in image.info:
+        check_pixel_count(image, MAX_PROGRESSIVE_DECODE_PIXEL_COUNT)
     if image.width * image.height > MAX_FULL_SCALE_PIXEL_COUNT:
         image.draft(None, (image.width // 2, image.height // 2))
     image.getexif()[ORIENTATION_TAG] = orientation

@@ -4,7 +4,6 @@ import math
 import time
 from collections.abc import Callable
 from dataclasses import dataclass
-from ipaddress import IPv4Address, IPv6Network, ip_address
 
 from cachetools import TTLCache
 
@@ -12,21 +11,6 @@ from app.errors import ApiError, ErrorCode
 
 WINDOW_SECONDS = 60
 MAX_CLIENT_COUNT = 20_000
-# A subscriber is assigned a whole /64 and can send from any address in it.
-IPV6_PREFIX_LENGTH = 64
-UNKNOWN_CLIENT_KEY = "unknown"
-
-
-def get_client_key(host: str) -> str:
-    try:
-        address = ip_address(host)
-    except ValueError:
-        return UNKNOWN_CLIENT_KEY
-    if isinstance(address, IPv4Address):
-        return str(address)
-    if address.ipv4_mapped is not None:
-        return str(address.ipv4_mapped)
-    return str(IPv6Network((int(address), IPV6_PREFIX_LENGTH), strict=False))
 
 
 @dataclass(slots=True)
@@ -42,10 +26,10 @@ class RateLimiter:
         # When full, the cache evicts the least recently seen client.
         self._windows: TTLCache[str, Window] = TTLCache(MAX_CLIENT_COUNT, WINDOW_SECONDS, timer)
 
-    def count_request(self, host: str) -> None:
-        """Count one request from `host`, or raise `rate_limited`."""
+    def count_request(self, client_key: str) -> None:
+        """Count one request for `client_key`, or raise `rate_limited`."""
         now = self._timer()
-        window = self._windows.setdefault(get_client_key(host), Window(now + WINDOW_SECONDS))
+        window = self._windows.setdefault(client_key, Window(now + WINDOW_SECONDS))
         if window.request_count >= self._limit_per_minute:
             raise ApiError(
                 ErrorCode.RATE_LIMITED,

@@ -4,16 +4,16 @@ They are in a route class because FastAPI reads a whole form before it runs any 
 """
 
 import asyncio
-from collections.abc import AsyncGenerator, Callable, Coroutine
+from collections.abc import Callable, Coroutine
 
 from fastapi import Request, Response
 from fastapi.routing import APIRoute
-from starlette.formparsers import MultiPartParser
 
 from app.errors import ApiError, ErrorCode
+from app.uploads.client_key import get_client_key
 from app.uploads.rate_limiter import RateLimiter
+from app.uploads.request import SizeLimitedRequest
 
-MAX_BODY_BYTES = 5 * 1024 * 1024
 MAX_FIELD_COUNT = 16
 
 UPLOAD_ERROR_CODES = (
@@ -24,30 +24,8 @@ UPLOAD_ERROR_CODES = (
     ErrorCode.INVALID_IMAGE,
     ErrorCode.RATE_LIMITED,
     ErrorCode.INTERNAL_ERROR,
+    ErrorCode.SERVER_BUSY,
 )
-
-# Starlette writes a file part larger than this to a temporary file; no accepted body is.
-MultiPartParser.spool_max_size = MAX_BODY_BYTES
-
-
-def check_body_size(byte_count: int) -> None:
-    if byte_count > MAX_BODY_BYTES:
-        raise ApiError(
-            ErrorCode.BODY_TOO_LARGE,
-            f"byte_count={byte_count} exceeds max_body_bytes={MAX_BODY_BYTES}",
-        )
-
-
-class SizeLimitedRequest(Request):
-    """Replaces Starlette's body limit middleware, whose 413 is plain text."""
-
-    async def stream(self) -> AsyncGenerator[bytes, None]:
-        check_body_size(int(self.headers.get("Content-Length", "0")))
-        byte_count = 0
-        async for chunk in super().stream():
-            byte_count += len(chunk)
-            check_body_size(byte_count)
-            yield chunk
 
 
 async def preload_form(request: Request, timeout_seconds: float) -> None:
@@ -67,11 +45,15 @@ class UploadRoute(APIRoute):
         handle_request = super().get_route_handler()
 
         async def handle_upload(request: Request) -> Response:
-            rate_limiter: RateLimiter = request.app.state.rate_limiter
             # uvicorn has already resolved X-Forwarded-For, if a trusted proxy sent it.
-            rate_limiter.count_request(request.client.host if request.client else "")
-            limited_request = SizeLimitedRequest(request.scope, request.receive)
-            await preload_form(limited_request, request.app.state.upload_timeout_seconds)
-            return await handle_request(limited_request)
+            client_key = get_client_key(request.client.host if request.client else "")
+            rate_limiter: RateLimiter = request.app.state.rate_limiter
+            rate_limiter.count_request(client_key)
+            limited_request = SizeLimitedRequest(request, client_key)
+            try:
+                await preload_form(limited_request, request.app.state.upload_timeout_seconds)
+                return await handle_request(limited_request)
+            finally:
+                limited_request.release_memory()
 
         return handle_upload

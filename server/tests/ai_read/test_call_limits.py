@@ -12,7 +12,7 @@ MINUTE_BEFORE_MIDNIGHT_IN_JAPAN = datetime.fromisoformat("2027-01-09T23:59:00+09
 
 
 @asynccontextmanager
-async def hold_one_call(client, transcriber):
+async def start_pending_call(client, transcriber):
     transcriber.mode = "timeout"
     task = asyncio.create_task(post_ai_read(client))
     await wait_until(lambda: transcriber.call_count == 1)
@@ -26,7 +26,7 @@ async def test_serves_calls_up_to_the_concurrency_cap():
     transcriber = FakeTranscriber()
     client = create_client(transcriber, ai_max_concurrent_calls=2)
 
-    async with hold_one_call(client, transcriber):
+    async with start_pending_call(client, transcriber):
         assert (await post_ai_read(client)).status_code == 200
 
 
@@ -34,7 +34,7 @@ async def test_refuses_a_call_over_the_concurrency_cap():
     transcriber = FakeTranscriber()
     client = create_client(transcriber, ai_max_concurrent_calls=1)
 
-    async with hold_one_call(client, transcriber):
+    async with start_pending_call(client, transcriber):
         assert get_error(await post_ai_read(client)) == (503, "ai_busy")
 
 
@@ -73,7 +73,7 @@ async def test_an_invalid_upload_does_not_count_toward_the_daily_cap():
 async def test_a_call_refused_as_busy_does_not_count_toward_the_daily_cap():
     transcriber = FakeTranscriber()
     client = create_client(transcriber, ai_max_concurrent_calls=1, ai_max_daily_calls=2)
-    async with hold_one_call(client, transcriber):
+    async with start_pending_call(client, transcriber):
         await post_ai_read(client)
 
     assert (await post_ai_read(client)).status_code == 200

@@ -14,7 +14,7 @@ from tests.support.images import JPEG, create_exif, encode_image
 from tests.support.provider import build_completion, encode_response
 
 
-async def read_label(base_url, image=JPEG, timeout_seconds=15, **overrides):
+async def request_transcription(base_url, image=JPEG, timeout_seconds=15, **overrides):
     settings = AiProviderSettings(
         ai_base_url=base_url, ai_model="vision-model", ai_api_key="secret-api-key", **overrides
     )
@@ -28,14 +28,14 @@ def build_error(**fields):
 
 
 async def test_returns_the_transcription(provider):
-    response = await read_label(provider.base_url)
+    response = await request_transcription(provider.base_url)
 
     assert (response.status_code, response.json()) == (200, {"text": "米、乳糖/ビタミンC"})
 
 
 @pytest.mark.parametrize("suffix", ["", "/"])
 async def test_posts_under_the_base_url(provider, suffix):
-    await read_label(provider.base_url + suffix)
+    await request_transcription(provider.base_url + suffix)
 
     assert provider.requests[0].request_line == "POST /v1/chat/completions HTTP/1.1"
 
@@ -45,7 +45,7 @@ async def test_posts_under_the_base_url(provider, suffix):
     [("Authorization", "Bearer secret-api-key"), ("Content-Type", "application/json")],
 )
 async def test_sends_header(provider, name, expected):
-    await read_label(provider.base_url)
+    await request_transcription(provider.base_url)
 
     assert provider.requests[0].headers[name] == expected
 
@@ -62,7 +62,7 @@ async def test_sends_header(provider, name, expected):
     ],
 )
 async def test_sends_only_the_configured_parameters(provider, settings, expected):
-    await read_label(provider.base_url, **settings)
+    await request_transcription(provider.base_url, **settings)
 
     body = provider.requests[0].body
     del body["messages"]
@@ -70,7 +70,7 @@ async def test_sends_only_the_configured_parameters(provider, settings, expected
 
 
 async def test_sends_the_image_without_metadata_as_a_data_url(provider):
-    await read_label(provider.base_url, image=encode_image(exif=create_exif()))
+    await request_transcription(provider.base_url, image=encode_image(exif=create_exif()))
 
     _, image_part = provider.requests[0].body["messages"][0]["content"]
     expected_url = f"data:image/jpeg;base64,{b64encode(JPEG).decode()}"
@@ -78,7 +78,7 @@ async def test_sends_the_image_without_metadata_as_a_data_url(provider):
 
 
 async def test_asks_to_mark_illegible_characters(provider):
-    await read_label(provider.base_url)
+    await request_transcription(provider.base_url)
 
     text_part, _ = provider.requests[0].body["messages"][0]["content"]
     assert "Write 〓 for each character that you cannot read. Never guess" in text_part["text"]
@@ -96,7 +96,7 @@ async def test_asks_to_mark_illegible_characters(provider):
 async def test_accepts_label_text_that_resembles_a_failure(provider, text):
     provider.set_response(encode_response(build_completion(text)))
 
-    assert (await read_label(provider.base_url)).json() == {"text": text}
+    assert (await request_transcription(provider.base_url)).json() == {"text": text}
 
 
 INVALID_REPLIES = {
@@ -135,7 +135,7 @@ INVALID_REPLIES = {
 async def test_rejects_an_invalid_reply(provider, name):
     provider.set_response(encode_response(INVALID_REPLIES[name]))
 
-    assert get_error(await read_label(provider.base_url)) == (502, "ai_invalid_reply")
+    assert get_error(await request_transcription(provider.base_url)) == (502, "ai_invalid_reply")
 
 
 PROVIDER_FAILURES = {
@@ -162,15 +162,23 @@ PROVIDER_FAILURES = {
 
 
 @pytest.mark.parametrize("name", PROVIDER_FAILURES)
-async def test_reports_a_provider_failure_after_one_attempt(provider, name):
+async def test_reports_a_provider_failure(provider, name):
     provider.set_response(PROVIDER_FAILURES[name])
 
-    assert get_error(await read_label(provider.base_url)) == (503, "ai_unavailable")
+    assert get_error(await request_transcription(provider.base_url)) == (503, "ai_unavailable")
+
+
+@pytest.mark.parametrize("name", PROVIDER_FAILURES)
+async def test_does_not_retry_a_provider_failure(provider, name):
+    provider.set_response(PROVIDER_FAILURES[name])
+
+    await request_transcription(provider.base_url)
+
     assert len(provider.requests) == 1
 
 
 async def test_reports_a_refused_connection():
-    response = await read_label(f"http://127.0.0.1:{find_free_port()}")
+    response = await request_transcription(f"http://127.0.0.1:{find_free_port()}")
 
     assert get_error(response) == (503, "ai_unavailable")
 
@@ -178,7 +186,7 @@ async def test_reports_a_refused_connection():
 async def test_does_not_relay_the_provider_error_body(provider):
     provider.set_response(PROVIDER_FAILURES["invalid key"])
 
-    response = await read_label(provider.base_url)
+    response = await request_transcription(provider.base_url)
 
     assert response.json()["message"] == "provider returned status_code=401"
 
@@ -198,6 +206,6 @@ async def send_one_byte_at_a_time(_reader, writer):
 async def test_applies_one_deadline_to_the_whole_call(provider, send_response):
     provider.send_response = send_response
 
-    response = await read_label(provider.base_url, timeout_seconds=0.5)
+    response = await request_transcription(provider.base_url, timeout_seconds=0.5)
 
     assert get_error(response) == (504, "ai_timeout")

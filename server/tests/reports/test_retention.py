@@ -118,4 +118,4 @@ async def test_retries_until_the_database_is_available(engine, caplog):
             proxy.mode = "forward"
             await wait_until(lambda: read_reports(engine) == [])
 
-        assert await store.count_reports() == 0
+    assert read_reports(engine) == []

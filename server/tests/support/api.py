@@ -8,6 +8,8 @@ from tests.support.images import JPEG
 
 AI_READ_PATH = "/v1/ai-read"
 REPORTS_PATH = "/v1/reports"
+MULTIPART_HEADERS = {"Content-Type": "multipart/form-data; boundary=b"}
+IMAGE_PART_HEADER = b'--b\r\nContent-Disposition: form-data; name="image"; filename="a"\r\n\r\n'
 
 
 def create_test_app(transcriber=None, store=None, **limits):
@@ -16,8 +18,8 @@ def create_test_app(transcriber=None, store=None, **limits):
     )
 
 
-def create_app_client(app):
-    transport = httpx.ASGITransport(app, raise_app_exceptions=False)
+def create_app_client(app, client_host="127.0.0.1"):
+    transport = httpx.ASGITransport(app, raise_app_exceptions=False, client=(client_host, 0))
     return httpx.AsyncClient(transport=transport, base_url="http://127.0.0.1")
 
 

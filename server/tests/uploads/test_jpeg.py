@@ -27,16 +27,16 @@ def declare_size(width, height):
     return JPEG[:index] + struct.pack(">HH", height, width) + JPEG[index + 4 :]
 
 
-def get_error_code(content):
+async def get_error_code(content):
     try:
-        sanitize_jpeg(content)
+        await sanitize_jpeg(content)
     except ApiError as error:
         return error.code
     return None
 
 
-def open_sanitized(content):
-    return Image.open(BytesIO(sanitize_jpeg(content)))
+async def open_sanitized(content):
+    return Image.open(BytesIO(await sanitize_jpeg(content)))
 
 
 IMAGES_WITHOUT_METADATA = {
@@ -50,8 +50,8 @@ IMAGES_WITHOUT_METADATA = {
 
 
 @pytest.mark.parametrize("name", IMAGES_WITHOUT_METADATA)
-def test_keeps_an_image_without_metadata_unchanged(name):
-    assert sanitize_jpeg(IMAGES_WITHOUT_METADATA[name]) == IMAGES_WITHOUT_METADATA[name]
+async def test_keeps_an_image_without_metadata_unchanged(name):
+    assert await sanitize_jpeg(IMAGES_WITHOUT_METADATA[name]) == IMAGES_WITHOUT_METADATA[name]
 
 
 IMAGES_WITH_METADATA = {
@@ -72,8 +72,8 @@ IMAGES_WITH_METADATA = {
 
 
 @pytest.mark.parametrize("name", IMAGES_WITH_METADATA)
-def test_removes_metadata_without_recompressing(name):
-    assert sanitize_jpeg(IMAGES_WITH_METADATA[name]) == JPEG
+async def test_removes_metadata_without_recompressing(name):
+    assert await sanitize_jpeg(IMAGES_WITH_METADATA[name]) == JPEG
 
 
 @pytest.mark.parametrize("endian", ["<", ">"])
@@ -89,33 +89,49 @@ def test_removes_metadata_without_recompressing(name):
         (8, (0, 48, 8, 64)),
     ],
 )
-def test_applies_the_exif_orientation_to_the_pixels(orientation, expected_box, endian):
+async def test_applies_the_exif_orientation_to_the_pixels(orientation, expected_box, endian):
     image = Image.new("L", (64, 32))
     image.paste(255, (0, 0, 16, 8))
 
-    upright = open_sanitized(encode_image(image, exif=create_exif(orientation, endian)))
+    upright = await open_sanitized(encode_image(image, exif=create_exif(orientation, endian)))
 
     assert upright.getbbox() == expected_box
 
 
-def test_a_transposed_image_has_no_metadata():
+async def test_a_transposed_image_has_no_metadata():
     content = encode_image(exif=create_exif(6), comment="owner", xmp=b"owner", icc_profile=b"icc")
 
-    assert [name for name, _ in open_sanitized(content).applist] == ["APP0"]
+    assert [name for name, _ in (await open_sanitized(content)).applist] == ["APP0"]
 
 
-def test_transposes_a_very_large_image_at_half_scale():
-    content = encode_image(Image.new("L", (6000, 4000)), exif=create_exif(6))
+@pytest.mark.parametrize(
+    ("size", "expected_size"), [((3125, 2000), (2000, 3125)), ((3126, 2000), (1000, 1563))]
+)
+async def test_transposes_only_a_large_image_at_half_scale(size, expected_size):
+    content = encode_image(Image.new("L", size), exif=create_exif(6))
 
-    assert open_sanitized(content).size == (2000, 3000)
+    assert (await open_sanitized(content)).size == expected_size
 
 
-def test_does_not_copy_the_values_of_overlapping_exif_tags():
+@pytest.mark.parametrize(
+    ("width", "orientation", "expected_code"),
+    [(5000, 6, None), (5001, 6, "image_too_large"), (5001, 1, None)],
+)
+async def test_halves_the_pixel_limit_of_a_rotated_progressive_image(
+    width, orientation, expected_code
+):
+    image = Image.new("L", (width, 2500))
+    content = encode_image(image, exif=create_exif(orientation), progressive=True)
+
+    assert await get_error_code(content) == expected_code
+
+
+async def test_does_not_copy_the_values_of_overlapping_exif_tags():
     entries = b"".join(struct.pack(">HHII", 1000 + index, 7, 60_000, 8) for index in range(5000))
     content = insert_exif(b"MM\0*" + struct.pack(">IH", 8, 5000) + entries + bytes(4))
 
     tracemalloc.start()
-    sanitize_jpeg(content)
+    await sanitize_jpeg(content)
     _, peak_bytes = tracemalloc.get_traced_memory()
     tracemalloc.stop()
 
@@ -135,25 +151,27 @@ INVALID_IMAGES = {
 
 
 @pytest.mark.parametrize("name", INVALID_IMAGES)
-def test_rejects_an_invalid_image(name):
-    assert get_error_code(INVALID_IMAGES[name]) == "invalid_image"
+async def test_rejects_an_invalid_image(name):
+    assert await get_error_code(INVALID_IMAGES[name]) == "invalid_image"
 
 
-def test_rejects_an_image_truncated_at_any_length():
+async def test_rejects_an_image_truncated_at_any_length():
     content = IMAGES_WITH_METADATA["EXIF thumbnail"]
 
-    assert {get_error_code(content[:length]) for length in range(len(content))} == {"invalid_image"}
+    error_codes = {await get_error_code(content[:length]) for length in range(len(content))}
+
+    assert error_codes == {"invalid_image"}
 
 
 @pytest.mark.parametrize(
     ("width", "height", "expected_code"),
     [(5000, 5000, None), (5001, 5000, "image_too_large"), (65_535, 65_535, "image_too_large")],
 )
-def test_limits_the_pixel_count_by_the_header(width, height, expected_code):
-    assert get_error_code(declare_size(width, height)) == expected_code
+async def test_limits_the_pixel_count_by_the_header(width, height, expected_code):
+    assert await get_error_code(declare_size(width, height)) == expected_code
 
 
-def test_random_corruption_raises_only_api_errors():
+async def test_random_corruption_raises_only_api_errors():
     random = Random(0)
     original = encode_image(create_image((16, 16)), exif=create_exif(6), progressive=True)
     error_codes = set()
@@ -162,6 +180,6 @@ def test_random_corruption_raises_only_api_errors():
         content = bytearray(original)
         for _ in range(3):
             content[random.randrange(len(content))] = random.randrange(256)
-        error_codes.add(get_error_code(bytes(content)))
+        error_codes.add(await get_error_code(bytes(content)))
 
     assert error_codes - {"image_too_large"} == {None, "invalid_image"}

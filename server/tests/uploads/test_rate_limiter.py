@@ -4,7 +4,7 @@ from unittest.mock import Mock
 import pytest
 
 from app.errors import ApiError
-from app.uploads.rate_limiter import RateLimiter, get_client_key
+from app.uploads.rate_limiter import RateLimiter
 from tests.support.api import (
     create_client,
     create_socket_client,
@@ -16,9 +16,9 @@ from tests.support.api import (
 from tests.support.sockets import serve_app
 
 
-def get_retry_after(limiter, host="203.0.113.1"):
+def get_retry_after(limiter):
     try:
-        limiter.count_request(host)
+        limiter.count_request("203.0.113.1")
     except ApiError as error:
         return error.retry_after_seconds
     return None
@@ -51,23 +51,6 @@ def test_tracks_a_bounded_number_of_clients(other_client_count, expected):
         limiter.count_request(str(IPv4Address(index)))
 
     assert get_retry_after(limiter) == expected
-
-
-@pytest.mark.parametrize(
-    ("host", "expected_key"),
-    [
-        ("203.0.113.1", "203.0.113.1"),
-        ("::ffff:203.0.113.1", "203.0.113.1"),
-        ("2001:db8:0:1::1", "2001:db8:0:1::/64"),
-        ("2001:DB8:0:1:ffff:1:2:3", "2001:db8:0:1::/64"),
-        ("2001:db8:0:2::1", "2001:db8:0:2::/64"),
-        ("fe80::1%eth0", "fe80::/64"),
-        ("not an address", "unknown"),
-        ("", "unknown"),
-    ],
-)
-def test_derives_the_client_key(host, expected_key):
-    assert get_client_key(host) == expected_key
 
 
 async def test_both_routes_share_one_limit():

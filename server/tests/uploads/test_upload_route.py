@@ -4,8 +4,11 @@ from unittest.mock import Mock
 
 import pytest
 
+from app.uploads.memory_limiter import MEBIBYTE
 from tests.support.api import (
     AI_READ_PATH,
+    IMAGE_PART_HEADER,
+    MULTIPART_HEADERS,
     REPORTS_PATH,
     build_upload,
     create_client,
@@ -15,10 +18,6 @@ from tests.support.api import (
 from tests.support.images import JPEG, encode_image
 
 pytestmark = pytest.mark.parametrize("path", [AI_READ_PATH, REPORTS_PATH])
-
-MEBIBYTE = 1024 * 1024
-MULTIPART_HEADERS = {"Content-Type": "multipart/form-data; boundary=b"}
-IMAGE_PART_HEADER = b'--b\r\nContent-Disposition: form-data; name="image"; filename="a"\r\n\r\n'
 
 
 class CountingBody:
