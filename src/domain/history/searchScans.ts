@@ -47,18 +47,24 @@ export const indexScan = memoizeByIdentity((scan: Scan) => ({
   ),
 }));
 
-function filterByTerm(scans: Scan[], { key, itemIds, purposes, isNameOfUse }: SearchTerm): Scan[] {
-  const termTags = encodeTags(itemIds, purposes);
-  const tagPattern = termTags === '' ? null : new RegExp(`[${termTags}]`);
-  return scans.filter((scan) => {
-    const index = indexScan(scan);
-    // The name of a use counts as text only within a food's name: 発酵調味料, but not 着色料不使用.
-    const text = isNameOfUse ? index.foodNames : index.textKeys;
-    return tagPattern?.test(index.tags) || text.includes(key);
-  });
+type IndexPredicate = (index: ReturnType<typeof indexScan>) => boolean;
+
+function createPredicate({ key, itemIds, purposes, isNameOfUse }: SearchTerm): IndexPredicate {
+  const tags = encodeTags(itemIds, purposes);
+  const tagPattern = tags === '' ? null : new RegExp(`[${tags}]`);
+  // The name of a use counts as text only within a food's name: 発酵調味料, but not 着色料不使用.
+  return (index) =>
+    tagPattern?.test(index.tags) || (isNameOfUse ? index.foodNames : index.textKeys).includes(key);
 }
 
 /** Returns the scans that match every term, in their given order. */
 export function searchScans(scans: Scan[], terms: SearchTerm[]): Scan[] {
-  return terms.reduce(filterByTerm, scans);
+  if (terms.length === 0) {
+    return scans;
+  }
+  const predicates = terms.map(createPredicate);
+  return scans.filter((scan) => {
+    const index = indexScan(scan);
+    return predicates.every((predicate) => predicate(index));
+  });
 }
