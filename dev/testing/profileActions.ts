@@ -1,6 +1,6 @@
 import type { Profile } from '@/domain/profile/profile';
+import type { StorageSeed } from '@dev/seed/seedStorage';
 
-import type { StorageSeed } from '../seed/seedStorage';
 import type { TestServices } from './createTestServices';
 import { renderApp } from './renderApp';
 import { readStoredProfiles } from './storedState';

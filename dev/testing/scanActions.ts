@@ -1,4 +1,5 @@
-import type { StorageSeed } from '../seed/seedStorage';
+import type { StorageSeed } from '@dev/seed/seedStorage';
+
 import type { TestServices } from './createTestServices';
 import { openSavedScan } from './historyActions';
 import { renderApp } from './renderApp';

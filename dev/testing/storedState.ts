@@ -8,9 +8,7 @@ import { createSettingsRepository } from '@/storage/settingsRepository';
 
 /** Oldest first. The self profile is absent until its first edit. */
 export async function readStoredProfiles({ keyValueStorage }: Services): Promise<Profile[]> {
-  const repository = createProfileRepository(keyValueStorage);
-  const { records } = await repository.readRecords(await repository.listKeys());
-  return records;
+  return (await createProfileRepository(keyValueStorage).readAllRecords()).records;
 }
 
 export function readStoredSettings({ keyValueStorage }: Services): Promise<Settings | null> {
@@ -19,6 +17,5 @@ export function readStoredSettings({ keyValueStorage }: Services): Promise<Setti
 
 /** Oldest first. */
 export async function readStoredScans({ keyValueStorage }: Services): Promise<Scan[]> {
-  const repository = createScanRepository(keyValueStorage);
-  return (await repository.readRecords(await repository.listKeys())).records;
+  return (await createScanRepository(keyValueStorage).readAllRecords()).records;
 }

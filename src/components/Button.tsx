@@ -60,10 +60,10 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const { background, foreground } = getButtonColors(variant, isDisabled);
-  const isNarrow = useIsNarrowWindow();
-  const textVariant = size === 'small' || isNarrow ? 'bodyBold' : 'heading';
+  const isNarrowWindow = useIsNarrowWindow();
+  const textVariant = size === 'small' || isNarrowWindow ? 'bodyBold' : 'heading';
   // In a narrow window, two small buttons fit side by side only without their icons.
-  const hasRoomForIcon = size === 'regular' || !isNarrow;
+  const hasRoomForIcon = size === 'regular' || !isNarrowWindow;
 
   return (
     <Touchable

@@ -5,7 +5,7 @@ import { DiscardChangesSheet } from './sheet/DiscardChangesSheet';
 
 interface DiscardGuardProps {
   hasChanges: boolean;
-  /** Called at each attempt to leave with changes. `block` holds the screen without a question. */
+  /** Called at each attempt to leave with changes. `block` refuses without a prompt. */
   decideRemoval: () => 'ask' | 'allow' | 'block';
 }
 

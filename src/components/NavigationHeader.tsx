@@ -24,7 +24,7 @@ export function NavigationHeader({
 }: NavigationHeaderProps): ReactElement {
   const { t } = useTranslation();
   const goBack = useGoBack();
-  const isNarrow = useIsNarrowWindow();
+  const isNarrowWindow = useIsNarrowWindow();
   const [actionWidth, setActionWidth] = useState(MIN_TOUCH_TARGET);
 
   return (
@@ -38,7 +38,7 @@ export function NavigationHeader({
         />
       </View>
       <AppText
-        variant={isNarrow ? 'bodyBold' : 'heading'}
+        variant={isNarrowWindow ? 'bodyBold' : 'heading'}
         role="heading"
         align="center"
         maxFontSizeMultiplier={LARGE_FONT_SCALE}

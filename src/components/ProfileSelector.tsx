@@ -7,6 +7,7 @@ import { playHaptic } from '@/device/haptics';
 import type { Profile } from '@/domain/profile/profile';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useProfiles } from '@/hooks/useProfiles';
+import { useFormatList } from '@/i18n/useFormatList';
 import { createUseStyles } from '@/theme/createUseStyles';
 import { corners, durationsMs, MIN_TOUCH_TARGET, spacing } from '@/theme/tokens';
 
@@ -25,6 +26,7 @@ interface ProfileSelectorProps extends PropsWithChildren {
 /** Wraps rather than scrolls, so that no member's count is hidden. `children` is a last segment. */
 export function ProfileSelector({ getHitCount, children }: ProfileSelectorProps): ReactElement {
   const { t } = useTranslation();
+  const formatList = useFormatList();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const { profiles, selectedProfile, selectProfile, getProfileName } = useProfiles();
@@ -40,9 +42,7 @@ export function ProfileSelector({ getHitCount, children }: ProfileSelectorProps)
             key={profile.id}
             role="radio"
             aria-checked={isSelected}
-            aria-label={[name, t('common.avoidedCount', { count: hitCount })].join(
-              t('common.listSeparator'),
-            )}
+            aria-label={formatList([name, t('common.avoidedCount', { count: hitCount })])}
             onPress={() => {
               playHaptic('selection');
               selectProfile(profile.id);

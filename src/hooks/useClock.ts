@@ -13,15 +13,15 @@ function subscribeToClock(onTick: () => void): () => void {
   function scheduleTick(): ReturnType<typeof setTimeout> {
     const delayMs = millisecondsInMinute - (Date.now() % millisecondsInMinute);
     return setTimeout(() => {
-      timer = scheduleTick();
+      timeout = scheduleTick();
       onTick();
     }, delayMs);
   }
 
-  let timer = scheduleTick();
+  let timeout = scheduleTick();
   const subscription = AppState.addEventListener('change', onTick);
   return () => {
-    clearTimeout(timer);
+    clearTimeout(timeout);
     subscription.remove();
   };
 }

@@ -11,6 +11,7 @@ import type { ImageFile } from '@/domain/image/imageFile';
 import { useServices } from '@/services/servicesContext';
 import { useStores } from '@/stores/storesContext';
 
+import { useRunExclusively } from './useRunExclusively';
 import { useScanDraftActions } from './useScanDraft';
 
 /** Only `offline` guarantees that nothing was sent. */
@@ -18,7 +19,7 @@ export type UploadFailure = 'offline' | 'unreachable' | 'failed';
 
 type UploadOutcome = 'succeeded' | 'canceled' | UploadFailure;
 
-export interface PartCrop {
+interface PartCrop {
   partId: string;
   image: ImageFile;
 }
@@ -81,7 +82,7 @@ export function useCropUpload({ eventName, closesOnFailure }: CropUploadOptions)
   const [crop, setCrop] = useState<PartCrop | null>(null);
   const [phase, setPhase] = useState<'closed' | 'open' | 'sending'>('closed');
   const [failure, setFailure] = useState<UploadFailure | null>(null);
-  const isExportingRef = useRef(false);
+  const runExclusively = useRunExclusively();
   const requestRef = useRef<AbortController | null>(null);
 
   useEffect(() => {
@@ -95,14 +96,11 @@ export function useCropUpload({ eventName, closesOnFailure }: CropUploadOptions)
   }, [crop, imageStore]);
 
   async function openSheet(partId: string): Promise<void> {
-    if (isExportingRef.current || crop !== null) {
+    if (crop !== null) {
       return;
     }
-    isExportingRef.current = true;
     Keyboard.dismiss();
     const image = await exportCrop(partId).catch(() => null);
-    isExportingRef.current = false;
-
     if (image === null) {
       showSnackbar({ message: t('scan.photoUnreadable') });
     } else if (navigation.isFocused()) {
@@ -152,7 +150,7 @@ export function useCropUpload({ eventName, closesOnFailure }: CropUploadOptions)
     failure,
     recordOutcome,
     clearFailure: () => setFailure(null),
-    openSheet,
+    openSheet: (partId) => runExclusively(() => openSheet(partId)),
     sendCrop,
   };
 }

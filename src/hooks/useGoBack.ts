@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-/** Closes the current screen. The second press of a double tap does not close the one below it. */
+/** Closes the current screen. Does nothing once that screen has lost the focus. */
 export function useGoBack(): () => void {
   const navigation = useNavigation();
   return () => {

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import type { Profile } from '@/domain/profile/profile';
 import { useStores } from '@/stores/storesContext';
 
+import { useSetting } from './useSetting';
 import { useUpdateSettings } from './useUpdateSettings';
 
 interface ProfileSelection {
@@ -18,7 +19,7 @@ export function useProfiles(): ProfileSelection {
   const stores = useStores();
   const updateSettings = useUpdateSettings();
   const profiles = useStore(stores.profiles, (state) => state.profiles);
-  const selectedProfileId = useStore(stores.settings, (state) => state.settings.selectedProfileId);
+  const selectedProfileId = useSetting('selectedProfileId');
 
   return {
     profiles,

@@ -13,7 +13,7 @@ export interface LoadedScan {
   hasSaveFailed: boolean;
 }
 
-export type ScanLookup = LoadedScan | { status: 'loading' | 'missing' | 'failed' };
+type ScanLookup = LoadedScan | { status: 'loading' | 'missing' | 'failed' };
 
 const ABSENT_SCAN_STATUSES = {
   idle: 'loading',

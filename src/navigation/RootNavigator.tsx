@@ -2,7 +2,6 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useStore } from 'zustand';
 
 import { ComparisonScreen } from '@/features/comparison';
 import { DictionaryScreen } from '@/features/dictionary';
@@ -14,8 +13,8 @@ import { ResultScreen } from '@/features/result';
 import { ReviewScreen } from '@/features/review';
 import { AddPhotoScreen } from '@/features/scan';
 import { SettingsScreen } from '@/features/settings';
+import { useSetting } from '@/hooks/useSetting';
 import { useStackScreenOptions } from '@/hooks/useStackScreenOptions';
-import { useStores } from '@/stores/storesContext';
 import { useTheme } from '@/theme/theme';
 
 import type { RootStackParamList } from './routes';
@@ -27,10 +26,7 @@ export function RootNavigator(): ReactElement {
   const { colors, colorScheme } = useTheme();
   const screenOptions = useStackScreenOptions();
   const isMotionReduced = useReducedMotion();
-  const hasCompletedOnboarding = useStore(
-    useStores().settings,
-    (state) => state.settings.hasCompletedOnboarding,
-  );
+  const hasCompletedOnboarding = useSetting('hasCompletedOnboarding');
   const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
 
   return (

@@ -4,18 +4,16 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type PropsWithChildren, type ReactElement, useEffect, useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
-import { useStore } from 'zustand';
 
 import { selectLanguage } from '@/domain/language';
+import { useSetting } from '@/hooks/useSetting';
 import { createI18n } from '@/i18n/createI18n';
-import { useStores } from '@/stores/storesContext';
 import { ThemeContext, themes } from '@/theme/theme';
 
 /** Provides the theme and the language that the settings, or else the device, select. */
 export function AppearanceProvider({ children }: PropsWithChildren): ReactElement {
-  const { settings } = useStores();
-  const themePreference = useStore(settings, (state) => state.settings.theme);
-  const languagePreference = useStore(settings, (state) => state.settings.language);
+  const themePreference = useSetting('theme');
+  const languagePreference = useSetting('language');
   const deviceColorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const deviceLanguage = selectLanguage(useLocales().map(({ languageCode }) => languageCode));
 

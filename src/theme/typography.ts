@@ -11,7 +11,7 @@ export const fontAssets = {
 
 const { regular, bold } = fontFamilies;
 
-/** The font's own line box is only 1.1 em, so every style sets `lineHeight`. */
+/** Every style has a `lineHeight`: at the font's default of 1.1 em, Japanese lines almost touch. */
 export const typography = {
   metric: { fontFamily: bold, fontSize: 44, lineHeight: 48 },
   display: { fontFamily: bold, fontSize: 28, lineHeight: 38 },

@@ -8,7 +8,7 @@ import { useSheetPresentation } from './useSheetPresentation';
 import { Snackbar } from '../snackbar/Snackbar';
 
 export interface BottomSheetProps extends SheetPanelProps {
-  /** Called once the sheet is off the screen: the moment to navigate or to open a system picker. */
+  /** Called once the sheet is off the screen, when it is safe to navigate. */
   onClosed?: () => void;
   /** Handles Android's back button instead of `onClose`. */
   onBack?: () => void;

@@ -1,10 +1,11 @@
-import { type ReactElement, useRef } from 'react';
+import type { ReactElement } from 'react';
 
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import type { IconComponent } from '../iconComponent';
 import { BottomSheet, type BottomSheetProps } from './BottomSheet';
 import { CancelButton } from './CancelButton';
+import { useActionAfterClose } from './useActionAfterClose';
 
 interface ConfirmationSheetProps extends Pick<
   BottomSheetProps,
@@ -28,31 +29,18 @@ export function ConfirmationSheet({
   onConfirm,
   ...sheetProps
 }: ConfirmationSheetProps): ReactElement {
-  const isConfirmedRef = useRef(false);
-
-  function confirmAndClose(): void {
-    isConfirmedRef.current = true;
-    sheetProps.onClose();
-  }
-
-  function runConfirmedAction(): void {
-    if (isConfirmedRef.current) {
-      isConfirmedRef.current = false;
-      onConfirm();
-    }
-  }
-
+  const { requestAction, onClosed } = useActionAfterClose(onConfirm, sheetProps.onClose);
   return (
     <BottomSheet
       {...sheetProps}
-      onClosed={runConfirmedAction}
+      onClosed={onClosed}
       actions={
         <>
           <Button
             label={confirmLabel}
             icon={confirmIcon}
             variant={isDestructive ? 'destructive' : 'primary'}
-            onPress={confirmAndClose}
+            onPress={requestAction}
           />
           <CancelButton label={cancelLabel} onPress={sheetProps.onClose} />
         </>

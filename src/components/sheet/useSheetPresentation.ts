@@ -1,6 +1,7 @@
-import { useEffect, useEffectEvent, useId, useState } from 'react';
+import { useEffect, useId, useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
 
+import { useTimeout } from '@/hooks/useTimeout';
 import { durationsMs } from '@/theme/tokens';
 
 import { dequeueSheet, enqueueSheet, usePresentedSheetId } from './sheetQueue';
@@ -41,27 +42,19 @@ export function useSheetPresentation(isOpen: boolean, onClosed?: () => void): Sh
     onClosed?.();
   }
 
-  const advancePhase = useEffectEvent(() => {
+  function dismissModal(): void {
     // Only iOS dismisses a modal asynchronously, and only iOS calls `onDismiss`.
     if (Platform.OS === 'ios' && isModalVisible) {
       setPhase('dismissing');
     } else {
       completeDismissal();
     }
-  });
+  }
 
   const isExiting = !isOpen && phase === 'active';
   const isDismissing = phase === 'dismissing';
-  useEffect(() => {
-    if (!isExiting && !isDismissing) {
-      return undefined;
-    }
-    const timeout = setTimeout(
-      advancePhase,
-      isExiting ? durationsMs.sheetOut : DISMISSAL_TIMEOUT_MS,
-    );
-    return () => clearTimeout(timeout);
-  }, [isExiting, isDismissing]);
+  useTimeout(dismissModal, isExiting ? durationsMs.sheetOut : null);
+  useTimeout(completeDismissal, isDismissing ? DISMISSAL_TIMEOUT_MS : null);
 
   return { isModalVisible, onModalDismiss: isDismissing ? completeDismissal : undefined };
 }

@@ -10,7 +10,7 @@ import { AppText } from '../AppText';
 import { TextLink } from '../TextLink';
 import { VisibleSnackbarContext } from './snackbarContext';
 
-/** Clears the tab bar, and a screen's pinned button. */
+/** Above the tab bar, or a screen's pinned button. */
 const BOTTOM_OFFSET = 78;
 
 /** Draws the current snackbar over its parent: the app, or the presented sheet. */

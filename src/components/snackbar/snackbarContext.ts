@@ -9,9 +9,9 @@ export interface SnackbarRequest {
   onExpire?: () => void;
 }
 
-export type ShowSnackbar = (request: SnackbarRequest) => void;
+type ShowSnackbar = (request: SnackbarRequest) => void;
 
-export interface VisibleSnackbar {
+interface VisibleSnackbar {
   request: SnackbarRequest;
   pressAction: () => void;
 }

@@ -1,6 +1,5 @@
 import { findAvoidHits } from '@/domain/avoidList/findAvoidHits';
-import { getAllergen, getAllergenName } from '@/domain/dictionary/allergens';
-import { getEntry, getEntryName } from '@/domain/dictionary/entries';
+import { getItemName } from '@/domain/dictionary/getItemName';
 import type { Purpose } from '@/domain/dictionary/purpose';
 import type { AllergenMatch, LabelAnalysis } from '@/domain/label/labelAnalysis';
 import type { Language } from '@/domain/language';
@@ -56,12 +55,12 @@ export function buildResultExcerpt(
   const avoidedIds = new Set(findAvoidHits(analysis, avoidList).map(({ id }) => id));
   const allergens = analysis.allergens.filter(isDeclared).map(({ allergenId }) => ({
     id: allergenId,
-    name: getAllergenName(getAllergen(allergenId), language),
+    name: getItemName(allergenId, language),
     isAvoided: avoidedIds.has(allergenId),
   }));
   const additives = analysis.additives.map(({ entryId, purpose }) => ({
     id: entryId,
-    name: getEntryName(getEntry(entryId), language),
+    name: getItemName(entryId, language),
     purpose,
     isAvoided: avoidedIds.has(entryId),
   }));

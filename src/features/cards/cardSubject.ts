@@ -1,9 +1,8 @@
-import { type Allergen, findAllergen, getAllergenName } from '@/domain/dictionary/allergens';
+import { type Allergen, findAllergen } from '@/domain/dictionary/allergens';
 import type { DictionaryEntry } from '@/domain/dictionary/dictionaryEntry';
-import { getEntry, getEntryName } from '@/domain/dictionary/entries';
+import { getEntry } from '@/domain/dictionary/entries';
 import type { Purpose } from '@/domain/dictionary/purpose';
 import type { AdditiveMatch, AllergenMatch, LabelAnalysis } from '@/domain/label/labelAnalysis';
-import type { Language } from '@/domain/language';
 
 export interface EntrySubject {
   type: 'entry';
@@ -33,10 +32,4 @@ export function getCardSubject(id: string, analysis?: LabelAnalysis): CardSubjec
   const entry = getEntry(id);
   const match = analysis?.additives.find(({ entryId }) => entryId === id);
   return { type: 'entry', id, entry, purpose: (match ?? entry).purpose, match };
-}
-
-export function getSubjectName(subject: CardSubject, language: Language): string {
-  return subject.type === 'allergen'
-    ? getAllergenName(subject.allergen, language)
-    : getEntryName(subject.entry, language);
 }

@@ -8,6 +8,7 @@ import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
 import { ALLERGEN_MATCH_TYPES, type AllergenMatch } from '@/domain/label/labelAnalysis';
+import { useFormatList } from '@/i18n/useFormatList';
 
 import type { AllergenSubject } from '../cardSubject';
 import { MATCH_TYPE_ICONS } from '../matchTypeIcons';
@@ -15,6 +16,7 @@ import { SourceList } from './SourceList';
 
 function WordsFound({ match }: { match: AllergenMatch }): ReactElement {
   const { t } = useTranslation();
+  const formatList = useFormatList();
   return (
     <Section title={t('cards.wordsFound')}>
       <ListCard>
@@ -27,7 +29,7 @@ function WordsFound({ match }: { match: AllergenMatch }): ReactElement {
               <ListRow
                 key={matchType}
                 icon={MATCH_TYPE_ICONS[matchType]}
-                title={[...new Set(words)].join(t('common.listSeparator'))}
+                title={formatList([...new Set(words)])}
                 detail={t(`cards.matchTypes.${matchType}`)}
               />
             )

@@ -5,6 +5,7 @@ import { AvoidFlag } from '@/components/AvoidFlag';
 import { InlineNotice } from '@/components/InlineNotice';
 import { getAdditiveAvoidance, listAvoidanceReasons } from '@/domain/avoidList/avoidedAdditives';
 import { useProfiles } from '@/hooks/useProfiles';
+import { useFormatList } from '@/i18n/useFormatList';
 import { useLanguage } from '@/i18n/useLanguage';
 import { useTheme } from '@/theme/theme';
 
@@ -13,6 +14,7 @@ import type { EntrySubject } from '../cardSubject';
 /** Says why an entry is highlighted although the avoid list does not name it. */
 export function AvoidanceReason({ subject }: { subject: EntrySubject }): ReactElement | null {
   const { t } = useTranslation();
+  const formatList = useFormatList();
   const language = useLanguage();
   const { colors } = useTheme();
   const { selectedProfile } = useProfiles();
@@ -28,7 +30,7 @@ export function AvoidanceReason({ subject }: { subject: EntrySubject }): ReactEl
       isAnnounced={false}
       icon={AvoidFlag}
       colorPair={{ foreground: colors.textPrimary, container: colors.highlightContainer }}
-      title={t(`cards.avoid.${avoidance}`, { names: names.join(t('common.listSeparator')) })}
+      title={t(`cards.avoid.${avoidance}`, { names: formatList(names) })}
     />
   );
 }

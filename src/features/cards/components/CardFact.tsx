@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
+import { useFormatList } from '@/i18n/useFormatList';
 
 const IDEOGRAPHIC_SPACE = '\u3000';
 
@@ -12,7 +12,7 @@ interface CardFactProps {
 
 /** A line such as "別名　赤色102号、赤102". Without values it renders nothing. */
 export function CardFact({ label, values }: CardFactProps): ReactElement | null {
-  const { t } = useTranslation();
+  const formatList = useFormatList();
   if (values.length === 0) {
     return null;
   }
@@ -22,7 +22,7 @@ export function CardFact({ label, values }: CardFactProps): ReactElement | null 
         {label}
       </AppText>
       {IDEOGRAPHIC_SPACE}
-      {values.join(t('common.listSeparator'))}
+      {formatList(values)}
     </AppText>
   );
 }

@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/IconButton';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
+import { getItemName } from '@/domain/dictionary/getItemName';
 import type { LabelAnalysis } from '@/domain/label/labelAnalysis';
 import { useLanguage } from '@/i18n/useLanguage';
 
-import { getCardSubject, getSubjectName } from '../cardSubject';
+import { getCardSubject } from '../cardSubject';
 import { AllergenDetails } from './AllergenDetails';
 import { AvoidButton } from './AvoidButton';
 import { CardOverline, CardTile } from './CardHeading';
@@ -44,7 +45,7 @@ export function DictionaryCardSheet({
       onClosed={card.onSheetClosed}
       onBack={card.previousItemId === undefined ? undefined : card.returnToPreviousCard}
       hasCloseButton
-      title={getSubjectName(subject, language)}
+      title={getItemName(subject.id, language)}
       overline={<CardOverline subject={subject} />}
       leading={
         card.previousItemId === undefined ? (
@@ -53,7 +54,7 @@ export function DictionaryCardSheet({
           <IconButton
             icon={ChevronLeft}
             label={t('cards.backToCard', {
-              name: getSubjectName(getCardSubject(card.previousItemId), language),
+              name: getItemName(card.previousItemId, language),
             })}
             onPress={card.returnToPreviousCard}
           />

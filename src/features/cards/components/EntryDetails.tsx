@@ -15,12 +15,12 @@ import { useTheme } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
 
 import type { EntrySubject } from '../cardSubject';
-import { useGuideProfile } from '../hooks/useGuideProfile';
 import { AvoidanceReason } from './AvoidanceReason';
 import { CardFact } from './CardFact';
 import { IntakeGuideCard } from './IntakeGuideCard';
 import { MemberList } from './MemberList';
 import { SourceList } from './SourceList';
+import { useGuideProfile } from '../hooks/useGuideProfile';
 
 interface EntryDetailsProps {
   subject: EntrySubject;

@@ -4,8 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import type { AdiEvaluation } from '@/domain/dictionary/adiEvaluations';
-import { getEntry, getEntryName } from '@/domain/dictionary/entries';
+import { getItemName } from '@/domain/dictionary/getItemName';
 import type { NonNumericGuide, NumericGuide } from '@/domain/intakeGuide/intakeGuide';
+import { useFormatList } from '@/i18n/useFormatList';
 import { useLanguage } from '@/i18n/useLanguage';
 import { spacing } from '@/theme/tokens';
 import { fontFamilies } from '@/theme/typography';
@@ -42,14 +43,14 @@ export function EvaluationNotes({
   guide: NumericGuide | NonNumericGuide;
 }): ReactElement {
   const { t } = useTranslation();
+  const formatList = useFormatList();
   const language = useLanguage();
   const { evaluation, differingEvaluations } = guide;
 
   function describeGroup({ groupEntryIds }: NumericGuide): string {
-    const names = groupEntryIds
-      .slice(0, MAX_GROUP_NAME_COUNT)
-      .map((entryId) => getEntryName(getEntry(entryId), language))
-      .join(t('common.listSeparator'));
+    const names = formatList(
+      groupEntryIds.slice(0, MAX_GROUP_NAME_COUNT).map((entryId) => getItemName(entryId, language)),
+    );
     return names === '' ? t('cards.guide.group') : t('cards.guide.groupWithNames', { names });
   }
 

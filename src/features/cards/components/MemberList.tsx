@@ -31,7 +31,7 @@ interface MemberRowProps {
 function MemberRow({ member, onOpenMember }: MemberRowProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const isNarrow = useIsNarrowWindow();
+  const isNarrowWindow = useIsNarrowWindow();
   const { name, entryId, guide } = member;
 
   function describeGuide(memberGuide: SubstanceGuide): string {
@@ -57,7 +57,7 @@ function MemberRow({ member, onOpenMember }: MemberRowProps): ReactElement {
   const detailLines = [
     ...(language === 'ja' ? [] : [name.ja]),
     ...(guide ? [describeGuide(guide)] : []),
-    ...(isNarrow && dailyAmount ? [dailyAmount] : []),
+    ...(isNarrowWindow && dailyAmount ? [dailyAmount] : []),
   ];
 
   return (
@@ -65,7 +65,7 @@ function MemberRow({ member, onOpenMember }: MemberRowProps): ReactElement {
       <ListRow
         title={name[language]}
         detail={detailLines.length > 0 ? detailLines.join('\n') : undefined}
-        value={isNarrow ? undefined : dailyAmount}
+        value={isNarrowWindow ? undefined : dailyAmount}
         onPress={entryId === null ? undefined : () => onOpenMember(entryId)}
       />
       {entryId === null && guide && 'evaluation' in guide && (

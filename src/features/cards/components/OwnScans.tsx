@@ -6,12 +6,28 @@ import { ListRow } from '@/components/ListRow';
 import { ScanThumbnail } from '@/components/ScanThumbnail';
 import { Section } from '@/components/Section';
 import { findScansContaining } from '@/domain/history/findScansContaining';
+import type { Scan } from '@/domain/scan/scan';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useProductName } from '@/hooks/useProductName';
 import { useScans } from '@/hooks/useScans';
 import { useFormatDate } from '@/i18n/useFormatDate';
 
 import { getCardSubject } from '../cardSubject';
 import { ExpandableList } from './ExpandableList';
+
+function ScanRow({ scan, onPress }: { scan: Scan; onPress: () => void }): ReactElement {
+  const formatDate = useFormatDate();
+  const isLargeText = useIsLargeText();
+  const name = useProductName(scan);
+  return (
+    <ListRow
+      leading={!isLargeText && <ScanThumbnail imageFileName={scan.imageFileNames[0]} size={40} />}
+      title={name}
+      detail={formatDate(scan.createdAt, 'fullDate')}
+      onPress={onPress}
+    />
+  );
+}
 
 interface OwnScansProps {
   itemId: string;
@@ -26,8 +42,6 @@ export function OwnScans({
   onOpenScan,
 }: OwnScansProps): ReactElement | null {
   const { t } = useTranslation();
-  const formatDate = useFormatDate();
-  const isLargeText = useIsLargeText();
   const { status, isReading, scans, retryLoad } = useScans();
   const matchingScans = useMemo(
     // `scans` changes with every batch that is read, so the search waits for the last one.
@@ -61,15 +75,7 @@ export function OwnScans({
         <ExpandableList
           items={matchingScans}
           renderItem={(scan) => (
-            <ListRow
-              key={scan.id}
-              leading={
-                !isLargeText && <ScanThumbnail imageFileName={scan.imageFileNames[0]} size={40} />
-              }
-              title={scan.productName ?? t('common.unnamedLabel')}
-              detail={formatDate(scan.createdAt, 'fullDate')}
-              onPress={() => onOpenScan(scan.id)}
-            />
+            <ScanRow key={scan.id} scan={scan} onPress={() => onOpenScan(scan.id)} />
           )}
         />
       )}

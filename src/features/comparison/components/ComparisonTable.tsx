@@ -8,9 +8,8 @@ import { PurposeTile } from '@/components/PurposeTile';
 import { RadioMark } from '@/components/RadioMark';
 import { Touchable } from '@/components/Touchable';
 import type { ComparedItem, ComparisonRow } from '@/domain/comparison/compareLabels';
-import { getAllergen, getAllergenName } from '@/domain/dictionary/allergens';
-import { getEntry, getEntryName } from '@/domain/dictionary/entries';
-import type { Language } from '@/domain/language';
+import { getItemName } from '@/domain/dictionary/getItemName';
+import { useFormatList } from '@/i18n/useFormatList';
 import { useLanguage } from '@/i18n/useLanguage';
 import { spacing } from '@/theme/tokens';
 
@@ -19,27 +18,18 @@ import { TableRow } from './TableRow';
 
 const PRODUCT_ORDINALS = [1, 2];
 
-function getItemName(item: ComparedItem, language: Language): string {
-  switch (item.type) {
-    case 'allergen':
-      return getAllergenName(getAllergen(item.id), language);
-    case 'additive':
-      return getEntryName(getEntry(item.id), language);
-    case 'word':
-      return item.word;
-  }
-}
-
 interface ItemRowProps {
   row: ComparisonRow;
   onOpenCard: (itemId: string) => void;
 }
 
-/** A screen reader hears the row as one sentence, since it has no notion of the columns. */
+/** The row has one accessibility label, because a phone's screen reader does not announce columns. */
 function ItemRow({ row: { item, cells, isAvoided }, onOpenCard }: ItemRowProps): ReactElement {
   const { t } = useTranslation();
-  const name = getItemName(item, useLanguage());
-  const spokenLabel = [
+  const formatList = useFormatList();
+  const language = useLanguage();
+  const name = item.type === 'word' ? item.word : getItemName(item.id, language);
+  const spokenLabel = formatList([
     isAvoided ? t('common.avoidedItem', { name }) : name,
     ...cells.map((cell, index) =>
       t('comparison.spokenCell', {
@@ -47,7 +37,7 @@ function ItemRow({ row: { item, cells, isAvoided }, onOpenCard }: ItemRowProps):
         presence: t(`comparison.presence.${cell?.presence ?? 'notFound'}`),
       }),
     ),
-  ].join(t('common.listSeparator'));
+  ]);
 
   const content = (
     <TableRow

@@ -10,8 +10,10 @@ import { Touchable } from '@/components/Touchable';
 import { findAvoidHits } from '@/domain/avoidList/findAvoidHits';
 import { countAvoidedItems } from '@/domain/profile/profile';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useProductName } from '@/hooks/useProductName';
 import { useProfiles } from '@/hooks/useProfiles';
 import type { LoadedScan } from '@/hooks/useScan';
+import { useFormatList } from '@/i18n/useFormatList';
 import { createUseStyles } from '@/theme/createUseStyles';
 import { getCardSurface } from '@/theme/surfaces';
 import { useTheme } from '@/theme/theme';
@@ -29,12 +31,13 @@ export function ProductCard({
   onPress,
 }: ProductCardProps): ReactElement {
   const { t } = useTranslation();
+  const formatList = useFormatList();
   const { colors } = useTheme();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const { selectedProfile } = useProfiles();
 
-  const name = scan.productName ?? t('common.unnamedLabel');
+  const name = useProductName(scan);
   const hitCount = findAvoidHits(analysis, selectedProfile).length;
   const hasHits = hitCount > 0;
   const summary = hasHits
@@ -43,7 +46,7 @@ export function ProductCard({
 
   return (
     <Touchable
-      aria-label={[ordinal, name, summary].join(t('common.listSeparator'))}
+      aria-label={formatList([String(ordinal), name, summary])}
       onPress={onPress}
       style={[styles.card, !isLargeText && styles.column]}
     >

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -8,6 +7,7 @@ import { ReadWarnings } from '@/components/ReadWarnings';
 import { findAvoidNotes } from '@/domain/avoidList/findAvoidNotes';
 import { findHoneyGuidance } from '@/domain/infant/findHoneyGuidance';
 import { AvoidNotes, HoneyNotice } from '@/features/result';
+import { useProductName } from '@/hooks/useProductName';
 import { useProfiles } from '@/hooks/useProfiles';
 import type { LoadedScan } from '@/hooks/useScan';
 import { spacing } from '@/theme/tokens';
@@ -17,13 +17,13 @@ interface ProductNoticesProps {
   ordinal: number;
 }
 
-/** What Result says of a product beyond its items. Without it, a cut-off label would look shorter. */
+/** Result's warnings and notes. Without them, a truncated label would seem to have fewer items. */
 export function ProductNotices({
   product: { scan, analysis },
   ordinal,
 }: ProductNoticesProps): ReactElement | null {
-  const { t } = useTranslation();
   const { profiles, selectedProfile } = useProfiles();
+  const name = useProductName(scan);
   const notes = findAvoidNotes(analysis, selectedProfile);
   const honeyGuidance = findHoneyGuidance(analysis, scan.productName, profiles, new Date());
   if (analysis.warnings.length + notes.length === 0 && honeyGuidance === null) {
@@ -35,7 +35,7 @@ export function ProductNotices({
       <View style={styles.header}>
         <RadioMark isSelected ordinal={ordinal} />
         <AppText variant="labelBold" role="heading" numberOfLines={1} style={styles.name}>
-          {scan.productName ?? t('common.unnamedLabel')}
+          {name}
         </AppText>
       </View>
       <ReadWarnings warnings={analysis.warnings} />

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { SearchField } from '@/components/SearchField';
+import { type DictionaryFilter, FILTERS_BY_SCOPE } from '@/domain/dictionary/dictionaryFilter';
 import { contentColumn, spacing } from '@/theme/tokens';
 
 import { DictionaryResults, type DictionaryResultsProps } from './DictionaryResults';
 import { FilterChips } from './FilterChips';
-import { type DictionaryFilter, FILTERS_BY_SCOPE } from '../dictionaryFilter';
 
 type DictionaryBrowserProps = Pick<DictionaryResultsProps, 'scope' | 'noResultsHint' | 'renderRow'>;
 

@@ -2,12 +2,16 @@ import { memo, type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { InlineNotice } from '@/components/InlineNotice';
+import {
+  type DictionaryFilter,
+  type DictionaryScope,
+  matchesFilter,
+} from '@/domain/dictionary/dictionaryFilter';
+import { listDictionaryItems } from '@/domain/dictionary/listDictionaryItems';
 import { useLanguage } from '@/i18n/useLanguage';
 
 import { DictionaryList, type DictionaryListProps } from './DictionaryList';
 import { NoResults } from './NoResults';
-import { type DictionaryFilter, type DictionaryScope, matchesFilter } from '../dictionaryFilter';
-import { listItems } from '../listItems';
 
 export interface DictionaryResultsProps extends Pick<DictionaryListProps, 'renderRow'> {
   scope: DictionaryScope;
@@ -26,7 +30,10 @@ export const DictionaryResults = memo(function DictionaryResults({
 }: DictionaryResultsProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const matches = useMemo(() => listItems(query, scope, language), [query, scope, language]);
+  const matches = useMemo(
+    () => listDictionaryItems(query, scope, language),
+    [query, scope, language],
+  );
   const filteredMatches = useMemo(
     () => matches.filter((item) => matchesFilter(item, filter)),
     [matches, filter],

@@ -5,12 +5,11 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '@/components/Chip';
 import { PURPOSE_ICONS } from '@/components/purposeIcons';
 import { playHaptic } from '@/device/haptics';
+import { type DictionaryFilter, isPurposeFilter } from '@/domain/dictionary/dictionaryFilter';
 import { PURPOSE_NAMES } from '@/domain/dictionary/purposeNames';
 import { useLanguage } from '@/i18n/useLanguage';
 import { useTheme } from '@/theme/theme';
 import { contentColumn, spacing } from '@/theme/tokens';
-
-import { type DictionaryFilter, isPurposeFilter } from '../dictionaryFilter';
 
 interface FilterChipsProps {
   filters: DictionaryFilter[];

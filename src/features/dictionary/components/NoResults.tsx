@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { EmptyState } from '@/components/EmptyState';
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { contentColumn, spacing } from '@/theme/tokens';
 
 /** Drops the illustration while the keyboard is open, so that the text stays above it. */
 export function NoResults({ hint }: { hint: string }): ReactElement {
   const { t } = useTranslation();
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const isKeyboardVisible = useIsKeyboardVisible();
 
   return (
     <ScrollView contentContainerStyle={styles.body}>

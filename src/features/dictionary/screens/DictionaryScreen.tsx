@@ -13,12 +13,12 @@ import { DictionaryRow } from '../components/DictionaryRow';
 export function DictionaryScreen(): ReactElement {
   const { t } = useTranslation();
   const { trackEvent } = useStores();
-  const [openItemId, setOpenItemId] = useState<string | null>(null);
+  const [cardItemId, setCardItemId] = useState<string | null>(null);
 
   useEffect(() => trackEvent({ name: 'dictionaryOpened' }), [trackEvent]);
 
   const renderRow = useCallback(
-    (item: DictionaryItem) => <DictionaryRow item={item} onPress={() => setOpenItemId(item.id)} />,
+    (item: DictionaryItem) => <DictionaryRow item={item} onPress={() => setCardItemId(item.id)} />,
     [],
   );
 
@@ -30,7 +30,7 @@ export function DictionaryScreen(): ReactElement {
         noResultsHint={t('dictionary.noResultsHint')}
         renderRow={renderRow}
       />
-      <DictionaryCardSheet itemId={openItemId} onClose={() => setOpenItemId(null)} />
+      <DictionaryCardSheet itemId={cardItemId} onClose={() => setCardItemId(null)} />
     </Screen>
   );
 }

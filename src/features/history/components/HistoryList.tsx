@@ -117,7 +117,7 @@ export function HistoryList({
           )}
         </>
       }
-      // Holding the position would leave a new scan above the top of the screen.
+      // Maintaining the position would leave a new scan above the top of the screen.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

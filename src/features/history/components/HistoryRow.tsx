@@ -16,6 +16,8 @@ import type { AvoidList } from '@/domain/profile/profile';
 import type { Scan } from '@/domain/scan/scan';
 import { getScanAnalysis } from '@/domain/scan/scanAnalysis';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useProductName } from '@/hooks/useProductName';
+import { useFormatList } from '@/i18n/useFormatList';
 import { createUseStyles } from '@/theme/createUseStyles';
 import { getCardSurface, getEmphasizedOutline } from '@/theme/surfaces';
 import { useTheme } from '@/theme/theme';
@@ -46,6 +48,7 @@ export const HistoryRow = memo(function HistoryRow({
   onDelete,
 }: HistoryRowProps): ReactElement {
   const { t } = useTranslation();
+  const formatList = useFormatList();
   const { colors } = useTheme();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
@@ -53,7 +56,7 @@ export const HistoryRow = memo(function HistoryRow({
   const analysis = getScanAnalysis(scan);
   const hitCount = findAvoidHits(analysis, avoidList).length;
   const excerpt = findSearchExcerpt(analysis, searchTerms);
-  const name = scan.productName ?? t('common.unnamedLabel');
+  const name = useProductName(scan);
   const allergenLabel = t('history.row.allergenCount', { count: analysis.allergens.length });
   const additiveLabel = t('history.row.additiveCount', { count: analysis.additives.length });
   const spokenParts = [
@@ -70,7 +73,7 @@ export const HistoryRow = memo(function HistoryRow({
     <Touchable
       role={isSelecting ? 'checkbox' : 'button'}
       aria-checked={isSelecting ? isSelected : undefined}
-      aria-label={spokenParts.filter(Boolean).join(t('common.listSeparator'))}
+      aria-label={formatList(spokenParts)}
       accessibilityActions={isSelecting ? [] : [{ name: 'delete', label: t('common.delete') }]}
       onAccessibilityAction={({ nativeEvent }) =>
         nativeEvent.actionName === 'delete' && onDelete(scan.id)

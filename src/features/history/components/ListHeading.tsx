@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { contentColumn, spacing } from '@/theme/tokens';
 
-/** A day, or the number of search results. The children stand opposite the title. */
+/** A day, or the number of search results. The children are aligned to the other end of the row. */
 export function ListHeading({
   title,
   children,

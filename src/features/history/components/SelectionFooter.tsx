@@ -15,7 +15,7 @@ interface SelectionFooterProps {
   onCompare: () => void;
 }
 
-/** Takes the tab bar's position while the user chooses two scans. */
+/** Replaces the tab bar while the user chooses two scans. */
 export function SelectionFooter({ isComplete, onCompare }: SelectionFooterProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();

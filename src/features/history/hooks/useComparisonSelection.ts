@@ -12,7 +12,7 @@ export interface ComparisonSelection {
   selectedScanIds: string[] | null;
   startSelection: () => void;
   cancelSelection: () => void;
-  /** A third scan replaces the second, so that one product can be held against several. */
+  /** A third scan replaces the second, so that one product can be compared with several. */
   toggleScan: (scanId: string) => void;
   openComparison: () => void;
 }

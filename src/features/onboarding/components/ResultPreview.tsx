@@ -10,8 +10,7 @@ import { ChipList } from '@/components/ChipList';
 import { Magnifier } from '@/components/illustrations/Magnifier';
 import { PURPOSE_ICONS } from '@/components/purposeIcons';
 import { findAvoidHits } from '@/domain/avoidList/findAvoidHits';
-import { getAllergen, getAllergenName } from '@/domain/dictionary/allergens';
-import { getEntry, getEntryName } from '@/domain/dictionary/entries';
+import { getItemName } from '@/domain/dictionary/getItemName';
 import { analyzeLabel } from '@/domain/label/analyzeLabel';
 import { type AvoidList, EMPTY_PROFILE_DETAILS } from '@/domain/profile/profile';
 import { AnnotatedText } from '@/features/result';
@@ -49,11 +48,11 @@ export function ResultPreview(): ReactElement {
       <View style={styles.chips}>
         <ChipList>
           {hits.map(({ id }) => (
-            <Chip key={id} label={getAllergenName(getAllergen(id), language)} isAvoided />
+            <Chip key={id} label={getItemName(id, language)} isAvoided />
           ))}
           {additive && (
             <Chip
-              label={getEntryName(getEntry(additive.entryId), language)}
+              label={getItemName(additive.entryId, language)}
               icon={PURPOSE_ICONS[additive.purpose]}
               colorPair={{
                 foreground: purposeColors[additive.purpose].foreground,

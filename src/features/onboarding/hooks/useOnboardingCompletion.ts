@@ -1,6 +1,7 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import type { TrackingStatus } from '@/domain/settings/settings';
+import { useRunExclusively } from '@/hooks/useRunExclusively';
 import { useUpdateSettings } from '@/hooks/useUpdateSettings';
 import { useServices } from '@/services/servicesContext';
 import type { TrackingPermission } from '@/services/tracking/trackingPermission';
@@ -28,13 +29,9 @@ export function useOnboardingCompletion(): OnboardingCompletion {
   const { trackEvent } = useStores();
   const updateSettings = useUpdateSettings();
   const [isCompleting, setIsCompleting] = useState(false);
-  const hasStartedRef = useRef(false);
+  const runExclusively = useRunExclusively();
 
   async function completeOnboarding(): Promise<void> {
-    if (hasStartedRef.current) {
-      return;
-    }
-    hasStartedRef.current = true;
     setIsCompleting(true);
     // Awaited before Scan opens, because iOS drops this prompt while the camera's prompt is showing.
     const trackingStatus = await requestTrackingStatus(trackingPermission);
@@ -42,5 +39,9 @@ export function useOnboardingCompletion(): OnboardingCompletion {
     trackEvent({ name: 'onboardingCompleted' });
   }
 
-  return { hasTrackingPrompt: trackingPermission !== null, isCompleting, completeOnboarding };
+  return {
+    hasTrackingPrompt: trackingPermission !== null,
+    isCompleting,
+    completeOnboarding: () => runExclusively(completeOnboarding),
+  };
 }

@@ -25,11 +25,11 @@ export function PrivacyStep(): ReactElement {
   const { t } = useTranslation();
   const isCompact = useIsCompactLayout();
   const { hasTrackingPrompt, isCompleting, completeOnboarding } = useOnboardingCompletion();
-  const isNarrow = useIsNarrowWindow();
+  const isNarrowWindow = useIsNarrowWindow();
 
   // A narrow row has no room for both a tile and the switch.
   function getIconProps(icon: IconComponent): Pick<ListRowProps, 'icon' | 'leading'> {
-    return isNarrow ? { icon } : { leading: <IconTile icon={icon} /> };
+    return isNarrowWindow ? { icon } : { leading: <IconTile icon={icon} /> };
   }
 
   return (

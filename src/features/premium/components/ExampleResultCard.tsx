@@ -10,12 +10,13 @@ import { PURPOSE_ICONS } from '@/components/purposeIcons';
 import { ScanThumbnail } from '@/components/ScanThumbnail';
 import { Skeleton } from '@/components/Skeleton';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useProductName } from '@/hooks/useProductName';
 import { createUseStyles } from '@/theme/createUseStyles';
 import { useTheme } from '@/theme/theme';
 import { corners, spacing } from '@/theme/tokens';
 
-import { useExampleResult } from '../hooks/useExampleResult';
 import { SampleThumbnail } from './SampleThumbnail';
+import { useExampleResult } from '../hooks/useExampleResult';
 
 const THUMBNAIL_SIZE = 44;
 const SKELETON_HEIGHT = 122;
@@ -26,13 +27,15 @@ export function ExampleResultCard(): ReactElement {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const example = useExampleResult();
+  const productName = useProductName(
+    example?.scan ?? { productName: t('premium.example.sampleProductName') },
+  );
   if (example === null) {
     return <Skeleton height={SKELETON_HEIGHT} />;
   }
 
   const { scan, findings, totalCount } = example;
   const shownCount = findings.length;
-  const productName = scan ? scan.productName : t('premium.example.sampleProductName');
   const thumbnail = scan ? (
     <ScanThumbnail imageFileName={scan.imageFileNames[0]} size={THUMBNAIL_SIZE} />
   ) : (
@@ -51,7 +54,7 @@ export function ExampleResultCard(): ReactElement {
                 : t('premium.example.caption')}
             </AppText>
             <AppText variant="bodyBold" numberOfLines={2}>
-              {productName ?? t('common.unnamedLabel')}
+              {productName}
             </AppText>
           </View>
         </View>

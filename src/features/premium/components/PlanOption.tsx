@@ -7,6 +7,7 @@ import { AppText } from '@/components/AppText';
 import { RadioMark } from '@/components/RadioMark';
 import { Touchable } from '@/components/Touchable';
 import type { Plan } from '@/domain/billing/plan';
+import { useFormatList } from '@/i18n/useFormatList';
 import { createUseStyles } from '@/theme/createUseStyles';
 import { getCardSurface, getEmphasizedOutline } from '@/theme/surfaces';
 import { spacing } from '@/theme/tokens';
@@ -36,6 +37,7 @@ export function PlanOption({
   onSelect,
 }: PlanOptionProps): ReactElement {
   const { t } = useTranslation();
+  const formatList = useFormatList();
   const styles = useStyles();
   const price = t(`premium.plans.${plan.id}.price`, { price: plan.displayPrice });
   const detail =
@@ -47,7 +49,7 @@ export function PlanOption({
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      aria-label={[price, detail].join(t('common.listSeparator'))}
+      aria-label={formatList([price, detail])}
       disabled={isDisabled}
       onPress={onSelect}
       style={[styles.option, isSelected && styles.selected]}

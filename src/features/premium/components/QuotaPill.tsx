@@ -10,8 +10,8 @@ import { fixedColors } from '@/theme/colors';
 import { useTheme } from '@/theme/theme';
 import { corners, iconSizes, LARGE_FONT_SCALE, MIN_TOUCH_TARGET, spacing } from '@/theme/tokens';
 
-import { useScanAllowance } from '../hooks/useScanAllowance';
 import { QuotaSheet } from './QuotaSheet';
+import { useScanAllowance } from '../hooks/useScanAllowance';
 
 interface QuotaPillProps {
   /** `camera` is drawn over the preview. */

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Gift from 'lucide-react-native/icons/gift';
 import Sunrise from 'lucide-react-native/icons/sunrise';
-import { type ReactElement, useRef } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -11,6 +11,7 @@ import { InlineNotice } from '@/components/InlineNotice';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { BottomSheet, type BottomSheetProps } from '@/components/sheet/BottomSheet';
+import { useActionAfterClose } from '@/components/sheet/useActionAfterClose';
 import {
   DAILY_FREE_SCANS,
   getRemainingDailyCount,
@@ -29,29 +30,20 @@ export function QuotaSheet({
   const navigation = useNavigation<RootNavigation>();
   const quota = useStore(useStores().quota, (state) => state.quota);
   const localDate = useLocalDate();
-  const isPremiumRequestedRef = useRef(false);
-
-  function requestPremium(): void {
-    isPremiumRequestedRef.current = true;
-    onClose();
-  }
-
-  function openPremiumIfRequested(): void {
-    if (isPremiumRequestedRef.current) {
-      isPremiumRequestedRef.current = false;
-      navigation.navigate('Premium');
-    }
-  }
+  const { requestAction, onClosed } = useActionAfterClose(
+    () => navigation.navigate('Premium'),
+    onClose,
+  );
 
   return (
     <BottomSheet
       isOpen={isOpen}
       onClose={onClose}
-      onClosed={openPremiumIfRequested}
+      onClosed={onClosed}
       title={t('premium.quota.explanationTitle')}
       hasCloseButton
       actions={
-        <Button variant="secondary" label={t('premium.viewPremium')} onPress={requestPremium} />
+        <Button variant="secondary" label={t('premium.viewPremium')} onPress={requestAction} />
       }
     >
       <ListCard>

@@ -17,7 +17,7 @@ import { useLanguage } from '@/i18n/useLanguage';
 import { useTheme } from '@/theme/theme';
 import { iconSizes, spacing } from '@/theme/tokens';
 
-import { AllergenTile } from './AllergenTile';
+import { AllergenCheckbox } from './AllergenCheckbox';
 import { CheckboxAvoidChip } from './AvoidChip';
 import { RemovableChipList } from './RemovableChipList';
 import { TierCaption } from './TierCaption';
@@ -75,7 +75,7 @@ export function AllergenPicker({ isCompact = false }: AllergenPickerProps): Reac
         {!isCompact && <TierCaption tier="mandatory" allergenCount={mandatory.length} />}
         <View style={styles.grid}>
           {mandatory.map((allergen) => (
-            <AllergenTile
+            <AllergenCheckbox
               key={allergen.id}
               name={getAllergenName(allergen, language)}
               icon={getAllergenIcon(allergen.id)}

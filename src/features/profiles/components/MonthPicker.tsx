@@ -1,3 +1,4 @@
+import { monthsInYear } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -16,8 +17,6 @@ import { createUseStyles } from '@/theme/createUseStyles';
 import { getOutlinedSurface } from '@/theme/surfaces';
 import { corners, spacing } from '@/theme/tokens';
 
-const MONTHS_PER_YEAR = 12;
-
 interface MonthPickerProps {
   birthMonth: string | null;
   onSelect: (birthMonth: string) => void;
@@ -34,7 +33,7 @@ export function MonthPicker({ birthMonth, onSelect }: MonthPickerProps): ReactEl
   );
   const yearLabel = t('profiles.birthMonth.year', { year });
   const monthStarts = Array.from(
-    { length: MONTHS_PER_YEAR },
+    { length: monthsInYear },
     (_, monthIndex) => new Date(year, monthIndex),
   );
   useAnnouncement(yearLabel);

@@ -39,8 +39,8 @@ export function ProfileCard({ profile, name, onPress }: ProfileCardProps): React
   const { colors } = useTheme();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
-  const isNarrow = useIsNarrowWindow();
-  const getItemName = useAvoidedItemName();
+  const isNarrowWindow = useIsNarrowWindow();
+  const getAvoidedItemName = useAvoidedItemName();
 
   const { weightKg } = profile;
   const avoidedCount = countAvoidedItems(profile);
@@ -49,7 +49,7 @@ export function ProfileCard({ profile, name, onPress }: ProfileCardProps): React
     avoidedCount === 0
       ? t('common.emptyAvoidList')
       : t('common.avoidedCount', { count: avoidedCount }),
-  ].join(isNarrow || isLargeText ? '\n' : ' · ');
+  ].join(isNarrowWindow || isLargeText ? '\n' : ' · ');
   const shownItems = LIST_NAMES.flatMap((listName) =>
     profile[listName].map((value) => ({ listName, value })),
   ).slice(0, Math.max(MAX_CHIP_COUNT, profile.avoidAllergenIds.length));
@@ -73,7 +73,7 @@ export function ProfileCard({ profile, name, onPress }: ProfileCardProps): React
             <Chip
               key={`${listName}:${value}`}
               size="small"
-              label={getItemName(listName, value)}
+              label={getAvoidedItemName(listName, value)}
               icon={AvoidFlag}
               colorPair={{ foreground: colors.textPrimary, container: colors.highlightContainer }}
             />

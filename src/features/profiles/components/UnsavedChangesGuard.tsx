@@ -5,7 +5,7 @@ import { DiscardGuard } from '@/components/DiscardGuard';
 
 interface UnsavedChangesGuardProps {
   isEnabled: boolean;
-  /** Holds the screen without a question, because the save either closes it or reports a failure. */
+  /** Blocks leaving without a prompt, because the save either closes the screen or reports a failure. */
   isSaving: boolean;
 }
 

@@ -21,7 +21,7 @@ interface ListField {
 
 /** One of the profile form's avoid lists. Several components may use the same list. */
 export function useListField(listName: keyof AvoidList): ListField {
-  const getItemName = useAvoidedItemName();
+  const getAvoidedItemName = useAvoidedItemName();
   const { getValues, setValue } = useFormContext<AvoidList>();
   const values: string[] = useWatch<AvoidList, keyof AvoidList>({ name: listName });
 
@@ -37,7 +37,7 @@ export function useListField(listName: keyof AvoidList): ListField {
   const items = values.map((value) => ({
     key: `${listName}:${value}`,
     value,
-    name: getItemName(listName, value),
+    name: getAvoidedItemName(listName, value),
     remove: () => toggleValue(value),
   }));
 

@@ -5,12 +5,13 @@ import { useShowSnackbar } from '@/components/snackbar/snackbarContext';
 import { playHaptic } from '@/device/haptics';
 import type { Profile } from '@/domain/profile/profile';
 import { useGoBack } from '@/hooks/useGoBack';
+import { useTimeout } from '@/hooks/useTimeout';
 import type { RootStackParamList } from '@/navigation/routes';
 import { useStores } from '@/stores/storesContext';
 
 import { type ProfileForm, useProfileForm } from './useProfileForm';
 
-/** Outlasts the screen transition. `autoFocus` would fire while the closing sheet still holds the focus. */
+/** Longer than the screen transition. `autoFocus` would fire while the closing sheet still holds the focus. */
 const FOCUS_DELAY_MS = 400;
 
 export interface ProfileEditor extends ProfileForm {
@@ -34,13 +35,7 @@ export function useProfileEditor(params: RootStackParamList['ProfileEditor']): P
   const isFinished = isDeleted || profileForm.saveStatus === 'saved';
 
   const { setFocus } = profileForm.form;
-  useEffect(() => {
-    if (!params?.focusesWeight) {
-      return undefined;
-    }
-    const timeout = setTimeout(() => setFocus('weightText'), FOCUS_DELAY_MS);
-    return () => clearTimeout(timeout);
-  }, [params?.focusesWeight, setFocus]);
+  useTimeout(() => setFocus('weightText'), params?.focusesWeight ? FOCUS_DELAY_MS : null);
 
   // An effect, so that the unsaved-changes guard is already off when the screen closes.
   const closeEditor = useEffectEvent(() => goBack());

@@ -10,9 +10,10 @@ import {
   type ProfileFormValues,
   toProfileFormValues,
 } from '@/domain/profile/profileForm';
+import { useRunExclusively } from '@/hooks/useRunExclusively';
 import { useStores } from '@/stores/storesContext';
 
-export type SaveStatus = 'idle' | 'saving' | 'saved' | 'failed';
+type SaveStatus = 'idle' | 'saving' | 'saved' | 'failed';
 
 export interface ProfileForm {
   form: UseFormReturn<ProfileFormValues, unknown, ProfileDetails>;
@@ -26,7 +27,7 @@ export function useProfileForm(profile: Profile | undefined): ProfileForm {
   const stores = useStores();
   const [saveStatus, setSaveStatus] = useState<SaveStatus>('idle');
   const profileIdRef = useRef(profile?.id);
-  const isSubmittingRef = useRef(false);
+  const runExclusively = useRunExclusively();
   const form = useForm({
     defaultValues: toProfileFormValues(profile ?? EMPTY_PROFILE_DETAILS),
     resolver: zodResolver(createProfileFormSchema({ isSelf: profile?.isSelf ?? false })),
@@ -44,11 +45,7 @@ export function useProfileForm(profile: Profile | undefined): ProfileForm {
     return profileIdRef.current;
   }
 
-  async function saveProfile(onSaved?: (profileId: string) => void): Promise<void> {
-    if (isSubmittingRef.current) {
-      return;
-    }
-    isSubmittingRef.current = true;
+  function saveProfile(onSaved?: (profileId: string) => void): Promise<void> {
     const submitForm = form.handleSubmit(async (details) => {
       setSaveStatus('saving');
       Keyboard.dismiss();
@@ -63,8 +60,7 @@ export function useProfileForm(profile: Profile | undefined): ProfileForm {
         setSaveStatus('failed');
       }
     });
-    await submitForm();
-    isSubmittingRef.current = false;
+    return runExclusively(submitForm);
   }
 
   return { form, saveStatus, saveProfile };

@@ -2,7 +2,6 @@ import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -12,6 +11,7 @@ import { TextField } from '@/components/TextField';
 import { UploadFailureNotice } from '@/components/UploadFailureNotice';
 import { UploadPreview } from '@/components/UploadPreview';
 import { getPart } from '@/domain/scanDraft/scanDraft';
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { useScanDraft, useScanDraftActions } from '@/hooks/useScanDraft';
 import { useTextLengthError } from '@/hooks/useTextLengthError';
 import { spacing } from '@/theme/tokens';
@@ -20,7 +20,7 @@ import type { ReportUpload } from '../hooks/useReport';
 
 export function ReportSheet({ report }: { report: ReportUpload }): ReactElement {
   const { t } = useTranslation();
-  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const isKeyboardVisible = useIsKeyboardVisible();
   const { crop, failure, sheetProps } = report;
 
   return (

@@ -28,8 +28,8 @@ function PurposeGroup({
   const { t } = useTranslation();
   const language = useLanguage();
   const isLargeText = useIsLargeText();
-  const isNarrow = useIsNarrowWindow();
-  const hasFullWidthChips = isLargeText || isNarrow;
+  const isNarrowWindow = useIsNarrowWindow();
+  const hasFullWidthChips = isLargeText || isNarrowWindow;
   const chips = <ChipList>{children}</ChipList>;
   return (
     <>

@@ -9,8 +9,8 @@ import type { AllergenMatch } from '@/domain/label/labelAnalysis';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useLanguage } from '@/i18n/useLanguage';
 
-import { useDescribeItem } from '../hooks/useDescribeItem';
 import { ItemTile } from './ItemTile';
+import { useDescribeItem } from '../hooks/useDescribeItem';
 
 /** The characters of a name and its tag that fit in one of two columns: ゼラチン and 推奨. */
 const MAX_HALF_WIDTH_LENGTH = 6;

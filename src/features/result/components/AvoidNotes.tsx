@@ -5,20 +5,20 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconText } from '@/components/IconText';
 import type { AvoidNote } from '@/domain/avoidList/findAvoidNotes';
-import { getAllergen, getAllergenName } from '@/domain/dictionary/allergens';
-import { getEntry, getEntryName } from '@/domain/dictionary/entries';
+import { getItemName } from '@/domain/dictionary/getItemName';
 import type { Language } from '@/domain/language';
+import { useFormatList } from '@/i18n/useFormatList';
 import { useLanguage } from '@/i18n/useLanguage';
 import { spacing } from '@/theme/tokens';
 
 function listAvoidedNames(note: AvoidNote, language: Language): string[] {
-  return note.type === 'relatedFood'
-    ? note.allergenIds.map((id) => getAllergenName(getAllergen(id), language))
-    : note.entryIds.map((id) => getEntryName(getEntry(id), language));
+  const itemIds = note.type === 'relatedFood' ? note.allergenIds : note.entryIds;
+  return itemIds.map((id) => getItemName(id, language));
 }
 
 export function AvoidNotes({ notes }: { notes: AvoidNote[] }): ReactElement | null {
   const { t } = useTranslation();
+  const formatList = useFormatList();
   const language = useLanguage();
   if (notes.length === 0) {
     return null;
@@ -36,7 +36,7 @@ export function AvoidNotes({ notes }: { notes: AvoidNote[] }): ReactElement | nu
         >
           {t(`result.notes.${note.type}`, {
             printedText: note.printedText,
-            names: listAvoidedNames(note, language).join(t('common.listSeparator')),
+            names: formatList(listAvoidedNames(note, language)),
           })}
         </IconText>
       ))}

@@ -6,13 +6,13 @@ import { AppText } from '@/components/AppText';
 import { Chip } from '@/components/Chip';
 import { ChipList } from '@/components/ChipList';
 import type { AvoidHit } from '@/domain/avoidList/avoidHit';
-import { getAllergen, getAllergenName } from '@/domain/dictionary/allergens';
-import { getEntry, getEntryName } from '@/domain/dictionary/entries';
+import { getItemName } from '@/domain/dictionary/getItemName';
 import type { Profile } from '@/domain/profile/profile';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useProfileNameOptions } from '@/hooks/useProfileNameOptions';
+import { useFormatList } from '@/i18n/useFormatList';
 import { useLanguage } from '@/i18n/useLanguage';
 import { createUseStyles } from '@/theme/createUseStyles';
 import { corners, LARGE_FONT_SCALE, spacing } from '@/theme/tokens';
@@ -28,6 +28,7 @@ export interface HitBannerProps {
 
 export function HitBanner({ profile, hits, onOpenCard }: HitBannerProps): ReactElement {
   const { t } = useTranslation();
+  const formatList = useFormatList();
   const language = useLanguage();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
@@ -41,16 +42,15 @@ export function HitBanner({ profile, hits, onOpenCard }: HitBannerProps): ReactE
     if (hit.type === 'word') {
       return hit.word;
     }
+    const name = getItemName(hit.id, language);
     if (hit.type === 'additive') {
-      const name = getEntryName(getEntry(hit.id), language);
       return hit.isCertain ? name : t('result.hitLabels.possible', { name });
     }
-    const name = getAllergenName(getAllergen(hit.id), language);
     const { matchType } = hit.match;
     return matchType === 'declared' ? name : t(`result.hitLabels.${matchType}`, { name });
   }
 
-  useAnnouncement([summary, ...hits.map(getHitLabel)].join(t('common.listSeparator')));
+  useAnnouncement(formatList([summary, ...hits.map(getHitLabel)]));
 
   const chips = (
     <ChipList>

@@ -12,17 +12,19 @@ import { getHoneySource } from '@/domain/dictionary/sources';
 import type { HoneyGuidance } from '@/domain/infant/findHoneyGuidance';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useProfiles } from '@/hooks/useProfiles';
+import { useFormatList } from '@/i18n/useFormatList';
 import { useLanguage } from '@/i18n/useLanguage';
 import { createUseStyles } from '@/theme/createUseStyles';
 import { spacing } from '@/theme/tokens';
 
 export function HoneyNotice({ guidance }: { guidance: HoneyGuidance }): ReactElement {
   const { t } = useTranslation();
+  const formatList = useFormatList();
   const language = useLanguage();
   const styles = useStyles();
   const { getProfileName } = useProfiles();
   const source = getHoneySource();
-  const names = guidance.infants.map(getProfileName).join(t('common.listSeparator'));
+  const names = formatList(guidance.infants.map(getProfileName));
   useAnnouncement(t('result.honey.title'));
 
   return (

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Chip } from '@/components/Chip';
 import { Touchable } from '@/components/Touchable';
-import { getAllergen, getAllergenName } from '@/domain/dictionary/allergens';
+import { getItemName } from '@/domain/dictionary/getItemName';
 import { MATCH_TYPE_ICONS } from '@/features/cards';
 import { useLanguage } from '@/i18n/useLanguage';
 import { createUseStyles } from '@/theme/createUseStyles';
@@ -13,8 +13,8 @@ import { getDashedOutline } from '@/theme/surfaces';
 import { useTheme } from '@/theme/theme';
 import { iconSizes, MIN_TOUCH_TARGET, spacing } from '@/theme/tokens';
 
-import { useDescribeItem } from '../hooks/useDescribeItem';
 import type { AllergenItemProps } from './AllergenTile';
+import { useDescribeItem } from '../hooks/useDescribeItem';
 
 export function IndirectAllergenRow({
   match,
@@ -26,7 +26,7 @@ export function IndirectAllergenRow({
   const styles = useStyles();
   const describeItem = useDescribeItem();
   const { allergenId, matchType, matchedText } = match;
-  const name = getAllergenName(getAllergen(allergenId), useLanguage());
+  const name = getItemName(allergenId, useLanguage());
   const reason = t(`cards.matchTypes.${matchType}`);
   const isRepeatedName = matchType === 'precautionary' && matchedText === name;
   const evidence = isRepeatedName ? t('result.allergens.precautionaryStatement') : matchedText;

@@ -15,7 +15,7 @@ interface ItemTileProps {
   tag?: ReactNode;
 }
 
-/** The face of an allergen's or an own word's tile. */
+/** The content of an allergen's or an own word's tile. */
 export function ItemTile({ name, printedText, isAvoided, tag }: ItemTileProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();

@@ -1,3 +1,4 @@
+import { isThisYear } from 'date-fns/isThisYear';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +8,7 @@ import { ScanThumbnail } from '@/components/ScanThumbnail';
 import { Touchable } from '@/components/Touchable';
 import type { Scan } from '@/domain/scan/scan';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useProductName } from '@/hooks/useProductName';
 import { useTitleVariant } from '@/hooks/useTitleVariant';
 import { useFormatDate } from '@/i18n/useFormatDate';
 import { spacing } from '@/theme/tokens';
@@ -27,9 +29,11 @@ export function ProductHeader({ scan, isSaved }: ProductHeaderProps): ReactEleme
   const isLargeText = useIsLargeText();
   const titleVariant = useTitleVariant();
   const [isRenaming, setIsRenaming] = useState(false);
-  const name = scan.productName ?? t('common.unnamedLabel');
-  const isThisYear = new Date(scan.createdAt).getFullYear() === new Date().getFullYear();
-  const time = formatDate(scan.createdAt, isThisYear ? 'monthDayTime' : 'fullDateTime');
+  const name = useProductName(scan);
+  const time = formatDate(
+    scan.createdAt,
+    isThisYear(scan.createdAt) ? 'monthDayTime' : 'fullDateTime',
+  );
 
   return (
     <View>

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
@@ -8,6 +8,7 @@ import { CancelButton } from '@/components/sheet/CancelButton';
 import { TextField } from '@/components/TextField';
 import { MAX_PRODUCT_NAME_LENGTH } from '@/domain/scan/productNameLimit';
 import type { Scan } from '@/domain/scan/scan';
+import { useTimeout } from '@/hooks/useTimeout';
 import { useStores } from '@/stores/storesContext';
 import { durationsMs } from '@/theme/tokens';
 
@@ -17,7 +18,7 @@ interface RenameSheetProps {
   onClose: () => void;
 }
 
-/** A stray tap on the scrim keeps the typed name for the next opening; only Cancel discards it. */
+/** A tap on the scrim keeps the typed name for the next opening; only Cancel discards it. */
 export function RenameSheet({ scan, isOpen, onClose }: RenameSheetProps): ReactElement {
   const { t } = useTranslation();
   const stores = useStores();
@@ -25,13 +26,7 @@ export function RenameSheet({ scan, isOpen, onClose }: RenameSheetProps): ReactE
   const inputRef = useRef<TextInput>(null);
 
   // `autoFocus` runs before Android focuses the sheet's window, and then opens no keyboard.
-  useEffect(() => {
-    if (!isOpen) {
-      return undefined;
-    }
-    const timeout = setTimeout(() => inputRef.current?.focus(), durationsMs.sheetIn);
-    return () => clearTimeout(timeout);
-  }, [isOpen]);
+  useTimeout(() => inputRef.current?.focus(), isOpen ? durationsMs.sheetIn : null);
 
   function closeWithoutDraft(): void {
     setDraftName(null);
@@ -63,7 +58,7 @@ export function RenameSheet({ scan, isOpen, onClose }: RenameSheetProps): ReactE
         value={draftName ?? scan.productName ?? ''}
         placeholder={t('common.unnamedLabel')}
         maxLength={MAX_PRODUCT_NAME_LENGTH}
-        returnKeyType="done"
+        enterKeyHint="done"
         onChangeText={setDraftName}
         onSubmitEditing={saveName}
       />

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Section } from '@/components/Section';
 import type { WordAvoidHit } from '@/domain/avoidList/avoidHit';
+import { useFormatList } from '@/i18n/useFormatList';
 import { spacing } from '@/theme/tokens';
 
 import { ItemTile } from './ItemTile';
@@ -12,15 +13,14 @@ import { useDescribeItem } from '../hooks/useDescribeItem';
 
 export function WordSection({ hits }: { hits: WordAvoidHit[] }): ReactElement {
   const { t } = useTranslation();
+  const formatList = useFormatList();
   const describeItem = useDescribeItem();
 
   return (
     <Section title={t('common.avoidWords')} caption={t('common.itemCount', { count: hits.length })}>
       <Card style={styles.card}>
         {hits.map(({ id, word, ingredients }) => {
-          const printedText = [...new Set(ingredients.map(({ text }) => text))].join(
-            t('common.listSeparator'),
-          );
+          const printedText = formatList([...new Set(ingredients.map(({ text }) => text))]);
           return (
             <View key={id} accessible aria-label={describeItem([word, printedText], true)}>
               <ItemTile isAvoided name={word} printedText={printedText} />

@@ -1,10 +1,10 @@
 import { type ReactElement, useEffect, useMemo } from 'react';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { ReadWarnings } from '@/components/ReadWarnings';
 import { analyzeLabel } from '@/domain/label/analyzeLabel';
 import { MAX_LABEL_TEXT_LENGTH } from '@/domain/label/labelTextLimit';
 import { getDraftText } from '@/domain/scanDraft/scanDraft';
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { useScanDraft, useScanDraftActions } from '@/hooks/useScanDraft';
 
 interface DraftWarningsProps {
@@ -22,7 +22,7 @@ export function DraftWarnings({
   const committedText = useScanDraft((draft) =>
     hidesWhileTyping && draft.committedText !== getDraftText(draft) ? '' : draft.committedText,
   );
-  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const isKeyboardVisible = useIsKeyboardVisible();
   const warnings = useMemo(() => {
     const isAnalyzable = committedText !== '' && committedText.length <= MAX_LABEL_TEXT_LENGTH;
     return isAnalyzable ? analyzeLabel(committedText).warnings : [];

@@ -3,15 +3,17 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { InlineNotice } from '@/components/InlineNotice';
-import { getAllergen, getAllergenName } from '@/domain/dictionary/allergens';
+import { getItemName } from '@/domain/dictionary/getItemName';
 import { findLostAllergenIds } from '@/domain/scanDraft/applyReadText';
 import { getPart, isBlankAfterRead } from '@/domain/scanDraft/scanDraft';
 import { useScanDraft, useScanDraftActions } from '@/hooks/useScanDraft';
+import { useFormatList } from '@/i18n/useFormatList';
 import { useLanguage } from '@/i18n/useLanguage';
 
-/** What went wrong with a part's latest read: it found nothing, or it lost an allergen. */
+/** Reports that a part's latest read found no text, or lacks an allergen of the earlier text. */
 export function PartNotices({ partId }: { partId: string }): ReactElement {
   const { t } = useTranslation();
+  const formatList = useFormatList();
   const language = useLanguage();
   const { restoreEarlierText } = useScanDraftActions();
   const { earlierText, committedText, hasFailedReread } = useScanDraft((draft) => {
@@ -26,7 +28,7 @@ export function PartNotices({ partId }: { partId: string }): ReactElement {
     () => (earlierText ? findLostAllergenIds(earlierText.text, committedText) : []),
     [earlierText, committedText],
   );
-  const names = lostAllergenIds.map((id) => getAllergenName(getAllergen(id), language));
+  const names = lostAllergenIds.map((id) => getItemName(id, language));
 
   return (
     <>
@@ -40,7 +42,7 @@ export function PartNotices({ partId }: { partId: string }): ReactElement {
       {names.length > 0 && (
         <InlineNotice
           icon={TextSearch}
-          title={t('review.lostAllergens.title', { names: names.join(t('common.listSeparator')) })}
+          title={t('review.lostAllergens.title', { names: formatList(names) })}
           detail={t('review.lostAllergens.detail')}
           action={{
             label: t('review.lostAllergens.restore'),

@@ -13,7 +13,7 @@ import { useTheme } from '@/theme/theme';
 
 const SKELETON_LINE_WIDTHS: DimensionValue[] = ['100%', '92%', '97%', '84%', '54%'];
 
-/** One part's heading and editable text. The unreadable panel takes its place after a failed read. */
+/** One part's heading and editable text. `UnreadablePanel` replaces it after a failed read. */
 export function PartTextSection({ partId }: { partId: string }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();

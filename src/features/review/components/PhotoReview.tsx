@@ -11,6 +11,7 @@ import { ScrollScreen } from '@/components/ScrollScreen';
 import { ConfirmationSheet } from '@/components/sheet/ConfirmationSheet';
 import { AiReadFailureNotice, AiReadSheet } from '@/features/aiRead';
 import { ReportSheet } from '@/features/report';
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useScanDraft } from '@/hooks/useScanDraft';
 import { spacing } from '@/theme/tokens';
@@ -30,12 +31,13 @@ import { usePhotoReview } from '../hooks/usePhotoReview';
 export function PhotoReview(): ReactElement {
   const { t } = useTranslation();
   const partIds = useScanDraft((draft) => draft.parts.map(({ id }) => id));
-  const isNarrow = useIsNarrowWindow();
+  const isNarrowWindow = useIsNarrowWindow();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const review = usePhotoReview();
-  const { aiRead, hasPhoto, isReading, isBlank, isKeyboardVisible, requestRead } = review;
+  const { aiRead, hasPhoto, isReading, isBlank, requestRead } = review;
   const hasSeveralParts = partIds.length > 1;
   // Above a small phone's keyboard, the footer would leave two lines of text.
-  const hasRoomForFooter = !(isNarrow && isKeyboardVisible);
+  const hasRoomForFooter = !(isNarrowWindow && isKeyboardVisible);
   const canRead = hasPhoto && !isReading;
   const aiReadNotice = aiRead.failure && <AiReadFailureNotice failure={aiRead.failure} />;
 

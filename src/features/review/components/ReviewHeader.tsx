@@ -2,10 +2,10 @@ import Check from 'lucide-react-native/icons/check';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { HeaderButton } from '@/components/HeaderButton';
 import { NavigationHeader } from '@/components/NavigationHeader';
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 
 /** Done replaces the action in `children` while typing, since a multiline field's return key adds a line. */
 export function ReviewHeader({
@@ -13,7 +13,7 @@ export function ReviewHeader({
   children,
 }: PropsWithChildren<{ title: string }>): ReactElement {
   const { t } = useTranslation();
-  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const isKeyboardVisible = useIsKeyboardVisible();
   const doneButton = (
     <HeaderButton
       variant="text"

@@ -7,8 +7,8 @@ import { getSelectedPart } from '@/domain/scanDraft/scanDraft';
 import { useScanDraft } from '@/hooks/useScanDraft';
 import { useStores } from '@/stores/storesContext';
 
-import { usePhotoViewSize } from '../hooks/usePhotoViewSize';
 import { CropEditor } from './CropEditor';
+import { usePhotoViewSize } from '../hooks/usePhotoViewSize';
 
 export const CROP_EDITOR_HEIGHT = 290;
 

@@ -2,12 +2,12 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { InlineNotice } from '@/components/InlineNotice';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { TextField } from '@/components/TextField';
 import { MAX_PRODUCT_NAME_LENGTH } from '@/domain/scan/productNameLimit';
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { useScanDraft, useScanDraftActions } from '@/hooks/useScanDraft';
 import { spacing } from '@/theme/tokens';
 
@@ -21,7 +21,7 @@ import { SeparatorKeys } from './SeparatorKeys';
 export function TypedReview(): ReactElement {
   const { t } = useTranslation();
   const isNewScan = useScanDraft((draft) => draft.savedScan === null);
-  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const isKeyboardVisible = useIsKeyboardVisible();
   const fieldRef = useRef<IngredientsFieldHandle>(null);
   const separatorKeys = (
     <SeparatorKeys onInsert={(character) => fieldRef.current?.insertText(character)} />
@@ -61,7 +61,7 @@ function ProductNameField(): ReactElement {
   return (
     <TextField
       label={t('review.typed.productName')}
-      returnKeyType="done"
+      enterKeyHint="done"
       maxLength={MAX_PRODUCT_NAME_LENGTH}
       value={productName}
       onChangeText={setProductName}

@@ -37,7 +37,7 @@ interface CropGesture {
   commitCrop: (crop: Rect) => void;
 }
 
-/** Runs on the UI thread. React hears of the crop only when the finger lifts. */
+/** Runs on the UI thread. `onCropChange` is called only when the gesture ends. */
 export function useCropGesture({
   initialCrop,
   imageSize,

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useShowSnackbar } from '@/components/snackbar/snackbarContext';
 import { getSelectedPart, hasManualEdits, isBlankAfterRead } from '@/domain/scanDraft/scanDraft';
@@ -15,11 +14,10 @@ import { useStores } from '@/stores/storesContext';
 type ReadMethod = 'device' | 'ai';
 
 /** The state of the selected photo, and the actions on it. */
-interface PhotoReview {
+interface PhotoReviewState {
   hasPhoto: boolean;
   isReading: boolean;
   isBlank: boolean;
-  isKeyboardVisible: boolean;
   aiRead: AiRead;
   report: ReportUpload;
   replaceSheetProps: { isOpen: boolean; onClose: () => void; onConfirm: () => void };
@@ -31,7 +29,7 @@ interface PhotoReview {
   addPhoto: () => void;
 }
 
-export function usePhotoReview(): PhotoReview {
+export function usePhotoReview(): PhotoReviewState {
   const { t } = useTranslation();
   const { scanDraft } = useStores();
   const { readPart, rotatePhoto, editText } = useScanDraftActions();
@@ -39,7 +37,6 @@ export function usePhotoReview(): PhotoReview {
   const showSnackbar = useShowSnackbar();
   const aiRead = useAiRead();
   const report = useReport();
-  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const [requestedMethod, setRequestedMethod] = useState<ReadMethod>('device');
   const [isConfirmingReplace, setIsConfirmingReplace] = useState(false);
 
@@ -70,7 +67,6 @@ export function usePhotoReview(): PhotoReview {
 
   return {
     ...partState,
-    isKeyboardVisible,
     aiRead,
     report,
     replaceSheetProps: {

@@ -69,7 +69,7 @@ function Shutter({ state, onPress }: { state: ShutterState; onPress: () => void 
       onPress={onPress}
     >
       <View style={[styles.shutterRing, state === 'starting' && styles.dimmed]}>
-        <View style={styles.shutterFace}>
+        <View style={styles.shutterCenter}>
           {state === 'busy' ? (
             <ActivityIndicator color={colors.onPrimary} />
           ) : (
@@ -122,7 +122,7 @@ const useStyles = createUseStyles(({ colors }) => ({
     borderColor: colors.primary,
     borderWidth: 3,
   },
-  shutterFace: {
+  shutterCenter: {
     ...corners.full,
     flex: 1,
     alignItems: 'center',

@@ -11,12 +11,13 @@ import type { Size } from '@/domain/image/geometry';
 import type { ImageFile } from '@/domain/image/imageFile';
 import type { ScanSource } from '@/domain/scan/scan';
 import type { DraftPhoto } from '@/domain/scanDraft/scanDraft';
+import { useRunExclusively } from '@/hooks/useRunExclusively';
 import { useServices } from '@/services/servicesContext';
 
 /** Leaves about 1,300 pixels across the frame guide: over 30 for each character of a 40-character line. */
 const MAX_PHOTO_EDGE_LENGTH = 2400;
 
-/** Keeps the shutter free for the next attempt. */
+/** Raises the snackbar above the shutter, which a retry needs. */
 const SNACKBAR_OFFSET = 114;
 
 export type OnPhoto = (source: ScanSource, photo: DraftPhoto) => void;
@@ -34,8 +35,7 @@ export function usePhotoCapture(onPhoto: OnPhoto, isCameraRunning: boolean): Pho
   const navigation = useNavigation();
   const showSnackbar = useShowSnackbar();
   const [isBusy, setIsBusy] = useState(false);
-  // The second press of a double tap can arrive before `isBusy` has rendered.
-  const isBusyRef = useRef(false);
+  const runExclusively = useRunExclusively();
   const rejectCaptureRef = useRef<(error: Error) => void>(null);
 
   // On Android, a capture never settles once its camera has unmounted.
@@ -45,11 +45,10 @@ export function usePhotoCapture(onPhoto: OnPhoto, isCameraRunning: boolean): Pho
     }
   }, [isCameraRunning]);
 
-  async function runExclusively(task: () => Promise<void>, failureMessage: string): Promise<void> {
-    if (isBusyRef.current || !navigation.isFocused()) {
+  async function runWithFeedback(task: () => Promise<void>, failureMessage: string): Promise<void> {
+    if (!navigation.isFocused()) {
       return;
     }
-    isBusyRef.current = true;
     setIsBusy(true);
     try {
       await task();
@@ -57,7 +56,6 @@ export function usePhotoCapture(onPhoto: OnPhoto, isCameraRunning: boolean): Pho
       playHaptic('error');
       showSnackbar({ message: failureMessage, extraOffset: SNACKBAR_OFFSET });
     }
-    isBusyRef.current = false;
     setIsBusy(false);
   }
 
@@ -104,7 +102,10 @@ export function usePhotoCapture(onPhoto: OnPhoto, isCameraRunning: boolean): Pho
   return {
     isBusy,
     capturePhoto: (camera, previewSize) =>
-      void runExclusively(() => takePicture(camera, previewSize), t('scan.captureFailed')),
-    choosePhoto: () => void runExclusively(pickFromLibrary, t('scan.photoUnreadable')),
+      void runExclusively(() =>
+        runWithFeedback(() => takePicture(camera, previewSize), t('scan.captureFailed')),
+      ),
+    choosePhoto: () =>
+      void runExclusively(() => runWithFeedback(pickFromLibrary, t('scan.photoUnreadable'))),
   };
 }

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { ListRowProps } from '@/components/ListRow';
 import { SwitchRow } from '@/components/SwitchRow';
+import { useSetting } from '@/hooks/useSetting';
 import { useUpdateSettings } from '@/hooks/useUpdateSettings';
-
-import { useSetting } from '../hooks/useSetting';
 
 export function AnalyticsSwitchRow(
   rowProps: Pick<ListRowProps, 'detail' | 'icon' | 'leading'>,

@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LANGUAGE_PREFERENCES, THEME_PREFERENCES } from '@/domain/settings/settings';
+import { useSetting } from '@/hooks/useSetting';
 import { useUpdateSettings } from '@/hooks/useUpdateSettings';
 
 import { OptionRow } from './OptionRow';
 import { SettingsGroup } from './SettingsGroup';
-import { useSetting } from '../hooks/useSetting';
 
 export function DisplayGroup(): ReactElement {
   const { t } = useTranslation();

@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useShowSnackbar } from '@/components/snackbar/snackbarContext';
 import type { TrackingStatus } from '@/domain/settings/settings';
 import { useIsAppActive } from '@/hooks/useIsAppActive';
+import { useSetting } from '@/hooks/useSetting';
 import { useUpdateSettings } from '@/hooks/useUpdateSettings';
 import { useServices } from '@/services/servicesContext';
 import type { TrackingPermission } from '@/services/tracking/trackingPermission';
-
-import { useSetting } from './useSetting';
 
 interface TrackingSetting {
   trackingStatus: TrackingStatus;
@@ -31,7 +30,7 @@ export function useTrackingStatus(permission: TrackingPermission): TrackingSetti
   }
 
   const refreshStatus = useEffectEvent(() => {
-    // The stored status stands when the system does not answer.
+    // The stored status is kept when `getStatus` rejects.
     permission.getStatus().then(storeStatus, () => undefined);
   });
   useEffect(() => {

@@ -14,24 +14,24 @@ import { corners, iconSizes, spacing } from '@/theme/tokens';
 
 const LONG_KATAKANA_PATTERN = /^[ァ-ー]{6,}$/;
 
-interface AllergenTileProps {
+interface AllergenCheckboxProps {
   name: string;
   icon: IconComponent;
   isAvoided: boolean;
   onPress: () => void;
 }
 
-export function AllergenTile({
+export function AllergenCheckbox({
   name,
   icon: Icon,
   isAvoided,
   onPress,
-}: AllergenTileProps): ReactElement {
+}: AllergenCheckboxProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   // In a narrow window, カシューナッツ fits one of three columns only in the smallest type.
-  const isNarrow = useIsNarrowWindow() && !isLargeText;
+  const usesSmallestType = useIsNarrowWindow() && !isLargeText;
 
   return (
     <Touchable
@@ -51,7 +51,7 @@ export function AllergenTile({
         strokeWidth={1.6}
       />
       <AppText
-        variant={isNarrow ? 'tag' : 'labelBold'}
+        variant={usesSmallestType ? 'tag' : 'labelBold'}
         align="center"
         style={LONG_KATAKANA_PATTERN.test(name) && styles.condensed}
       >

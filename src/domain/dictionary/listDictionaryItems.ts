@@ -1,7 +1,8 @@
-import { type DictionaryItem, searchDictionary } from '@/domain/dictionary/searchDictionary';
 import type { Language } from '@/domain/language';
+import { sortByKey } from '@/domain/text/sortByKey';
 
 import type { DictionaryScope } from './dictionaryFilter';
+import { type DictionaryItem, searchDictionary } from './searchDictionary';
 
 /** Locants and stereo prefixes, which chemical indexes ignore: L-Alanine sorts under A. */
 const NAME_PREFIX_PATTERN = /^(?:[^a-z]|[a-z]{1,2}-)+/;
@@ -11,15 +12,8 @@ function getEnglishSortKey(item: DictionaryItem): string {
   return englishName.toLowerCase().replace(NAME_PREFIX_PATTERN, '');
 }
 
-function sortByEnglishName(items: DictionaryItem[]): DictionaryItem[] {
-  return items
-    .map((item) => ({ item, key: getEnglishSortKey(item) }))
-    .sort((first, second) => Number(first.key > second.key) - Number(first.key < second.key))
-    .map(({ item }) => item);
-}
-
 /** Lists the best match first. A blank `query` lists the whole scope in the order of `language`. */
-export function listItems(
+export function listDictionaryItems(
   query: string,
   scope: DictionaryScope,
   language: Language,
@@ -27,5 +21,5 @@ export function listItems(
   const items = searchDictionary(query).filter(
     (item) => scope === 'everything' || item.type === 'entry',
   );
-  return query.trim() === '' && language === 'en' ? sortByEnglishName(items) : items;
+  return query.trim() === '' && language === 'en' ? sortByKey(items, getEnglishSortKey) : items;
 }

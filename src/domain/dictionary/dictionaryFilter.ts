@@ -1,5 +1,5 @@
-import { type Purpose, PURPOSES } from '@/domain/dictionary/purpose';
-import type { DictionaryItem } from '@/domain/dictionary/searchDictionary';
+import { type Purpose, PURPOSES } from './purpose';
+import type { DictionaryItem } from './searchDictionary';
 
 export type DictionaryScope = 'everything' | 'additives';
 

@@ -1,9 +1,9 @@
 import type { Language } from '@/domain/language';
 
-import { listItems } from '../listItems';
+import { listDictionaryItems } from '../listDictionaryItems';
 
 function listIdsInOrder(language: Language, itemIds: string[]) {
-  return listItems('', 'everything', language)
+  return listDictionaryItems('', 'everything', language)
     .map(({ id }) => id)
     .filter((id) => itemIds.includes(id));
 }
@@ -20,5 +20,5 @@ it('sorts DL-Alanine under A', () => {
 });
 
 it('keeps the best match of an English query first', () => {
-  expect(listItems('wheat', 'everything', 'en')[0]?.id).toBe('wheat');
+  expect(listDictionaryItems('wheat', 'everything', 'en')[0]?.id).toBe('wheat');
 });
