@@ -23,6 +23,11 @@
         display: flex;
         height: 100%;
       }
+      /* A covered screen keeps its size on a phone. Without one, FlashList mounts all of its rows. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       /* A browser mirrors the camera preview; a phone's rear camera does not. */
       video {
         transform: none !important;

@@ -26,7 +26,7 @@ test('an additive is looked up offline, given a guide and avoided', async ({ app
   await expect(app.getButton(/^はると/)).toContainText('アドバンテーム');
 });
 
-test('a list longer than one page scrolls to its last row', async ({ app }) => {
+test('a long list scrolls to its last row', async ({ app }) => {
   const { page } = app;
   await page.getByRole('radio', { name: '着色料' }).tap();
   await page.mouse.move(200, 500);

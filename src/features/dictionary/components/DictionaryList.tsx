@@ -1,6 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,9 +7,6 @@ import { Divider } from '@/components/Divider';
 import type { DictionaryItem } from '@/domain/dictionary/searchDictionary';
 import { createUseStyles } from '@/theme/createUseStyles';
 import { contentColumn, corners, spacing } from '@/theme/tokens';
-
-/** FlashList mounts every row of its data when it has no size, as under a covering screen. */
-const PAGE_SIZE = 60;
 
 export interface DictionaryListProps {
   items: DictionaryItem[];
@@ -22,25 +18,16 @@ export interface DictionaryListProps {
 export function DictionaryList({ items, renderRow, header }: DictionaryListProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const navigation = useNavigation();
   const listRef = useRef<FlashListRef<DictionaryItem>>(null);
-  const [paging, setPaging] = useState({ items, rowCount: PAGE_SIZE });
-  const rowCount = paging.items === items ? paging.rowCount : PAGE_SIZE;
 
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });
   }, [items]);
 
-  function loadNextPage(): void {
-    if (navigation.isFocused() && rowCount < items.length) {
-      setPaging({ items, rowCount: rowCount + PAGE_SIZE });
-    }
-  }
-
   return (
     <FlashList
       ref={listRef}
-      data={items.slice(0, rowCount)}
+      data={items}
       keyExtractor={(item) => item.id}
       getItemType={(item) => item.type}
       renderItem={({ item, index }) => (
@@ -58,8 +45,7 @@ export function DictionaryList({ items, renderRow, header }: DictionaryListProps
         </View>
       )}
       ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
-      onEndReached={loadNextPage}
-      onEndReachedThreshold={2}
+
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={() => Keyboard.dismiss()}

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { parseISO } from 'date-fns/parseISO';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import type { Scan } from '@/domain/scan/scan';
 import { useLocalDate } from '@/hooks/useClock';
 import { useFormatDate } from '@/i18n/useFormatDate';
 
+/** Bounds the grouping and the layout that each change of a long history repeats. */
 const PAGE_SIZE = 50;
 
 const DATE_PATTERNS = { thisYear: 'monthDay', otherYear: 'fullDate' } as const;
@@ -24,7 +24,6 @@ interface HistoryItems {
 export function useHistoryItems(scans: Scan[], isGroupedByDay: boolean): HistoryItems {
   const { t } = useTranslation();
   const formatDate = useFormatDate();
-  const isFocused = useIsFocused();
   const today = parseISO(useLocalDate());
   const [rowCount, setRowCount] = useState(PAGE_SIZE);
 
@@ -50,8 +49,7 @@ export function useHistoryItems(scans: Scan[], isGroupedByDay: boolean): History
         ? formatDate(createdAt, 'time')
         : formatDay(createdAt),
     showNextPage() {
-      // A covered list has no size, so it reports its end after every page.
-      if (isFocused && rowCount < scans.length) {
+      if (rowCount < scans.length) {
         setRowCount(rowCount + PAGE_SIZE);
       }
     },
