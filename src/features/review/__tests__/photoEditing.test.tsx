@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -128,6 +129,21 @@ it('shrinks the photo to its crop while the keyboard is open', async () => {
 
   expect(screen.getByRole('img')).toHaveStyle({ height: 120 });
   expect(field).toBeOnTheScreen();
+});
+
+it("hides Analyse above a narrow window's keyboard", async () => {
+  Dimensions.set({ window: { width: 320, height: 568, scale: 2, fontScale: 1 } });
+  await renderReview(FIRST_TEXT);
+
+  setIsKeyboardVisible(true);
+
+  expect(screen.queryByRole('button', { name: 'この内容で調べる' })).not.toBeOnTheScreen();
+});
+
+it('shows a read list without the line breaks of the pack', async () => {
+  await renderReview('原材料名 砂糖、全粉\n乳、食塩');
+
+  expect(screen.getByLabelText('読み取った文字')).toHaveDisplayValue('原材料名 砂糖、全粉乳、食塩');
 });
 
 it('updates the warnings when the keyboard closes without a blur', async () => {
