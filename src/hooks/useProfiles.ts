@@ -9,6 +9,8 @@ import { useUpdateSettings } from './useUpdateSettings';
 
 interface ProfileSelection {
   profiles: Profile[];
+  /** False while Me is the only profile. */
+  hasFamily: boolean;
   selectedProfile: Profile;
   selectProfile: (profileId: string) => void;
   getProfileName: (profile: Profile) => string;
@@ -23,6 +25,7 @@ export function useProfiles(): ProfileSelection {
 
   return {
     profiles,
+    hasFamily: profiles.length > 1,
     selectedProfile: profiles.find(({ id }) => id === selectedProfileId) ?? profiles[0],
     selectProfile: (profileId) => updateSettings({ selectedProfileId: profileId }),
     getProfileName: (profile) => profile.name || t('common.me'),

@@ -13,3 +13,6 @@ export const PURPOSES = [
 ] as const;
 
 export type Purpose = (typeof PURPOSES)[number];
+
+/** The additives under `other` share no purpose, so that group cannot be avoided as a whole. */
+export const AVOIDABLE_PURPOSES = PURPOSES.filter((purpose) => purpose !== 'other');

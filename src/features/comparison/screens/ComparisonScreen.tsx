@@ -24,7 +24,7 @@ const TABLE_ITEM_TYPES = ['allergen', 'word', 'additive'] as const;
 export function ComparisonScreen(): ReactElement {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
-  const { profiles } = useProfiles();
+  const { hasFamily } = useProfiles();
   const {
     hasBothProducts,
     products,
@@ -52,7 +52,7 @@ export function ComparisonScreen(): ReactElement {
         gap={spacing.md}
       >
         <UnreadableProfilesNotice />
-        {profiles.length > 1 && <ProfileSelector getHitCount={countAvoidedRows} />}
+        {hasFamily && <ProfileSelector getHitCount={countAvoidedRows} />}
         <View style={[styles.products, !isLargeText && styles.sideBySide]}>
           {products.map((product, index) => (
             <ProductCard

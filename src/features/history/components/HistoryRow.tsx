@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { AvoidFlag } from '@/components/AvoidFlag';
 import { IconText } from '@/components/IconText';
 import { RadioMark } from '@/components/RadioMark';
 import { ScanThumbnail } from '@/components/ScanThumbnail';
@@ -20,10 +19,10 @@ import { useProductName } from '@/hooks/useProductName';
 import { useFormatList } from '@/i18n/useFormatList';
 import { createUseStyles } from '@/theme/createUseStyles';
 import { getCardSurface, getEmphasizedOutline } from '@/theme/surfaces';
-import { useTheme } from '@/theme/theme';
-import { corners, iconSizes, spacing } from '@/theme/tokens';
+import { spacing } from '@/theme/tokens';
 
 import { historyRowLayout } from './historyRowLayout';
+import { HitCountBadge } from './HitCountBadge';
 
 interface HistoryRowProps {
   scan: Scan;
@@ -49,7 +48,6 @@ export const HistoryRow = memo(function HistoryRow({
 }: HistoryRowProps): ReactElement {
   const { t } = useTranslation();
   const formatList = useFormatList();
-  const { colors } = useTheme();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
 
@@ -122,14 +120,7 @@ export const HistoryRow = memo(function HistoryRow({
               </AppText>
             </View>
           )}
-          {hitCount > 0 && (
-            <View style={styles.hitCount}>
-              <AvoidFlag color={colors.onHighlight} size={iconSizes.tiny} />
-              <AppText variant="labelBold" color="onHighlight">
-                {hitCount}
-              </AppText>
-            </View>
-          )}
+          {hitCount > 0 && <HitCountBadge hitCount={hitCount} />}
         </View>
         {hasSaveFailed && (
           <IconText
@@ -162,13 +153,4 @@ const useStyles = createUseStyles(({ colors }) => ({
   counts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
   time: { flexShrink: 0, alignSelf: 'flex-start', paddingTop: 3 },
   match: { backgroundColor: colors.primaryContainer },
-  hitCount: {
-    ...corners.full,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 3,
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xxs,
-    backgroundColor: colors.highlight,
-  },
 }));

@@ -17,10 +17,10 @@ import { iconSizes, MIN_TOUCH_TARGET, spacing } from '@/theme/tokens';
 export function ProfileMenu(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { profiles, selectedProfile, selectProfile, getProfileName } = useProfiles();
+  const { profiles, hasFamily, selectedProfile, selectProfile, getProfileName } = useProfiles();
   const nameOptions = useProfileNameOptions(selectedProfile);
   const [isOpen, setIsOpen] = useState(false);
-  if (profiles.length === 1) {
+  if (!hasFamily) {
     return null;
   }
 

@@ -14,13 +14,15 @@ import { HistorySearchField } from '../components/HistorySearchField';
 import { SelectionFooter } from '../components/SelectionFooter';
 import { useHistoryScreen } from '../hooks/useHistoryScreen';
 
+const COMPARED_SCAN_COUNT = 2;
+
 export function HistoryScreen(): ReactElement {
   const { t } = useTranslation();
   const { status, scans, retryLoad, search, selection, openScan, openScanTab, openDictionary } =
     useHistoryScreen();
   const { selectedScanIds } = selection;
   const isSelecting = selectedScanIds !== null;
-  const canCompare = scans.length >= 2;
+  const canCompare = scans.length >= COMPARED_SCAN_COUNT;
 
   const listNotices = (
     <HistoryNotices>
@@ -82,7 +84,7 @@ export function HistoryScreen(): ReactElement {
       )}
       {isSelecting && (
         <SelectionFooter
-          isComplete={selectedScanIds.length === 2}
+          isComplete={selectedScanIds.length === COMPARED_SCAN_COUNT}
           onCompare={selection.openComparison}
         />
       )}

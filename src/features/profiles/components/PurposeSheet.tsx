@@ -7,15 +7,12 @@ import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { PurposeTile } from '@/components/PurposeTile';
 import { BottomSheet, type BottomSheetProps } from '@/components/sheet/BottomSheet';
-import { PURPOSES } from '@/domain/dictionary/purpose';
+import { AVOIDABLE_PURPOSES } from '@/domain/dictionary/purpose';
 import { PURPOSE_NAMES } from '@/domain/dictionary/purposeNames';
 import { useLanguage } from '@/i18n/useLanguage';
 
 import { FlagMark } from './FlagMark';
 import { useListField } from '../hooks/useListField';
-
-/** The additives under `other` share no purpose, so that group cannot be avoided as a whole. */
-const AVOIDABLE_PURPOSES = PURPOSES.filter((purpose) => purpose !== 'other');
 
 export function PurposeSheet(
   sheetProps: Pick<BottomSheetProps, 'isOpen' | 'onClose'>,

@@ -30,12 +30,12 @@ interface ResultState {
 export function useResult({ scan, analysis }: LoadedScan): ResultState {
   const navigation = useNavigation<RootNavigation>();
   const stores = useStores();
-  const { profiles, selectedProfile } = useProfiles();
+  const { profiles, hasFamily, selectedProfile } = useProfiles();
   const hits = useMemo(() => findAvoidHits(analysis, selectedProfile), [analysis, selectedProfile]);
 
   return {
     selectedProfile,
-    hasFamily: profiles.length > 1,
+    hasFamily,
     hits,
     hitIds: hits.map(({ id }) => id),
     notes: findAvoidNotes(analysis, selectedProfile),

@@ -6,9 +6,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import type { IconComponent } from '@/components/iconComponent';
+import { IconText } from '@/components/IconText';
 import { Touchable } from '@/components/Touchable';
-import { useTheme } from '@/theme/theme';
-import { iconSizes, MIN_TOUCH_TARGET, spacing } from '@/theme/tokens';
+import { MIN_TOUCH_TARGET, spacing } from '@/theme/tokens';
 
 interface ReviewLinksProps {
   onAddPhoto: () => void;
@@ -37,14 +37,12 @@ interface LinkProps {
   onPress: () => void;
 }
 
-function Link({ icon: Icon, label, onPress }: LinkProps): ReactElement {
-  const { colors } = useTheme();
+function Link({ icon, label, onPress }: LinkProps): ReactElement {
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.link}>
-      <Icon color={colors.primary} size={iconSizes.small} />
-      <AppText variant="labelBold" color="primary">
+      <IconText icon={icon} gap={spacing.xs} variant="labelBold" color="primary">
         {label}
-      </AppText>
+      </IconText>
     </Touchable>
   );
 }
@@ -57,10 +55,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-around',
     columnGap: spacing.md,
   },
-  link: {
-    minHeight: MIN_TOUCH_TARGET,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-  },
+  link: { minHeight: MIN_TOUCH_TARGET, justifyContent: 'center' },
 });

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import { AvoidFlag } from '@/components/AvoidFlag';
+import { IconText } from '@/components/IconText';
+import { createUseStyles } from '@/theme/createUseStyles';
+import { corners, spacing } from '@/theme/tokens';
+
+export function HitCountBadge({ hitCount }: { hitCount: number }): ReactElement {
+  const styles = useStyles();
+  return (
+    <IconText
+      icon={AvoidFlag}
+      iconSize="tiny"
+      gap={3}
+      variant="labelBold"
+      color="onHighlight"
+      style={styles.badge}
+    >
+      {hitCount}
+    </IconText>
+  );
+}
+
+const useStyles = createUseStyles(({ colors }) => ({
+  badge: {
+    ...corners.full,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xxs,
+    backgroundColor: colors.highlight,
+  },
+}));
