@@ -4,9 +4,9 @@ import { initialWindowMetrics } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { ButtonRow } from '@/components/ButtonRow';
-import { Section } from '@/components/Section';
+import { Button } from '@/components/buttons/Button';
+import { ButtonRow } from '@/components/buttons/ButtonRow';
+import { Section } from '@/components/layout/Section';
 import { lightColors } from '@/theme/colors';
 import { spacing } from '@/theme/tokens';
 

@@ -12,7 +12,7 @@ import { createUseStyles } from '@/theme/createUseStyles';
 import { corners, durationsMs, MIN_TOUCH_TARGET, spacing } from '@/theme/tokens';
 
 import { AppText } from './AppText';
-import { Touchable } from './Touchable';
+import { Touchable } from './buttons/Touchable';
 
 const CROSS_FADE = {
   transitionProperty: 'opacity',

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import { useStores } from '@/stores/storesContext';
 
-import { IconTile } from './IconTile';
+import { IconTile } from './icons/IconTile';
 
 export const SCAN_THUMBNAIL_SIZE = 56;
 

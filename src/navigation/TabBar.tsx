@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Animated, Platform, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Touchable } from '@/components/Touchable';
+import { Touchable } from '@/components/buttons/Touchable';
 import { createUseStyles } from '@/theme/createUseStyles';
 import { useTheme } from '@/theme/theme';
 import { corners, iconSizes, LARGE_FONT_SCALE, spacing } from '@/theme/tokens';

@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { ScrollScreen } from '@/components/ScrollScreen';
+import { Button } from '@/components/buttons/Button';
+import { ScrollScreen } from '@/components/layout/ScrollScreen';
+import { EmptyState } from '@/components/status/EmptyState';
 
 export function UnexpectedErrorScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
   const { t } = useTranslation();

@@ -10,7 +10,7 @@ import { advanceTime } from '@dev/testing/deviceState';
 import { FakeModal } from '@dev/testing/FakeModal';
 import { pressButton } from '@dev/testing/userActions';
 
-import { Button } from '../Button';
+import { Button } from '../buttons/Button';
 import { BottomSheet } from '../sheet/BottomSheet';
 
 function TwoSheets({ onFirstClosed }) {

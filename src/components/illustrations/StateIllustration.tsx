@@ -7,8 +7,8 @@ import { createUseStyles } from '@/theme/createUseStyles';
 import { useTheme } from '@/theme/theme';
 import { corners } from '@/theme/tokens';
 
-import type { IconComponent } from '../iconComponent';
 import { Magnifier } from './Magnifier';
+import type { IconComponent } from '../icons/iconComponent';
 
 export function StateIllustration({ icon: Icon }: { icon?: IconComponent }): ReactElement {
   const { colors } = useTheme();

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../Button';
+import { Button } from '../buttons/Button';
 
 interface CancelButtonProps {
   label?: string;

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { AppText } from '../AppText';
-import { Button } from '../Button';
-import type { IconComponent } from '../iconComponent';
 import { BottomSheet, type BottomSheetProps } from './BottomSheet';
 import { CancelButton } from './CancelButton';
 import { useActionAfterClose } from './useActionAfterClose';
+import { Button } from '../buttons/Button';
+import type { IconComponent } from '../icons/iconComponent';
 
 interface ConfirmationSheetProps extends Pick<
   BottomSheetProps,

@@ -2,10 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { playHaptic } from '@/device/haptics';
 
-import { ListCard } from '../ListCard';
-import { ListRow } from '../ListRow';
-import { RadioMark } from '../RadioMark';
 import { BottomSheet, type BottomSheetProps } from './BottomSheet';
+import { RadioMark } from '../icons/RadioMark';
+import { ListCard } from '../lists/ListCard';
+import { ListRow } from '../lists/ListRow';
 
 interface OptionSheetProps<Value extends string> extends Pick<
   BottomSheetProps,

@@ -14,8 +14,8 @@ import { createUseStyles } from '@/theme/createUseStyles';
 import { contentColumn, corners, spacing } from '@/theme/tokens';
 
 import { AppText } from '../AppText';
-import { IconButton } from '../IconButton';
 import { useSheetMotion } from './useSheetMotion';
+import { IconButton } from '../buttons/IconButton';
 
 export interface SheetPanelProps extends PropsWithChildren {
   isOpen: boolean;

@@ -7,8 +7,8 @@ import { createUseStyles } from '@/theme/createUseStyles';
 import { contentColumn, corners, spacing } from '@/theme/tokens';
 
 import { AppText } from '../AppText';
-import { TextLink } from '../TextLink';
 import { VisibleSnackbarContext } from './snackbarContext';
+import { TextLink } from '../buttons/TextLink';
 
 /** Above the tab bar, or a screen's pinned button. */
 const BOTTOM_OFFSET = 78;

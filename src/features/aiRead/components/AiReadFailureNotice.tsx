@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { UploadFailureNotice } from '@/components/UploadFailureNotice';
+import { UploadFailureNotice } from '@/components/upload/UploadFailureNotice';
 import type { UploadFailure } from '@/hooks/useCropUpload';
 
 export function AiReadFailureNotice({ failure }: { failure: UploadFailure }): ReactElement {

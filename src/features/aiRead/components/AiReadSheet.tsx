@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { IconTile } from '@/components/IconTile';
+import { Button } from '@/components/buttons/Button';
+import { IconTile } from '@/components/icons/IconTile';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
 import { CancelButton } from '@/components/sheet/CancelButton';
-import { UploadPreview } from '@/components/UploadPreview';
+import { UploadPreview } from '@/components/upload/UploadPreview';
 import { useServices } from '@/services/servicesContext';
 import { spacing } from '@/theme/tokens';
 

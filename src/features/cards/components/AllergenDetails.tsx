@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
-import { Chip } from '@/components/Chip';
-import { ChipList } from '@/components/ChipList';
-import { ListCard } from '@/components/ListCard';
-import { ListRow } from '@/components/ListRow';
-import { Section } from '@/components/Section';
+import { Chip } from '@/components/chips/Chip';
+import { ChipList } from '@/components/chips/ChipList';
+import { Section } from '@/components/layout/Section';
+import { ListCard } from '@/components/lists/ListCard';
+import { ListRow } from '@/components/lists/ListRow';
 import { ALLERGEN_MATCH_TYPES, type AllergenMatch } from '@/domain/label/labelAnalysis';
 import { useFormatList } from '@/i18n/useFormatList';
 

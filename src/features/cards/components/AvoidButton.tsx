@@ -2,8 +2,8 @@ import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AvoidFlag } from '@/components/AvoidFlag';
-import { Button } from '@/components/Button';
+import { Button } from '@/components/buttons/Button';
+import { AvoidFlag } from '@/components/icons/AvoidFlag';
 import { useShowSnackbar } from '@/components/snackbar/snackbarContext';
 import { playHaptic } from '@/device/haptics';
 import { useProfileNameOptions } from '@/hooks/useProfileNameOptions';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AvoidFlag } from '@/components/AvoidFlag';
-import { InlineNotice } from '@/components/InlineNotice';
+import { AvoidFlag } from '@/components/icons/AvoidFlag';
+import { InlineNotice } from '@/components/status/InlineNotice';
 import { getAdditiveAvoidance, listAvoidanceReasons } from '@/domain/avoidList/avoidedAdditives';
 import { useProfiles } from '@/hooks/useProfiles';
 import { useFormatList } from '@/i18n/useFormatList';

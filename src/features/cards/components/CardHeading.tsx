@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getAllergenIcon } from '@/components/allergenIcons/getAllergenIcon';
 import { AppText } from '@/components/AppText';
-import { IconTile } from '@/components/IconTile';
-import { PurposeTile } from '@/components/PurposeTile';
-import { TierTag } from '@/components/TierTag';
+import { TierTag } from '@/components/chips/TierTag';
+import { getAllergenIcon } from '@/components/icons/getAllergenIcon';
+import { IconTile } from '@/components/icons/IconTile';
+import { PurposeTile } from '@/components/icons/PurposeTile';
 import { PURPOSE_NAMES } from '@/domain/dictionary/purposeNames';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useLanguage } from '@/i18n/useLanguage';

@@ -2,7 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/IconButton';
+import { IconButton } from '@/components/buttons/IconButton';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
 import { getItemName } from '@/domain/dictionary/getItemName';
 import type { LabelAnalysis } from '@/domain/label/labelAnalysis';

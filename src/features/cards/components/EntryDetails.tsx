@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { InlineNotice } from '@/components/InlineNotice';
+import { InlineNotice } from '@/components/status/InlineNotice';
 import { getEntryName } from '@/domain/dictionary/entries';
 import { getIntakeGuide } from '@/domain/intakeGuide/getIntakeGuide';
 import { listCardSources } from '@/domain/result/listCardSources';

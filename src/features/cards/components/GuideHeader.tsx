@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
-import { Button } from '@/components/Button';
+import { Button } from '@/components/buttons/Button';
 import { useProfileNameOptions } from '@/hooks/useProfileNameOptions';
 import { spacing } from '@/theme/tokens';
 

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
-import { Divider } from '@/components/Divider';
+import { Card } from '@/components/layout/Card';
+import { Divider } from '@/components/layout/Divider';
 import type { IntakeGuide } from '@/domain/intakeGuide/intakeGuide';
 import { listComputableGuides } from '@/domain/intakeGuide/listComputableGuides';
 import { useIsLargeText } from '@/hooks/useIsLargeText';

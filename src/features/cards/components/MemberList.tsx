@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ListRow } from '@/components/ListRow';
-import { Section } from '@/components/Section';
+import { Section } from '@/components/layout/Section';
+import { ListRow } from '@/components/lists/ListRow';
 import type { DictionaryEntry } from '@/domain/dictionary/dictionaryEntry';
 import { getEntry, getEntryName } from '@/domain/dictionary/entries';
 import type { IntakeGuide, SubstanceGuide } from '@/domain/intakeGuide/intakeGuide';

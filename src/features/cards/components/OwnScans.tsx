@@ -1,10 +1,10 @@
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { InlineNotice } from '@/components/InlineNotice';
-import { ListRow } from '@/components/ListRow';
+import { Section } from '@/components/layout/Section';
+import { ListRow } from '@/components/lists/ListRow';
 import { ScanThumbnail } from '@/components/ScanThumbnail';
-import { Section } from '@/components/Section';
+import { InlineNotice } from '@/components/status/InlineNotice';
 import { findScansContaining } from '@/domain/history/findScansContaining';
 import type { Scan } from '@/domain/scan/scan';
 import { useIsLargeText } from '@/hooks/useIsLargeText';

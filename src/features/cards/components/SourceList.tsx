@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Section } from '@/components/Section';
-import { SourceLink } from '@/components/SourceLink';
+import { Section } from '@/components/layout/Section';
+import { SourceLink } from '@/components/lists/SourceLink';
 import type { Source } from '@/domain/dictionary/sources';
 import { useLanguage } from '@/i18n/useLanguage';
 

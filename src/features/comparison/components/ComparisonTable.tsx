@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { ListCard } from '@/components/ListCard';
-import { PurposeTile } from '@/components/PurposeTile';
-import { RadioMark } from '@/components/RadioMark';
-import { Touchable } from '@/components/Touchable';
+import { Touchable } from '@/components/buttons/Touchable';
+import { PurposeTile } from '@/components/icons/PurposeTile';
+import { RadioMark } from '@/components/icons/RadioMark';
+import { ListCard } from '@/components/lists/ListCard';
 import type { ComparedItem, ComparisonRow } from '@/domain/comparison/compareLabels';
 import { getItemName } from '@/domain/dictionary/getItemName';
 import { useFormatList } from '@/i18n/useFormatList';

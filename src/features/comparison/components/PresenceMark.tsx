@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { AvoidFlag } from '@/components/AvoidFlag';
+import { AvoidFlag } from '@/components/icons/AvoidFlag';
 import type { ComparisonCell } from '@/domain/comparison/compareLabels';
 import { createUseStyles } from '@/theme/createUseStyles';
 import { getDashedOutline } from '@/theme/surfaces';

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { AvoidFlag } from '@/components/AvoidFlag';
-import { RadioMark } from '@/components/RadioMark';
+import { Touchable } from '@/components/buttons/Touchable';
+import { AvoidFlag } from '@/components/icons/AvoidFlag';
+import { RadioMark } from '@/components/icons/RadioMark';
 import { ScanThumbnail } from '@/components/ScanThumbnail';
-import { Touchable } from '@/components/Touchable';
 import { findAvoidHits } from '@/domain/avoidList/findAvoidHits';
 import { countAvoidedItems } from '@/domain/profile/profile';
 import { useIsLargeText } from '@/hooks/useIsLargeText';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { RadioMark } from '@/components/RadioMark';
-import { ReadWarnings } from '@/components/ReadWarnings';
+import { RadioMark } from '@/components/icons/RadioMark';
+import { ReadWarnings } from '@/components/status/ReadWarnings';
 import { findAvoidNotes } from '@/domain/avoidList/findAvoidNotes';
 import { findHoneyGuidance } from '@/domain/infant/findHoneyGuidance';
 import { AvoidNotes, HoneyNotice } from '@/features/result';

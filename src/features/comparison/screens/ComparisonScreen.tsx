@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { DisclaimerFooter } from '@/components/DisclaimerFooter';
-import { EmptyState } from '@/components/EmptyState';
-import { NavigationHeader } from '@/components/NavigationHeader';
+import { DisclaimerFooter } from '@/components/layout/DisclaimerFooter';
+import { NavigationHeader } from '@/components/layout/NavigationHeader';
+import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { ProfileSelector } from '@/components/ProfileSelector';
-import { ScrollScreen } from '@/components/ScrollScreen';
+import { EmptyState } from '@/components/status/EmptyState';
 import { DictionaryCardSheet } from '@/features/cards';
 import { UnreadableProfilesNotice } from '@/features/profiles';
 import { useIsLargeText } from '@/hooks/useIsLargeText';

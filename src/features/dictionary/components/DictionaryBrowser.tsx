@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
-import { SearchField } from '@/components/SearchField';
+import { SearchField } from '@/components/fields/SearchField';
 import { type DictionaryFilter, FILTERS_BY_SCOPE } from '@/domain/dictionary/dictionaryFilter';
 import { contentColumn, spacing } from '@/theme/tokens';
 

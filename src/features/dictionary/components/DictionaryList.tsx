@@ -3,7 +3,7 @@ import { type ReactElement, useEffect, useRef } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Divider } from '@/components/Divider';
+import { Divider } from '@/components/layout/Divider';
 import type { DictionaryItem } from '@/domain/dictionary/searchDictionary';
 import { createUseStyles } from '@/theme/createUseStyles';
 import { contentColumn, corners, spacing } from '@/theme/tokens';

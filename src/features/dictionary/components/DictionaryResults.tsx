@@ -1,7 +1,7 @@
 import { memo, type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { InlineNotice } from '@/components/InlineNotice';
+import { InlineNotice } from '@/components/status/InlineNotice';
 import {
   type DictionaryFilter,
   type DictionaryScope,

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getAllergenIcon } from '@/components/allergenIcons/getAllergenIcon';
-import { IconTile } from '@/components/IconTile';
-import { ListRow, type ListRowProps } from '@/components/ListRow';
-import { PurposeTile } from '@/components/PurposeTile';
+import { getAllergenIcon } from '@/components/icons/getAllergenIcon';
+import { IconTile } from '@/components/icons/IconTile';
+import { PurposeTile } from '@/components/icons/PurposeTile';
+import { ListRow, type ListRowProps } from '@/components/lists/ListRow';
 import { type Allergen, getAllergenName } from '@/domain/dictionary/allergens';
 import type { DictionaryEntry } from '@/domain/dictionary/dictionaryEntry';
 import { getEntryName } from '@/domain/dictionary/entries';

@@ -2,8 +2,8 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { Chip } from '@/components/Chip';
-import { PURPOSE_ICONS } from '@/components/purposeIcons';
+import { Chip } from '@/components/chips/Chip';
+import { PURPOSE_ICONS } from '@/components/icons/purposeIcons';
 import { playHaptic } from '@/device/haptics';
 import { type DictionaryFilter, isPurposeFilter } from '@/domain/dictionary/dictionaryFilter';
 import { PURPOSE_NAMES } from '@/domain/dictionary/purposeNames';

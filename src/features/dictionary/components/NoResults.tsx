@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { EmptyState } from '@/components/EmptyState';
+import { EmptyState } from '@/components/status/EmptyState';
 import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { contentColumn, spacing } from '@/theme/tokens';
 

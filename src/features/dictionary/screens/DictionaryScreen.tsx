@@ -1,8 +1,8 @@
 import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NavigationHeader } from '@/components/NavigationHeader';
-import { Screen } from '@/components/Screen';
+import { NavigationHeader } from '@/components/layout/NavigationHeader';
+import { Screen } from '@/components/layout/Screen';
 import type { DictionaryItem } from '@/domain/dictionary/searchDictionary';
 import { DictionaryCardSheet } from '@/features/cards';
 import { useStores } from '@/stores/storesContext';

@@ -4,9 +4,9 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { HeaderButton } from '@/components/HeaderButton';
-import { IconButton } from '@/components/IconButton';
-import { TabHeader } from '@/components/TabHeader';
+import { HeaderButton } from '@/components/buttons/HeaderButton';
+import { IconButton } from '@/components/buttons/IconButton';
+import { TabHeader } from '@/components/layout/TabHeader';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 
 import type { ComparisonSelection } from '../hooks/useComparisonSelection';

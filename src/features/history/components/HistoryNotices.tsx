@@ -1,10 +1,9 @@
-import type { PropsWithChildren, ReactElement } from 'react';
-import { Children } from 'react';
+import { Children, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { InlineNotice } from '@/components/InlineNotice';
+import { InlineNotice } from '@/components/status/InlineNotice';
 import { useStores } from '@/stores/storesContext';
 import { contentColumn, spacing } from '@/theme/tokens';
 

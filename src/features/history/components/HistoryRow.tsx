@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { IconText } from '@/components/IconText';
-import { RadioMark } from '@/components/RadioMark';
+import { Touchable } from '@/components/buttons/Touchable';
+import { IconText } from '@/components/icons/IconText';
+import { RadioMark } from '@/components/icons/RadioMark';
 import { ScanThumbnail } from '@/components/ScanThumbnail';
-import { Touchable } from '@/components/Touchable';
 import { findAvoidHits } from '@/domain/avoidList/findAvoidHits';
 import { findSearchExcerpt } from '@/domain/history/findSearchExcerpt';
 import type { SearchTerm } from '@/domain/history/searchTerms';

@@ -3,7 +3,7 @@ import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SearchField } from '@/components/SearchField';
+import { SearchField } from '@/components/fields/SearchField';
 import { contentColumn, spacing } from '@/theme/tokens';
 
 const DEBOUNCE_DELAY_MS = 200;

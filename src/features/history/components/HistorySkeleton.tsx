@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/Card';
+import { Card } from '@/components/layout/Card';
 import { SCAN_THUMBNAIL_SIZE } from '@/components/ScanThumbnail';
-import { Skeleton } from '@/components/Skeleton';
+import { Skeleton } from '@/components/status/Skeleton';
 import { MIN_TOUCH_TARGET, spacing } from '@/theme/tokens';
 
 import { historyRowLayout } from './historyRowLayout';

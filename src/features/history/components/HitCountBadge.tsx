@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { AvoidFlag } from '@/components/AvoidFlag';
-import { IconText } from '@/components/IconText';
+import { AvoidFlag } from '@/components/icons/AvoidFlag';
+import { IconText } from '@/components/icons/IconText';
 import { createUseStyles } from '@/theme/createUseStyles';
 import { corners, spacing } from '@/theme/tokens';
 

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { IconTile } from '@/components/IconTile';
-import { StatusMessage } from '@/components/StatusMessage';
+import { Button } from '@/components/buttons/Button';
+import { IconTile } from '@/components/icons/IconTile';
+import { StatusMessage } from '@/components/status/StatusMessage';
 import { spacing } from '@/theme/tokens';
 
 interface NoSearchResultsProps {

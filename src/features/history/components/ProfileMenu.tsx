@@ -5,9 +5,9 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
-import { AvoidFlag } from '@/components/AvoidFlag';
+import { Touchable } from '@/components/buttons/Touchable';
+import { AvoidFlag } from '@/components/icons/AvoidFlag';
 import { OptionSheet } from '@/components/sheet/OptionSheet';
-import { Touchable } from '@/components/Touchable';
 import { useProfileNameOptions } from '@/hooks/useProfileNameOptions';
 import { useProfiles } from '@/hooks/useProfiles';
 import { useTheme } from '@/theme/theme';

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button } from '@/components/Button';
-import { Divider } from '@/components/Divider';
+import { Button } from '@/components/buttons/Button';
+import { Divider } from '@/components/layout/Divider';
 import { createUseStyles } from '@/theme/createUseStyles';
 import { contentColumn, spacing } from '@/theme/tokens';
 

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { InlineNotice } from '@/components/InlineNotice';
-import { Screen } from '@/components/Screen';
+import { Screen } from '@/components/layout/Screen';
+import { InlineNotice } from '@/components/status/InlineNotice';
 import { contentColumn } from '@/theme/tokens';
 
 import { HistoryHeader } from '../components/HistoryHeader';

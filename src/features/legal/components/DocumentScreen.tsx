@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
-import { NavigationHeader } from '@/components/NavigationHeader';
-import { ScrollScreen } from '@/components/ScrollScreen';
-import { Section } from '@/components/Section';
+import { Card } from '@/components/layout/Card';
+import { NavigationHeader } from '@/components/layout/NavigationHeader';
+import { ScrollScreen } from '@/components/layout/ScrollScreen';
+import { Section } from '@/components/layout/Section';
 import { spacing } from '@/theme/tokens';
 
 interface DocumentScreenProps {

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
-import { ListCard } from '@/components/ListCard';
-import { ListRow } from '@/components/ListRow';
-import { NavigationHeader } from '@/components/NavigationHeader';
-import { ScrollScreen } from '@/components/ScrollScreen';
-import { Section } from '@/components/Section';
-import { SourceLink } from '@/components/SourceLink';
+import { NavigationHeader } from '@/components/layout/NavigationHeader';
+import { ScrollScreen } from '@/components/layout/ScrollScreen';
+import { Section } from '@/components/layout/Section';
+import { ListCard } from '@/components/lists/ListCard';
+import { ListRow } from '@/components/lists/ListRow';
+import { SourceLink } from '@/components/lists/SourceLink';
 
 import { DICTIONARY_CREDITS, SOFTWARE_CREDITS } from '../credits';
 

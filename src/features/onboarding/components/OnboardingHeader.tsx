@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { IconButton } from '@/components/IconButton';
+import { IconButton } from '@/components/buttons/IconButton';
 import { AppMark } from '@/components/illustrations/AppMark';
 import { useGoBack } from '@/hooks/useGoBack';
 import { createUseStyles } from '@/theme/createUseStyles';

@@ -4,11 +4,11 @@ import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
-import { Chip } from '@/components/Chip';
-import { ChipList } from '@/components/ChipList';
+import { Chip } from '@/components/chips/Chip';
+import { ChipList } from '@/components/chips/ChipList';
+import { PURPOSE_ICONS } from '@/components/icons/purposeIcons';
 import { Magnifier } from '@/components/illustrations/Magnifier';
-import { PURPOSE_ICONS } from '@/components/purposeIcons';
+import { Card } from '@/components/layout/Card';
 import { findAvoidHits } from '@/domain/avoidList/findAvoidHits';
 import { getItemName } from '@/domain/dictionary/getItemName';
 import { analyzeLabel } from '@/domain/label/analyzeLabel';

@@ -3,7 +3,7 @@ import { useFormContext, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { Button } from '@/components/Button';
+import { Button } from '@/components/buttons/Button';
 import { DiscardChangesSheet } from '@/components/sheet/DiscardChangesSheet';
 
 /** Asks first when the form has unsaved input, so that a chosen allergen is not dropped unnoticed. */

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { ScrollScreen } from '@/components/ScrollScreen';
-import { Section } from '@/components/Section';
+import { Button } from '@/components/buttons/Button';
+import { ScrollScreen } from '@/components/layout/ScrollScreen';
+import { Section } from '@/components/layout/Section';
 import {
   AllergenPicker,
   NameAndWeightFields,

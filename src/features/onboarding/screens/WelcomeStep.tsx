@@ -5,11 +5,11 @@ import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { IconTile } from '@/components/IconTile';
-import { ListCard } from '@/components/ListCard';
-import { ListRow } from '@/components/ListRow';
-import { ScrollScreen } from '@/components/ScrollScreen';
+import { Button } from '@/components/buttons/Button';
+import { IconTile } from '@/components/icons/IconTile';
+import { ScrollScreen } from '@/components/layout/ScrollScreen';
+import { ListCard } from '@/components/lists/ListCard';
+import { ListRow } from '@/components/lists/ListRow';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { spacing } from '@/theme/tokens';
 

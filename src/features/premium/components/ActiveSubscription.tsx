@@ -2,12 +2,12 @@ import InfinityIcon from 'lucide-react-native/icons/infinity';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { ListCard } from '@/components/ListCard';
-import { ListRow } from '@/components/ListRow';
-import { NavigationHeader } from '@/components/NavigationHeader';
-import { ScrollScreen } from '@/components/ScrollScreen';
+import { Button } from '@/components/buttons/Button';
+import { NavigationHeader } from '@/components/layout/NavigationHeader';
+import { ScrollScreen } from '@/components/layout/ScrollScreen';
+import { ListCard } from '@/components/lists/ListCard';
+import { ListRow } from '@/components/lists/ListRow';
+import { EmptyState } from '@/components/status/EmptyState';
 import type { Entitlement } from '@/domain/billing/entitlement';
 import { getSubscriptionStatus } from '@/domain/billing/subscriptionStatus';
 import { useAnnouncement } from '@/hooks/useAnnouncement';

@@ -4,8 +4,8 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { IconComponent } from '@/components/iconComponent';
-import { InlineNotice } from '@/components/InlineNotice';
+import type { IconComponent } from '@/components/icons/iconComponent';
+import { InlineNotice } from '@/components/status/InlineNotice';
 
 import type { BillingNoticeType } from '../hooks/useBillingActions';
 

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
-import { Chip } from '@/components/Chip';
-import { ChipList } from '@/components/ChipList';
-import { PURPOSE_ICONS } from '@/components/purposeIcons';
+import { Chip } from '@/components/chips/Chip';
+import { ChipList } from '@/components/chips/ChipList';
+import { PURPOSE_ICONS } from '@/components/icons/purposeIcons';
+import { Card } from '@/components/layout/Card';
 import { ScanThumbnail } from '@/components/ScanThumbnail';
-import { Skeleton } from '@/components/Skeleton';
+import { Skeleton } from '@/components/status/Skeleton';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useProductName } from '@/hooks/useProductName';
 import { createUseStyles } from '@/theme/createUseStyles';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
 
-import { ListRow } from '@/components/ListRow';
+import { ListRow } from '@/components/lists/ListRow';
 import { useShowSnackbar } from '@/components/snackbar/snackbarContext';
 import { useTheme } from '@/theme/theme';
 import { iconSizes } from '@/theme/tokens';

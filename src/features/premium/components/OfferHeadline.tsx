@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { IconText } from '@/components/IconText';
+import { IconText } from '@/components/icons/IconText';
 import { createUseStyles } from '@/theme/createUseStyles';
 import { spacing } from '@/theme/tokens';
 

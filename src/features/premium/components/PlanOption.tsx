@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { RadioMark } from '@/components/RadioMark';
-import { Touchable } from '@/components/Touchable';
+import { Touchable } from '@/components/buttons/Touchable';
+import { RadioMark } from '@/components/icons/RadioMark';
 import type { Plan } from '@/domain/billing/plan';
 import { useFormatList } from '@/i18n/useFormatList';
 import { createUseStyles } from '@/theme/createUseStyles';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Skeleton } from '@/components/Skeleton';
+import { Skeleton } from '@/components/status/Skeleton';
 import { PLAN_IDS, type PlanId } from '@/domain/billing/entitlement';
 import type { Plans } from '@/domain/billing/plan';
 import { useIsLargeText } from '@/hooks/useIsLargeText';

@@ -6,11 +6,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import type { IconComponent } from '@/components/iconComponent';
-import { IconTile } from '@/components/IconTile';
-import { StatusMessage } from '@/components/StatusMessage';
+import { Button } from '@/components/buttons/Button';
+import type { IconComponent } from '@/components/icons/iconComponent';
+import { IconTile } from '@/components/icons/IconTile';
+import { Card } from '@/components/layout/Card';
+import { StatusMessage } from '@/components/status/StatusMessage';
 import { spacing } from '@/theme/tokens';
 
 import type { PlansErrorReason } from '../hooks/usePlans';

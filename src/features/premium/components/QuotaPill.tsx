@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Touchable } from '@/components/Touchable';
+import { Touchable } from '@/components/buttons/Touchable';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { fixedColors } from '@/theme/colors';
 import { useTheme } from '@/theme/theme';

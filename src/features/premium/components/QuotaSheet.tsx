@@ -5,13 +5,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { Button } from '@/components/Button';
-import { IconTile } from '@/components/IconTile';
-import { InlineNotice } from '@/components/InlineNotice';
-import { ListCard } from '@/components/ListCard';
-import { ListRow } from '@/components/ListRow';
+import { Button } from '@/components/buttons/Button';
+import { IconTile } from '@/components/icons/IconTile';
+import { ListCard } from '@/components/lists/ListCard';
+import { ListRow } from '@/components/lists/ListRow';
 import { BottomSheet, type BottomSheetProps } from '@/components/sheet/BottomSheet';
 import { useActionAfterClose } from '@/components/sheet/useActionAfterClose';
+import { InlineNotice } from '@/components/status/InlineNotice';
 import {
   DAILY_FREE_SCANS,
   getRemainingDailyCount,

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { TextLink } from '@/components/TextLink';
+import { TextLink } from '@/components/buttons/TextLink';
 import { CANCELLATION_NOTICE_HOURS } from '@/domain/billing/trial';
 import type { RootNavigation } from '@/navigation/routes';
 import { spacing } from '@/theme/tokens';

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { ListCard } from '@/components/ListCard';
-import { ListRow } from '@/components/ListRow';
+import { ListCard } from '@/components/lists/ListCard';
+import { ListRow } from '@/components/lists/ListRow';
 import { useTheme } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
 

@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
+import { Button } from '@/components/buttons/Button';
 import { AppMark } from '@/components/illustrations/AppMark';
+import { Card } from '@/components/layout/Card';
 import { getSubscriptionStatus } from '@/domain/billing/subscriptionStatus';
 import { useCurrentMinute } from '@/hooks/useClock';
 import { useIsLargeText } from '@/hooks/useIsLargeText';

@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
-import type { IconComponent } from '@/components/iconComponent';
-import { ListCard } from '@/components/ListCard';
-import { ListRow } from '@/components/ListRow';
+import type { IconComponent } from '@/components/icons/iconComponent';
+import { Card } from '@/components/layout/Card';
+import { ListCard } from '@/components/lists/ListCard';
+import { ListRow } from '@/components/lists/ListRow';
 import { getCancellationDeadline } from '@/domain/billing/trial';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import * as sectionModule from '@/components/Section';
+import * as sectionModule from '@/components/layout/Section';
 import { setSmallWindow } from '@dev/testing/deviceState';
 import { renderProfileEditor, saveProfile } from '@dev/testing/profileActions';
 import { performSystemBack } from '@dev/testing/systemBack';

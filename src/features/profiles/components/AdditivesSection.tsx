@@ -5,13 +5,13 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { ButtonRow } from '@/components/ButtonRow';
+import { Button } from '@/components/buttons/Button';
+import { ButtonRow } from '@/components/buttons/ButtonRow';
 
+import type { EditorNavigation } from '../editorRoutes';
 import { AvoidListSection } from './AvoidListSection';
 import { PurposeSheet } from './PurposeSheet';
 import { RemovableChipList } from './RemovableChipList';
-import type { EditorNavigation } from '../editorRoutes';
 import { useListField } from '../hooks/useListField';
 
 export function AdditivesSection(): ReactElement {

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { AvoidFlag } from '@/components/AvoidFlag';
-import type { IconComponent } from '@/components/iconComponent';
-import { Touchable } from '@/components/Touchable';
+import { Touchable } from '@/components/buttons/Touchable';
+import { AvoidFlag } from '@/components/icons/AvoidFlag';
+import type { IconComponent } from '@/components/icons/iconComponent';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { createUseStyles } from '@/theme/createUseStyles';

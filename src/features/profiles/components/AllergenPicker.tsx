@@ -3,9 +3,9 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getAllergenIcon } from '@/components/allergenIcons/getAllergenIcon';
-import { Chip } from '@/components/Chip';
-import { ChipList } from '@/components/ChipList';
+import { Chip } from '@/components/chips/Chip';
+import { ChipList } from '@/components/chips/ChipList';
+import { getAllergenIcon } from '@/components/icons/getAllergenIcon';
 import {
   type Allergen,
   type AllergenTier,

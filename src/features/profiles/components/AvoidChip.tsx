@@ -2,8 +2,8 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AvoidFlag } from '@/components/AvoidFlag';
-import { Chip } from '@/components/Chip';
+import { Chip } from '@/components/chips/Chip';
+import { AvoidFlag } from '@/components/icons/AvoidFlag';
 import { createUseStyles } from '@/theme/createUseStyles';
 import { getOutlinedSurface } from '@/theme/surfaces';
 import { useTheme } from '@/theme/theme';

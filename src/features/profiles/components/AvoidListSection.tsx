@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Section } from '@/components/Section';
+import { Section } from '@/components/layout/Section';
 import type { AvoidList } from '@/domain/profile/profile';
 
 interface AvoidListSectionProps extends PropsWithChildren {

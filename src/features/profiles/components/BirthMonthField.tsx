@@ -5,7 +5,7 @@ import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ListRow } from '@/components/ListRow';
+import { ListRow } from '@/components/lists/ListRow';
 import { parseBirthMonth } from '@/domain/profile/birthMonth';
 import type { ProfileFormValues } from '@/domain/profile/profileForm';
 import { useFormatDate } from '@/i18n/useFormatDate';

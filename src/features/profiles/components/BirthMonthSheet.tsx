@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
+import { Button } from '@/components/buttons/Button';
 import { BottomSheet, type BottomSheetProps } from '@/components/sheet/BottomSheet';
 
 import { MonthPicker } from './MonthPicker';

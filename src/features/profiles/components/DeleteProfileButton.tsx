@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/components/Avatar';
-import { Button } from '@/components/Button';
+import { Button } from '@/components/buttons/Button';
 import { ConfirmationSheet } from '@/components/sheet/ConfirmationSheet';
 import type { Profile } from '@/domain/profile/profile';
 

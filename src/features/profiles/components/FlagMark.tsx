@@ -2,7 +2,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AvoidFlag } from '@/components/AvoidFlag';
+import { AvoidFlag } from '@/components/icons/AvoidFlag';
 import { createUseStyles } from '@/theme/createUseStyles';
 import { useTheme } from '@/theme/theme';
 import { corners, iconSizes } from '@/theme/tokens';

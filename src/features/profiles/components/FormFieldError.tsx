@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FieldError } from '@/components/FieldError';
+import { FieldError } from '@/components/fields/FieldError';
 import { MAX_AVOID_WORD_COUNT, MAX_AVOID_WORD_LENGTH } from '@/domain/profile/avoidWords';
 import {
   MAX_NAME_LENGTH,

@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { IconButton } from '@/components/IconButton';
-import { Touchable } from '@/components/Touchable';
+import { IconButton } from '@/components/buttons/IconButton';
+import { Touchable } from '@/components/buttons/Touchable';
 import { playHaptic } from '@/device/haptics';
 import { isFutureMonth, parseBirthMonth, toBirthMonth } from '@/domain/profile/birthMonth';
 import { useAnnouncement } from '@/hooks/useAnnouncement';

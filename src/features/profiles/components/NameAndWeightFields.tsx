@@ -3,7 +3,7 @@ import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { TextField } from '@/components/TextField';
+import { TextField } from '@/components/fields/TextField';
 import type { ProfileFormValues } from '@/domain/profile/profileForm';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { spacing } from '@/theme/tokens';

@@ -5,10 +5,10 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
-import { AvoidFlag } from '@/components/AvoidFlag';
-import { Chip } from '@/components/Chip';
-import { ChipList } from '@/components/ChipList';
-import { Touchable } from '@/components/Touchable';
+import { Touchable } from '@/components/buttons/Touchable';
+import { Chip } from '@/components/chips/Chip';
+import { ChipList } from '@/components/chips/ChipList';
+import { AvoidFlag } from '@/components/icons/AvoidFlag';
 import { type AvoidList, countAvoidedItems, type Profile } from '@/domain/profile/profile';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';

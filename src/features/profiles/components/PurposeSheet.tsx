@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { ListCard } from '@/components/ListCard';
-import { ListRow } from '@/components/ListRow';
-import { PurposeTile } from '@/components/PurposeTile';
+import { Button } from '@/components/buttons/Button';
+import { PurposeTile } from '@/components/icons/PurposeTile';
+import { ListCard } from '@/components/lists/ListCard';
+import { ListRow } from '@/components/lists/ListRow';
 import { BottomSheet, type BottomSheetProps } from '@/components/sheet/BottomSheet';
 import { AVOIDABLE_PURPOSES } from '@/domain/dictionary/purpose';
 import { PURPOSE_NAMES } from '@/domain/dictionary/purposeNames';

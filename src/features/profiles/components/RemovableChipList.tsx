@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { ChipList } from '@/components/ChipList';
+import { ChipList } from '@/components/chips/ChipList';
 
 import { RemovableAvoidChip } from './AvoidChip';
 import type { ListFieldItem } from '../hooks/useListField';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { InlineNotice } from '@/components/InlineNotice';
+import { InlineNotice } from '@/components/status/InlineNotice';
 
 export function SaveFailedNotice(): ReactElement {
   const { t } = useTranslation();

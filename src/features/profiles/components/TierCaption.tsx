@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { TierTag } from '@/components/TierTag';
+import { TierTag } from '@/components/chips/TierTag';
 import type { AllergenTier } from '@/domain/dictionary/allergens';
 import { spacing } from '@/theme/tokens';
 

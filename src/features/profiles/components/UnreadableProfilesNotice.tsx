@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { InlineNotice } from '@/components/InlineNotice';
+import { InlineNotice } from '@/components/status/InlineNotice';
 import { useStores } from '@/stores/storesContext';
 
 interface UnreadableProfilesNoticeProps {

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { InputBox } from '@/components/InputBox';
+import { Button } from '@/components/buttons/Button';
+import { InputBox } from '@/components/fields/InputBox';
 import {
   appendAvoidWords,
   MAX_AVOID_WORD_COUNT,

@@ -1,6 +1,6 @@
 import { useController, useFormContext } from 'react-hook-form';
 
-import type { InputBoxProps } from '@/components/InputBox';
+import type { InputBoxProps } from '@/components/fields/InputBox';
 import type { ProfileFormValues } from '@/domain/profile/profileForm';
 
 type TextFieldName = 'name' | 'weightText' | 'pendingWordsText';

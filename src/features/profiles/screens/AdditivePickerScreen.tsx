@@ -2,9 +2,9 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { HeaderButton } from '@/components/HeaderButton';
-import { NavigationHeader } from '@/components/NavigationHeader';
-import { Screen } from '@/components/Screen';
+import { HeaderButton } from '@/components/buttons/HeaderButton';
+import { NavigationHeader } from '@/components/layout/NavigationHeader';
+import { Screen } from '@/components/layout/Screen';
 import { DictionaryBrowser, DictionaryRow } from '@/features/dictionary';
 import { useGoBack } from '@/hooks/useGoBack';
 

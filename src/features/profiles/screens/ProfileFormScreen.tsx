@@ -2,9 +2,9 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { HeaderButton } from '@/components/HeaderButton';
-import { NavigationHeader } from '@/components/NavigationHeader';
-import { ScrollScreen } from '@/components/ScrollScreen';
+import { HeaderButton } from '@/components/buttons/HeaderButton';
+import { NavigationHeader } from '@/components/layout/NavigationHeader';
+import { ScrollScreen } from '@/components/layout/ScrollScreen';
 
 import { AdditivesSection } from '../components/AdditivesSection';
 import { AllergenPicker } from '../components/AllergenPicker';

@@ -5,11 +5,11 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { IconButton } from '@/components/IconButton';
-import { IconText } from '@/components/IconText';
-import { ScrollScreen } from '@/components/ScrollScreen';
-import { TabHeader } from '@/components/TabHeader';
+import { Button } from '@/components/buttons/Button';
+import { IconButton } from '@/components/buttons/IconButton';
+import { IconText } from '@/components/icons/IconText';
+import { ScrollScreen } from '@/components/layout/ScrollScreen';
+import { TabHeader } from '@/components/layout/TabHeader';
 import { useProfiles } from '@/hooks/useProfiles';
 import type { TabScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme/tokens';

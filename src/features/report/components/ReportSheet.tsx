@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
+import { Button } from '@/components/buttons/Button';
+import { TextField } from '@/components/fields/TextField';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
 import { CancelButton } from '@/components/sheet/CancelButton';
-import { TextField } from '@/components/TextField';
-import { UploadFailureNotice } from '@/components/UploadFailureNotice';
-import { UploadPreview } from '@/components/UploadPreview';
+import { UploadFailureNotice } from '@/components/upload/UploadFailureNotice';
+import { UploadPreview } from '@/components/upload/UploadPreview';
 import { getPart } from '@/domain/scanDraft/scanDraft';
 import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { useScanDraft, useScanDraftActions } from '@/hooks/useScanDraft';

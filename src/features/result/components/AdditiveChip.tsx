@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Chip } from '@/components/Chip';
+import { Chip } from '@/components/chips/Chip';
 import type { AvoidHit } from '@/domain/avoidList/avoidHit';
 import { getEntry } from '@/domain/dictionary/entries';
 import type { AdditiveMatch } from '@/domain/label/labelAnalysis';

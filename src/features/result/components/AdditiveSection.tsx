@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
-import { ChipList } from '@/components/ChipList';
-import { Divider } from '@/components/Divider';
-import { PurposeTile } from '@/components/PurposeTile';
-import { Section } from '@/components/Section';
+import { ChipList } from '@/components/chips/ChipList';
+import { PurposeTile } from '@/components/icons/PurposeTile';
+import { Card } from '@/components/layout/Card';
+import { Divider } from '@/components/layout/Divider';
+import { Section } from '@/components/layout/Section';
 import type { AvoidHit } from '@/domain/avoidList/avoidHit';
 import type { Purpose } from '@/domain/dictionary/purpose';
 import { PURPOSE_NAMES } from '@/domain/dictionary/purposeNames';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { TierTag } from '@/components/TierTag';
-import { Touchable } from '@/components/Touchable';
+import { Touchable } from '@/components/buttons/Touchable';
+import { TierTag } from '@/components/chips/TierTag';
 import { getAllergen, getAllergenName } from '@/domain/dictionary/allergens';
 import type { AllergenMatch } from '@/domain/label/labelAnalysis';
 import { useIsLargeText } from '@/hooks/useIsLargeText';

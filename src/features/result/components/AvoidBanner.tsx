@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
+import { Button } from '@/components/buttons/Button';
 import { countAvoidedItems } from '@/domain/profile/profile';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useProfileNameOptions } from '@/hooks/useProfileNameOptions';

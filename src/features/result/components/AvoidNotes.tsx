@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconText } from '@/components/IconText';
+import { IconText } from '@/components/icons/IconText';
 import type { AvoidNote } from '@/domain/avoidList/findAvoidNotes';
 import { getItemName } from '@/domain/dictionary/getItemName';
 import type { Language } from '@/domain/language';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Chip } from '@/components/Chip';
-import { ChipList } from '@/components/ChipList';
+import { Chip } from '@/components/chips/Chip';
+import { ChipList } from '@/components/chips/ChipList';
 import type { AvoidHit } from '@/domain/avoidList/avoidHit';
 import { getItemName } from '@/domain/dictionary/getItemName';
 import type { Profile } from '@/domain/profile/profile';

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
-import { Divider } from '@/components/Divider';
-import { IconTile } from '@/components/IconTile';
-import { SourceLink } from '@/components/SourceLink';
+import { IconTile } from '@/components/icons/IconTile';
+import { Card } from '@/components/layout/Card';
+import { Divider } from '@/components/layout/Divider';
+import { SourceLink } from '@/components/lists/SourceLink';
 import { getHoneySource } from '@/domain/dictionary/sources';
 import type { HoneyGuidance } from '@/domain/infant/findHoneyGuidance';
 import { useAnnouncement } from '@/hooks/useAnnouncement';

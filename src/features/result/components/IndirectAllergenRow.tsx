@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Chip } from '@/components/Chip';
-import { Touchable } from '@/components/Touchable';
+import { Touchable } from '@/components/buttons/Touchable';
+import { Chip } from '@/components/chips/Chip';
 import { getItemName } from '@/domain/dictionary/getItemName';
 import { MATCH_TYPE_ICONS } from '@/features/cards';
 import { useLanguage } from '@/i18n/useLanguage';

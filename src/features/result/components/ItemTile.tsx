@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { AvoidFlag } from '@/components/AvoidFlag';
+import { AvoidFlag } from '@/components/icons/AvoidFlag';
 import { createUseStyles } from '@/theme/createUseStyles';
 import { useTheme } from '@/theme/theme';
 import { corners, iconSizes, spacing } from '@/theme/tokens';

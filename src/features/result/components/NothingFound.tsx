@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { IconText } from '@/components/IconText';
+import { IconText } from '@/components/icons/IconText';
 import { spacing } from '@/theme/tokens';
 
 export function NothingFound(): ReactElement {

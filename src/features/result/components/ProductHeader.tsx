@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { Touchable } from '@/components/buttons/Touchable';
 import { ScanThumbnail } from '@/components/ScanThumbnail';
-import { Touchable } from '@/components/Touchable';
 import type { Scan } from '@/domain/scan/scan';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useProductName } from '@/hooks/useProductName';

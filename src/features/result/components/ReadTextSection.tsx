@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
-import { Divider } from '@/components/Divider';
-import { Section } from '@/components/Section';
+import { Card } from '@/components/layout/Card';
+import { Divider } from '@/components/layout/Divider';
+import { Section } from '@/components/layout/Section';
 import { useTheme } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
 

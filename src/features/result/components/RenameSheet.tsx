@@ -2,10 +2,10 @@ import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
-import { Button } from '@/components/Button';
+import { Button } from '@/components/buttons/Button';
+import { TextField } from '@/components/fields/TextField';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
 import { CancelButton } from '@/components/sheet/CancelButton';
-import { TextField } from '@/components/TextField';
 import { MAX_PRODUCT_NAME_LENGTH } from '@/domain/scan/productNameLimit';
 import type { Scan } from '@/domain/scan/scan';
 import { useTimeout } from '@/hooks/useTimeout';

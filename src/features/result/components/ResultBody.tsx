@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { ButtonRow } from '@/components/ButtonRow';
-import { InlineNotice } from '@/components/InlineNotice';
+import { Button } from '@/components/buttons/Button';
+import { ButtonRow } from '@/components/buttons/ButtonRow';
 import { ProfileSelector } from '@/components/ProfileSelector';
-import { ReadWarnings } from '@/components/ReadWarnings';
+import { InlineNotice } from '@/components/status/InlineNotice';
+import { ReadWarnings } from '@/components/status/ReadWarnings';
 import { UnreadableProfilesNotice } from '@/features/profiles';
 import type { LoadedScan } from '@/hooks/useScan';
 import { spacing } from '@/theme/tokens';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SCAN_THUMBNAIL_SIZE } from '@/components/ScanThumbnail';
-import { Skeleton } from '@/components/Skeleton';
+import { Skeleton } from '@/components/status/Skeleton';
 import { spacing } from '@/theme/tokens';
 
 export function ResultSkeleton(): ReactElement {

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { Chip } from '@/components/Chip';
-import { ChipList } from '@/components/ChipList';
-import { ListCard } from '@/components/ListCard';
-import { ListRow } from '@/components/ListRow';
-import { Section } from '@/components/Section';
+import { Button } from '@/components/buttons/Button';
+import { Chip } from '@/components/chips/Chip';
+import { ChipList } from '@/components/chips/ChipList';
+import { Section } from '@/components/layout/Section';
+import { ListCard } from '@/components/lists/ListCard';
+import { ListRow } from '@/components/lists/ListRow';
 import type { LoadedScan } from '@/hooks/useScan';
 import { useTheme } from '@/theme/theme';
 

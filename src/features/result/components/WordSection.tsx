@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/Card';
-import { Section } from '@/components/Section';
+import { Card } from '@/components/layout/Card';
+import { Section } from '@/components/layout/Section';
 import type { WordAvoidHit } from '@/domain/avoidList/avoidHit';
 import { useFormatList } from '@/i18n/useFormatList';
 import { spacing } from '@/theme/tokens';

@@ -3,12 +3,12 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { DisclaimerFooter } from '@/components/DisclaimerFooter';
-import { EmptyState } from '@/components/EmptyState';
-import { HeaderButton } from '@/components/HeaderButton';
-import { NavigationHeader } from '@/components/NavigationHeader';
-import { ScrollScreen } from '@/components/ScrollScreen';
+import { Button } from '@/components/buttons/Button';
+import { HeaderButton } from '@/components/buttons/HeaderButton';
+import { DisclaimerFooter } from '@/components/layout/DisclaimerFooter';
+import { NavigationHeader } from '@/components/layout/NavigationHeader';
+import { ScrollScreen } from '@/components/layout/ScrollScreen';
+import { EmptyState } from '@/components/status/EmptyState';
 import { DictionaryCardSheet } from '@/features/cards';
 import { useScan } from '@/hooks/useScan';
 import type { RootScreenProps } from '@/navigation/routes';

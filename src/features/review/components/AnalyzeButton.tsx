@@ -2,8 +2,8 @@ import Search from 'lucide-react-native/icons/search';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { FieldError } from '@/components/FieldError';
+import { Button } from '@/components/buttons/Button';
+import { FieldError } from '@/components/fields/FieldError';
 import { ConfirmationSheet } from '@/components/sheet/ConfirmationSheet';
 import { canAnalyzeDraft, getDraftText, hasUnsentReport } from '@/domain/scanDraft/scanDraft';
 import { useScanDraft } from '@/hooks/useScanDraft';

@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useMemo } from 'react';
 
-import { ReadWarnings } from '@/components/ReadWarnings';
+import { ReadWarnings } from '@/components/status/ReadWarnings';
 import { analyzeLabel } from '@/domain/label/analyzeLabel';
 import { MAX_LABEL_TEXT_LENGTH } from '@/domain/label/labelTextLimit';
 import { getDraftText } from '@/domain/scanDraft/scanDraft';

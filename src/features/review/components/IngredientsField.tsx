@@ -2,7 +2,7 @@ import { type ReactElement, type Ref, useImperativeHandle, useRef, useState } fr
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
 
-import { TextField } from '@/components/TextField';
+import { TextField } from '@/components/fields/TextField';
 import { getSelectedPart } from '@/domain/scanDraft/scanDraft';
 import type { TextRange } from '@/domain/text/textRange';
 import { useScanDraft, useScanDraftActions } from '@/hooks/useScanDraft';

@@ -2,7 +2,7 @@ import TextSearch from 'lucide-react-native/icons/text-search';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { InlineNotice } from '@/components/InlineNotice';
+import { InlineNotice } from '@/components/status/InlineNotice';
 import { getItemName } from '@/domain/dictionary/getItemName';
 import { findLostAllergenIds } from '@/domain/scanDraft/applyReadText';
 import { getPart, isBlankAfterRead } from '@/domain/scanDraft/scanDraft';

@@ -3,10 +3,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, type DimensionValue, StyleSheet } from 'react-native';
 
-import { Card } from '@/components/Card';
-import { InputBox } from '@/components/InputBox';
-import { Section } from '@/components/Section';
-import { Skeleton } from '@/components/Skeleton';
+import { InputBox } from '@/components/fields/InputBox';
+import { Card } from '@/components/layout/Card';
+import { Section } from '@/components/layout/Section';
+import { Skeleton } from '@/components/status/Skeleton';
 import { getPart, getPhotoPartIds, isBlankAfterRead } from '@/domain/scanDraft/scanDraft';
 import { useScanDraft, useScanDraftActions } from '@/hooks/useScanDraft';
 import { useTheme } from '@/theme/theme';

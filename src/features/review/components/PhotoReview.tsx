@@ -4,10 +4,10 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { ButtonRow } from '@/components/ButtonRow';
-import { IconButton } from '@/components/IconButton';
-import { ScrollScreen } from '@/components/ScrollScreen';
+import { Button } from '@/components/buttons/Button';
+import { ButtonRow } from '@/components/buttons/ButtonRow';
+import { IconButton } from '@/components/buttons/IconButton';
+import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { ConfirmationSheet } from '@/components/sheet/ConfirmationSheet';
 import { AiReadFailureNotice, AiReadSheet } from '@/features/aiRead';
 import { ReportSheet } from '@/features/report';

@@ -4,9 +4,9 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip } from '@/components/Chip';
-import { ChipList } from '@/components/ChipList';
-import { IconButton } from '@/components/IconButton';
+import { IconButton } from '@/components/buttons/IconButton';
+import { Chip } from '@/components/chips/Chip';
+import { ChipList } from '@/components/chips/ChipList';
 import { ConfirmationSheet } from '@/components/sheet/ConfirmationSheet';
 import { playHaptic } from '@/device/haptics';
 import { getPhotoPartIds } from '@/domain/scanDraft/scanDraft';

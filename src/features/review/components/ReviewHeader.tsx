@@ -3,8 +3,8 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { HeaderButton } from '@/components/HeaderButton';
-import { NavigationHeader } from '@/components/NavigationHeader';
+import { HeaderButton } from '@/components/buttons/HeaderButton';
+import { NavigationHeader } from '@/components/layout/NavigationHeader';
 import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 
 /** Done replaces the action in `children` while typing, since a multiline field's return key adds a line. */

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import type { IconComponent } from '@/components/iconComponent';
-import { IconText } from '@/components/IconText';
-import { Touchable } from '@/components/Touchable';
+import { Touchable } from '@/components/buttons/Touchable';
+import type { IconComponent } from '@/components/icons/iconComponent';
+import { IconText } from '@/components/icons/IconText';
 import { MIN_TOUCH_TARGET, spacing } from '@/theme/tokens';
 
 interface ReviewLinksProps {

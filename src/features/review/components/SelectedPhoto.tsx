@@ -2,7 +2,7 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { InlineNotice } from '@/components/InlineNotice';
+import { InlineNotice } from '@/components/status/InlineNotice';
 import { getSelectedPart } from '@/domain/scanDraft/scanDraft';
 import { useScanDraft } from '@/hooks/useScanDraft';
 import { useStores } from '@/stores/storesContext';

@@ -3,9 +3,9 @@ import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { InlineNotice } from '@/components/InlineNotice';
-import { ScrollScreen } from '@/components/ScrollScreen';
-import { TextField } from '@/components/TextField';
+import { TextField } from '@/components/fields/TextField';
+import { ScrollScreen } from '@/components/layout/ScrollScreen';
+import { InlineNotice } from '@/components/status/InlineNotice';
 import { MAX_PRODUCT_NAME_LENGTH } from '@/domain/scan/productNameLimit';
 import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { useScanDraft, useScanDraftActions } from '@/hooks/useScanDraft';

@@ -7,10 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { IconTile } from '@/components/IconTile';
-import { ListCard } from '@/components/ListCard';
-import { ListRow } from '@/components/ListRow';
+import { Button } from '@/components/buttons/Button';
+import { IconTile } from '@/components/icons/IconTile';
+import { ListCard } from '@/components/lists/ListCard';
+import { ListRow } from '@/components/lists/ListRow';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTitleVariant } from '@/hooks/useTitleVariant';
 import { spacing } from '@/theme/tokens';

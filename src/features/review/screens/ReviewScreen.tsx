@@ -2,11 +2,11 @@ import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { NavigationHeader } from '@/components/NavigationHeader';
-import { ScrollScreen } from '@/components/ScrollScreen';
-import { Skeleton } from '@/components/Skeleton';
+import { Button } from '@/components/buttons/Button';
+import { NavigationHeader } from '@/components/layout/NavigationHeader';
+import { ScrollScreen } from '@/components/layout/ScrollScreen';
+import { EmptyState } from '@/components/status/EmptyState';
+import { Skeleton } from '@/components/status/Skeleton';
 import { isTypedPart } from '@/domain/scanDraft/scanDraft';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useScanDraft } from '@/hooks/useScanDraft';

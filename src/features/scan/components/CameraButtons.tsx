@@ -3,7 +3,7 @@ import Flashlight from 'lucide-react-native/icons/flashlight';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/IconButton';
+import { IconButton } from '@/components/buttons/IconButton';
 import { type ColorPair, fixedColors } from '@/theme/colors';
 
 import { TOP_BAR_BUTTON_COLORS } from './CaptureTopBar';

@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import type { IconComponent } from '@/components/iconComponent';
-import { Touchable } from '@/components/Touchable';
+import { Touchable } from '@/components/buttons/Touchable';
+import type { IconComponent } from '@/components/icons/iconComponent';
 import { createUseStyles } from '@/theme/createUseStyles';
 import { getOutlinedSurface } from '@/theme/surfaces';
 import { useTheme } from '@/theme/theme';

@@ -1,7 +1,7 @@
 import type { CameraView } from 'expo-camera';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 
-import { ScrollScreen } from '@/components/ScrollScreen';
+import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import type { Size } from '@/domain/image/geometry';
 
 import { CameraUnavailable } from './CameraUnavailable';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path, Rect, Text } from 'react-native-svg';
 
-import { IconText } from '@/components/IconText';
+import { IconText } from '@/components/icons/IconText';
 import { fixedColors } from '@/theme/colors';
 import { corners, spacing } from '@/theme/tokens';
 import { fontFamilies } from '@/theme/typography';

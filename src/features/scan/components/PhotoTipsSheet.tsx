@@ -5,10 +5,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { IconTile } from '@/components/IconTile';
-import { ListCard } from '@/components/ListCard';
-import { ListRow } from '@/components/ListRow';
+import { Button } from '@/components/buttons/Button';
+import { IconTile } from '@/components/icons/IconTile';
+import { ListCard } from '@/components/lists/ListCard';
+import { ListRow } from '@/components/lists/ListRow';
 import { BottomSheet, type BottomSheetProps } from '@/components/sheet/BottomSheet';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { spacing } from '@/theme/tokens';

@@ -3,7 +3,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/IconButton';
+import { IconButton } from '@/components/buttons/IconButton';
 import type { ScanSource } from '@/domain/scan/scan';
 import type { DraftPhoto } from '@/domain/scanDraft/scanDraft';
 import { QuotaExhaustedCard, QuotaPill, useScanAllowance } from '@/features/premium';

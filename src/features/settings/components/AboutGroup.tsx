@@ -7,7 +7,7 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '@/components/ListRow';
+import { ListRow } from '@/components/lists/ListRow';
 import { getListedAdditiveCount } from '@/domain/dictionary/entries';
 import { DICTIONARY_VERSION } from '@/domain/dictionary/version';
 import type { RootNavigation } from '@/navigation/routes';

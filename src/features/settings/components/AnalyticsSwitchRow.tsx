@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ListRowProps } from '@/components/ListRow';
-import { SwitchRow } from '@/components/SwitchRow';
+import type { ListRowProps } from '@/components/lists/ListRow';
+import { SwitchRow } from '@/components/lists/SwitchRow';
 import { useSetting } from '@/hooks/useSetting';
 import { useUpdateSettings } from '@/hooks/useUpdateSettings';
 

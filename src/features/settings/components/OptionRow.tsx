@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
-import type { IconComponent } from '@/components/iconComponent';
-import { ListRow } from '@/components/ListRow';
+import type { IconComponent } from '@/components/icons/iconComponent';
+import { ListRow } from '@/components/lists/ListRow';
 import { OptionSheet } from '@/components/sheet/OptionSheet';
 
 interface OptionRowProps<Value extends string> {

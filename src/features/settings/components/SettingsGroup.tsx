@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { ListCard } from '@/components/ListCard';
+import { ListCard } from '@/components/lists/ListCard';
 import { spacing } from '@/theme/tokens';
 
 interface SettingsGroupProps extends PropsWithChildren {

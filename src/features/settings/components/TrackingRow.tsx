@@ -2,7 +2,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '@/components/ListRow';
+import { ListRow } from '@/components/lists/ListRow';
 import type { TrackingPermission } from '@/services/tracking/trackingPermission';
 
 import { useTrackingStatus } from '../hooks/useTrackingStatus';

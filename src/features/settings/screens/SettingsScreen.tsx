@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
-import { NavigationHeader } from '@/components/NavigationHeader';
-import { ScrollScreen } from '@/components/ScrollScreen';
+import { NavigationHeader } from '@/components/layout/NavigationHeader';
+import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { SubscriptionSection } from '@/features/premium';
 import { useServices } from '@/services/servicesContext';
 import { spacing } from '@/theme/tokens';

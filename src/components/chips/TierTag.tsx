@@ -6,7 +6,7 @@ import type { Allergen } from '@/domain/dictionary/allergens';
 import { createUseStyles } from '@/theme/createUseStyles';
 import { corners } from '@/theme/tokens';
 
-import { AppText } from './AppText';
+import { AppText } from '../AppText';
 
 export function TierTag({ tier }: Pick<Allergen, 'tier'>): ReactElement {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { spacing } from '@/theme/tokens';
 
-import { IconText } from './IconText';
+import { IconText } from '../icons/IconText';
 
 export function FieldError({ message }: { message: string }): ReactElement {
   useAnnouncement(message);

@@ -9,8 +9,8 @@ import Shrimp from 'lucide-react-native/icons/shrimp';
 import Utensils from 'lucide-react-native/icons/utensils';
 import Wheat from 'lucide-react-native/icons/wheat';
 
-import type { IconComponent } from '../iconComponent';
 import { createLineIcon } from './createLineIcon';
+import type { IconComponent } from './iconComponent';
 
 const cashew: LucideIconNode[] = [
   [

@@ -6,9 +6,9 @@ import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTheme } from '@/theme/theme';
 import { iconSizes, spacing } from '@/theme/tokens';
 
-import { AppText } from './AppText';
-import type { IconComponent } from './iconComponent';
-import { Touchable } from './Touchable';
+import { AppText } from '../AppText';
+import { Touchable } from '../buttons/Touchable';
+import type { IconComponent } from '../icons/iconComponent';
 
 export interface ListRowProps extends Pick<
   AccessibilityProps,

@@ -12,10 +12,10 @@ import type { ColorPair } from '@/theme/colors';
 import { useTheme } from '@/theme/theme';
 import { corners, iconSizes, MIN_TOUCH_TARGET, spacing } from '@/theme/tokens';
 
-import { AppText } from './AppText';
-import { AvoidFlag } from './AvoidFlag';
-import type { IconComponent } from './iconComponent';
-import { Touchable } from './Touchable';
+import { AppText } from '../AppText';
+import { Touchable } from '../buttons/Touchable';
+import { AvoidFlag } from '../icons/AvoidFlag';
+import type { IconComponent } from '../icons/iconComponent';
 
 const SIZES = {
   regular: { minHeight: 36, paddingHorizontal: spacing.md, iconSize: 15, textVariant: 'bodyBold' },

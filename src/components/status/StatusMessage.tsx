@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { spacing } from '@/theme/tokens';
 
-import { AppText } from './AppText';
+import { AppText } from '../AppText';
 
 interface StatusMessageProps {
   title: string;

@@ -7,9 +7,9 @@ import { useTheme } from '@/theme/theme';
 import { corners, iconSizes, MAX_FONT_SCALE, MIN_TOUCH_TARGET, spacing } from '@/theme/tokens';
 import { typography } from '@/theme/typography';
 
-import { AppText } from './AppText';
-import type { IconComponent } from './iconComponent';
+import { AppText } from '../AppText';
 import { Touchable } from './Touchable';
+import type { IconComponent } from '../icons/iconComponent';
 
 /** The largest body text. At this size, ten characters still fit on a button's line. */
 const MAX_LABEL_FONT_SIZE = typography.body.fontSize * MAX_FONT_SCALE;

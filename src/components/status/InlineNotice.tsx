@@ -8,9 +8,9 @@ import type { ColorPair } from '@/theme/colors';
 import { useTheme } from '@/theme/theme';
 import { corners, iconSizes, spacing } from '@/theme/tokens';
 
-import { AppText } from './AppText';
-import type { IconComponent } from './iconComponent';
-import { TextLink } from './TextLink';
+import { AppText } from '../AppText';
+import { TextLink } from '../buttons/TextLink';
+import type { IconComponent } from '../icons/iconComponent';
 
 interface InlineNoticeProps {
   title: string;

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme/tokens';
 
-import { AppText } from './AppText';
+import { AppText } from '../AppText';
 import { FieldError } from './FieldError';
 import { InputBox, type InputBoxProps } from './InputBox';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { LARGE_FONT_SCALE } from '@/theme/tokens';
 
-import { IconText } from './IconText';
+import { IconText } from '../icons/IconText';
 
 export function DisclaimerFooter(): ReactElement {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { headerRow } from '@/theme/tokens';
 
-import { AppText } from './AppText';
+import { AppText } from '../AppText';
 
 interface TabHeaderProps {
   title: string;

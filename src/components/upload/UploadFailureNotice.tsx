@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { UploadFailure } from '@/hooks/useCropUpload';
 
-import { InlineNotice } from './InlineNotice';
+import { InlineNotice } from '../status/InlineNotice';
 
 interface UploadFailureNoticeProps {
   failure: UploadFailure;

@@ -5,7 +5,7 @@ import type { ColorToken } from '@/theme/colors';
 import { useTheme } from '@/theme/theme';
 import { iconSizes, spacing } from '@/theme/tokens';
 
-import { AppText, type AppTextProps } from './AppText';
+import { AppText, type AppTextProps } from '../AppText';
 import type { IconComponent } from './iconComponent';
 
 interface IconTextProps extends Pick<

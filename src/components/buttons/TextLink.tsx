@@ -3,7 +3,7 @@ import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { MIN_TOUCH_TARGET } from '@/theme/tokens';
 
-import { AppText, type AppTextProps } from './AppText';
+import { AppText, type AppTextProps } from '../AppText';
 import { Touchable } from './Touchable';
 
 interface TextLinkProps extends Pick<AppTextProps, 'variant' | 'color'> {

@@ -8,8 +8,8 @@ import { useGoBack } from '@/hooks/useGoBack';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { headerRow, LARGE_FONT_SCALE, MIN_TOUCH_TARGET } from '@/theme/tokens';
 
-import { AppText } from './AppText';
-import { IconButton } from './IconButton';
+import { AppText } from '../AppText';
+import { IconButton } from '../buttons/IconButton';
 
 interface NavigationHeaderProps {
   title: string;

@@ -9,8 +9,8 @@ import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/theme/tokens';
 
-import { Card } from './Card';
-import { Divider } from './Divider';
+import { Card } from '../layout/Card';
+import { Divider } from '../layout/Divider';
 
 /** A card with a divider between its children. */
 export function ListCard({ children }: PropsWithChildren): ReactElement {

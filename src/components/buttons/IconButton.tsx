@@ -6,8 +6,8 @@ import { getOutlinedSurface } from '@/theme/surfaces';
 import { useTheme } from '@/theme/theme';
 import { corners, iconSizes, MIN_TOUCH_TARGET } from '@/theme/tokens';
 
-import type { IconComponent } from './iconComponent';
 import { Touchable } from './Touchable';
+import type { IconComponent } from '../icons/iconComponent';
 
 interface IconButtonProps {
   icon: IconComponent;

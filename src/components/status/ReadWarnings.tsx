@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { LabelWarning } from '@/domain/label/labelAnalysis';
 
-import type { IconComponent } from './iconComponent';
 import { InlineNotice } from './InlineNotice';
+import type { IconComponent } from '../icons/iconComponent';
 
 const WARNING_ICONS: Record<LabelWarning, IconComponent> = {
   noIngredientList: ScanSearch,

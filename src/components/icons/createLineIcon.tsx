@@ -2,7 +2,7 @@ import type { LucideIconNode } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import Svg, { Ellipse, Path } from 'react-native-svg';
 
-import type { IconComponent, IconProps } from '../iconComponent';
+import type { IconComponent, IconProps } from './iconComponent';
 
 /**
  * Draws the paths and ellipses of `iconNode` in Lucide's style. Lucide exports its own factory only

@@ -7,8 +7,8 @@ import { StyleSheet } from 'react-native';
 import { useTheme } from '@/theme/theme';
 import { corners, iconSizes, spacing } from '@/theme/tokens';
 
-import { IconButton } from './IconButton';
 import { InputBox } from './InputBox';
+import { IconButton } from '../buttons/IconButton';
 
 interface SearchFieldProps {
   placeholder: string;

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { useTitleVariant } from '@/hooks/useTitleVariant';
 import { spacing } from '@/theme/tokens';
 
-import { AppText } from './AppText';
-import type { IconComponent } from './iconComponent';
-import { StateIllustration } from './illustrations/StateIllustration';
+import { AppText } from '../AppText';
+import type { IconComponent } from '../icons/iconComponent';
+import { StateIllustration } from '../illustrations/StateIllustration';
 
 interface EmptyStateProps extends PropsWithChildren {
   title: string;

@@ -7,8 +7,8 @@ import { useOpenLink } from '@/hooks/useOpenLink';
 import { useTheme } from '@/theme/theme';
 import { iconSizes, spacing } from '@/theme/tokens';
 
-import { AppText } from './AppText';
-import { Touchable } from './Touchable';
+import { AppText } from '../AppText';
+import { Touchable } from '../buttons/Touchable';
 
 interface SourceLinkProps {
   title: string;

@@ -4,7 +4,7 @@ import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { Button, type ButtonProps } from './Button';
 import { IconButton } from './IconButton';
-import type { IconComponent } from './iconComponent';
+import type { IconComponent } from '../icons/iconComponent';
 
 interface HeaderButtonProps extends Omit<ButtonProps, 'size' | 'style'> {
   icon: IconComponent;

@@ -6,7 +6,7 @@ import { createUseStyles } from '@/theme/createUseStyles';
 import { useTheme } from '@/theme/theme';
 import { corners, iconSizes } from '@/theme/tokens';
 
-import { AppText } from './AppText';
+import { AppText } from '../AppText';
 
 interface RadioMarkProps {
   isSelected: boolean;
