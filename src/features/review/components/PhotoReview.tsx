@@ -12,6 +12,7 @@ import { ConfirmationSheet } from '@/components/sheet/ConfirmationSheet';
 import { AiReadFailureNotice, AiReadSheet } from '@/features/aiRead';
 import { ReportSheet } from '@/features/report';
 import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useScanDraft } from '@/hooks/useScanDraft';
 import { spacing } from '@/theme/tokens';
@@ -31,13 +32,14 @@ import { usePhotoReview } from '../hooks/usePhotoReview';
 export function PhotoReview(): ReactElement {
   const { t } = useTranslation();
   const partIds = useScanDraft((draft) => draft.parts.map(({ id }) => id));
+  const isLargeText = useIsLargeText();
   const isNarrowWindow = useIsNarrowWindow();
   const isKeyboardVisible = useIsKeyboardVisible();
   const review = usePhotoReview();
   const { aiRead, hasPhoto, isReading, isBlank, requestRead } = review;
   const hasSeveralParts = partIds.length > 1;
-  // Above a small phone's keyboard, the footer would leave two lines of text.
-  const hasRoomForFooter = !(isNarrowWindow && isKeyboardVisible);
+  // On a small phone or with large text, the keyboard and the footer would leave two lines of text.
+  const hasRoomForFooter = !isKeyboardVisible || !(isNarrowWindow || isLargeText);
   const canRead = hasPhoto && !isReading;
   const aiReadNotice = aiRead.failure && <AiReadFailureNotice failure={aiRead.failure} />;
 
