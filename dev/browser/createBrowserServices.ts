@@ -6,6 +6,7 @@ import type { DeviceServices } from '@/services/services';
 import { createTesseractTextRecognizer } from '@dev/ocr/tesseractTextRecognizer';
 
 import { createBrowserImageStore } from './browserImageStore';
+import { browserKeyboardVisibility } from './browserKeyboardVisibility';
 import { browserTrackingPermission } from './browserTrackingPermission';
 import { pickSampleOrFile } from './pickSampleOrFile';
 
@@ -17,6 +18,7 @@ export async function createBrowserServices(): Promise<DeviceServices> {
     imageEditor: manipulatorImageEditor,
     imageStore: await createBrowserImageStore(),
     pickPhoto: pickSampleOrFile,
+    keyboardVisibility: browserKeyboardVisibility,
     openSystemSettings: async () =>
       window.alert(
         "A phone opens its settings here. In a browser, use the address bar's site settings.",

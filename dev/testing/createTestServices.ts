@@ -5,6 +5,10 @@ import { createFakeBilling, type FakeBilling } from '@dev/billing/fakeBilling';
 
 import { createFakeAnalyticsSink, type FakeAnalyticsSink } from './fakeAnalyticsSink';
 import { createFakeImageServices, type FakeImageStore } from './fakeImageServices';
+import {
+  createFakeKeyboardVisibility,
+  type FakeKeyboardVisibility,
+} from './fakeKeyboardVisibility';
 import { createFakeLabelApi, type FakeLabelApi } from './fakeLabelApi';
 import { createFakeTextRecognizer, type FakeTextRecognizer } from './fakeTextRecognizer';
 import { createFakeTrackingPermission } from './fakeTrackingPermission';
@@ -14,6 +18,7 @@ export interface TestServices extends Services {
   keyValueStorage: MemoryStorage;
   textRecognizer: FakeTextRecognizer;
   imageStore: FakeImageStore;
+  keyboardVisibility: FakeKeyboardVisibility;
   labelApi: FakeLabelApi;
   billing: FakeBilling;
   analyticsSink: FakeAnalyticsSink;
@@ -26,6 +31,7 @@ export function createTestServices(): TestServices {
     generateId: () => randomUUID(),
     textRecognizer: createFakeTextRecognizer(),
     pickPhoto: async () => 'file:///cache/picked.jpg',
+    keyboardVisibility: createFakeKeyboardVisibility(),
     openSystemSettings: async () => undefined,
     trackingPermission: createFakeTrackingPermission('denied'),
     labelApi: createFakeLabelApi(),

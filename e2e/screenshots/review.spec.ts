@@ -1,5 +1,4 @@
 import { test } from '../support/appFixture';
-import { reserveKeyboardArea } from '../support/deviceSimulation';
 import { openSavedScan } from '../support/resultActions';
 import { getTextField, pickSample, pressShutter, waitForPreview } from '../support/scanActions';
 
@@ -140,7 +139,7 @@ test('a saved scan whose image is missing', async ({ app }) => {
 });
 
 test.describe('with the keyboard open', () => {
-  test.use({ hasKeyboardEvents: true, permissions: [] });
+  test.use({ permissions: [] });
 
   test('a saved scan', async ({ app }) => {
     await app.launch({
@@ -153,10 +152,14 @@ test.describe('with the keyboard open', () => {
         },
       ],
     });
-    await reserveKeyboardArea(app.page);
     await openSavedScan(app, 'ぶどうゼリー');
     await app.pressButton(app.t('result.editText'));
     await getTextField(app).focus();
+    const sizeAboveKeyboard = await app.page.evaluate(() => ({
+      width: innerWidth,
+      height: Math.round(innerHeight * 0.6),
+    }));
+    await app.page.setViewportSize(sizeAboveKeyboard);
     await app.getButton(app.t('common.done')).waitFor();
     await app.captureScreenshot('review-keyboard');
   });

@@ -1,5 +1,8 @@
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSyncExternalStore } from 'react';
+
+import { useServices } from '@/services/servicesContext';
 
 export function useIsKeyboardVisible(): boolean {
-  return useKeyboardState((keyboard) => keyboard.isVisible);
+  const { subscribe, getIsVisible } = useServices().keyboardVisibility;
+  return useSyncExternalStore(subscribe, getIsVisible);
 }

@@ -7,6 +7,7 @@ import { createFileImageStore } from './images/fileImageStore';
 import { manipulatorImageEditor } from './images/manipulatorImageEditor';
 import { pickLibraryPhoto } from './images/pickLibraryPhoto';
 import { iosKeyValueStorage } from './iosKeyValueStorage';
+import { nativeKeyboardVisibility } from './keyboard/nativeKeyboardVisibility';
 import type { DeviceServices } from './services';
 import { mlKitTextRecognizer } from './textRecognition/mlKitTextRecognizer';
 import { iosTrackingPermission } from './tracking/iosTrackingPermission';
@@ -23,6 +24,7 @@ export function createDeviceServices(): DeviceServices {
     imageEditor: manipulatorImageEditor,
     imageStore: createFileImageStore(),
     pickPhoto: pickLibraryPhoto,
+    keyboardVisibility: nativeKeyboardVisibility,
     openSystemSettings: () => Linking.openSettings(),
     trackingPermission: hasTrackingPrompt ? iosTrackingPermission : null,
   };

@@ -5,6 +5,7 @@ import type { AnalyticsSink } from './analytics/analyticsSink';
 import type { Billing } from './billing/billing';
 import type { ImageEditor } from './images/imageEditor';
 import type { ImageStore } from './images/imageStore';
+import type { KeyboardVisibility } from './keyboard/keyboardVisibility';
 import type { TextRecognizer } from './textRecognition/textRecognizer';
 import type { TrackingPermission } from './tracking/trackingPermission';
 
@@ -17,6 +18,7 @@ export interface DeviceServices {
   imageStore: ImageStore;
   /** Resolves to the URI of a temporary copy of the photo, or to null when the user cancels. */
   pickPhoto: () => Promise<string | null>;
+  keyboardVisibility: KeyboardVisibility;
   openSystemSettings: () => Promise<void>;
   /** Null where there is no tracking prompt: on Android, and in builds that leave it out. */
   trackingPermission: TrackingPermission | null;

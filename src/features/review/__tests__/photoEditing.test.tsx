@@ -3,7 +3,6 @@ import { Dimensions } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { installFakeKeyboard } from '@dev/testing/keyboardState';
 import { relaunchApp, renderApp } from '@dev/testing/renderApp';
 import { editSavedScan, photographLabel, renderReview, scanLabel } from '@dev/testing/scanActions';
 import { readStoredScans } from '@dev/testing/storedState';
@@ -13,12 +12,6 @@ const FIRST_TEXT = '名称 パン\n原材料名 小麦粉、砂糖、食塩';
 const SECOND_TEXT = '全粉乳、卵／乳化剤、香料';
 const CUT_OFF_TEXT = '原材料名 小麦粉、砂糖／香料、（一部に小麦・';
 const NEW_TEXT = '原材料名 小麦粉、大豆、砂糖、食塩';
-
-let setIsKeyboardVisible;
-
-beforeEach(() => {
-  setIsKeyboardVisible = installFakeKeyboard();
-});
 
 /** The photo is 1800 x 2400 pixels, drawn from (81.25, 20) to (268.75, 270) at 9.6 pixels a point. */
 async function renderPickedPhoto() {
@@ -122,10 +115,10 @@ describe('rendering', () => {
 });
 
 it('shrinks the photo to its crop while the keyboard is open', async () => {
-  await renderPickedPhoto();
+  const { keyboardVisibility } = await renderPickedPhoto();
   const field = screen.getByLabelText('読み取った文字');
 
-  setIsKeyboardVisible(true);
+  act(() => keyboardVisibility.setIsVisible(true));
 
   expect(screen.getByRole('img')).toHaveStyle({ height: 120 });
   expect(field).toBeOnTheScreen();
@@ -133,9 +126,9 @@ it('shrinks the photo to its crop while the keyboard is open', async () => {
 
 it("hides Analyse above a narrow window's keyboard", async () => {
   Dimensions.set({ window: { width: 320, height: 568, scale: 2, fontScale: 1 } });
-  await renderReview(FIRST_TEXT);
+  const { keyboardVisibility } = await renderReview(FIRST_TEXT);
 
-  setIsKeyboardVisible(true);
+  act(() => keyboardVisibility.setIsVisible(true));
 
   expect(screen.queryByRole('button', { name: 'この内容で調べる' })).not.toBeOnTheScreen();
 });
@@ -147,11 +140,11 @@ it('shows a read list without the line breaks of the pack', async () => {
 });
 
 it('updates the warnings when the keyboard closes without a blur', async () => {
-  await renderPickedPhoto();
-  setIsKeyboardVisible(true);
+  const { keyboardVisibility } = await renderPickedPhoto();
+  act(() => keyboardVisibility.setIsVisible(true));
   await enterText('読み取った文字', CUT_OFF_TEXT);
 
-  setIsKeyboardVisible(false);
+  act(() => keyboardVisibility.setIsVisible(false));
 
   expect(screen.getByText('文字が途中で切れているようです')).toBeOnTheScreen();
 });

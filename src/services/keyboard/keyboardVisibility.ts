@@ -1,0 +1,5 @@
+export interface KeyboardVisibility {
+  getIsVisible: () => boolean;
+  /** Returns the function that ends the subscription. */
+  subscribe: (onChange: () => void) => () => void;
+}
