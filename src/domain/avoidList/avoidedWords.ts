@@ -39,6 +39,8 @@ const getIngredientKeys = memoizeByIdentity(({ ingredients }: LabelAnalysis) => 
   return { keys, joinedKeys: keys.join('\n') };
 });
 
+const getTextKey = memoizeByIdentity(({ text }: LabelAnalysis) => toWordKey(text));
+
 /** A kana that continues a kana word is not a misread kanji: 一味 is not in カレー味. */
 function containsKanjiWord(text: string, wordKey: string): boolean {
   const unfoldedText = toSearchKey(text);
@@ -67,6 +69,14 @@ export function findWordHits(analysis: LabelAnalysis, words: string[]): WordAvoi
       return { type: 'word', id: `word:${key}`, word, key, ingredients, ranges };
     })
     .filter(({ ingredients }) => ingredients.length > 0);
+}
+
+/** Returns the words that the label prints, but not as an ingredient. */
+export function findWordsOutsideList(analysis: LabelAnalysis, words: string[]): string[] {
+  const { joinedKeys } = getIngredientKeys(analysis);
+  return getWordKeys(words)
+    .filter(({ key }) => !joinedKeys.includes(key) && getTextKey(analysis).includes(key))
+    .map(({ word }) => word);
 }
 
 const getSynonymKeys = memoizeByIdentity((allergen: Allergen) =>

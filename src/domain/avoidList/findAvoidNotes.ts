@@ -4,7 +4,7 @@ import type { LabelAnalysis } from '@/domain/label/labelAnalysis';
 import type { AvoidList } from '@/domain/profile/profile';
 
 import { findOverlappingEntries } from './avoidedAdditives';
-import { getAvoidedAllergenIds } from './avoidedWords';
+import { findWordsOutsideList, getAvoidedAllergenIds } from './avoidedWords';
 import { findAvoidHits } from './findAvoidHits';
 
 /** A printed name such as 乳化剤, which can stand for additives on the avoid list. */
@@ -21,7 +21,23 @@ export interface RelatedFoodNote {
   allergenIds: string[];
 }
 
-export type AvoidNote = RelatedFoodNote | CollectiveNameNote;
+/** One of the user's words in other text than the list, such as a shared-equipment statement. */
+export interface WordOutsideListNote {
+  type: 'wordOutsideList';
+  printedText: string;
+}
+
+export type AvoidNote = WordOutsideListNote | RelatedFoodNote | CollectiveNameNote;
+
+function findWordOutsideListNotes(
+  analysis: LabelAnalysis,
+  { avoidWords }: AvoidList,
+): WordOutsideListNote[] {
+  return findWordsOutsideList(analysis, avoidWords).map((word) => ({
+    type: 'wordOutsideList',
+    printedText: word,
+  }));
+}
 
 function findRelatedFoodNotes(analysis: LabelAnalysis, avoidList: AvoidList): RelatedFoodNote[] {
   const allergenIdsByText = new Map<string, string[]>();
@@ -58,6 +74,7 @@ function findCollectiveNameNotes(
 /** Returns what bears on `avoidList` without being a hit. Notes are neither highlighted nor counted. */
 export function findAvoidNotes(analysis: LabelAnalysis, avoidList: AvoidList): AvoidNote[] {
   return [
+    ...findWordOutsideListNotes(analysis, avoidList),
     ...findRelatedFoodNotes(analysis, avoidList),
     ...findCollectiveNameNotes(analysis, avoidList),
   ];

@@ -38,6 +38,8 @@ export const result: typeof japanese = {
     possible: '{{name}} (possible)',
   },
   notes: {
+    wordOutsideList:
+      '“{{printedText}}” appears outside the ingredient list. Check the notes on the pack.',
     collectiveName: '“{{printedText}}” is a label name that can also stand for {{names}}',
     relatedFood: '“{{printedText}}” is not an allergen statement, but may be related to {{names}}',
   },

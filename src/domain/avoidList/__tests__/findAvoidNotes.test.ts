@@ -27,6 +27,21 @@ it('does not note a food that is related to an allergen that is not avoided', ()
   expect(findNotes('大麦', { avoidAllergenIds: ['milk'] })).toEqual([]);
 });
 
+it("notes the user's word in a shared-equipment statement", () => {
+  const text = '砂糖、食塩\n本品はﾍｰｾﾞﾙ\nﾅｯﾂを含む製品と共通の設備で製造しています。';
+
+  expect(findNotes(text, { avoidWords: ['ヘーゼルナッツ'] })).toEqual([
+    { type: 'wordOutsideList', printedText: 'ヘーゼルナッツ' },
+  ]);
+});
+
+it.each(['砂糖、ヘーゼルナッツ', '砂糖、食塩'])(
+  "does not note the user's word for the list %s",
+  (text) => {
+    expect(findNotes(text, { avoidWords: ['ヘーゼルナッツ'] })).toEqual([]);
+  },
+);
+
 it.each(['vegetable_lecithin', 'lecithin'])('notes that 乳化剤 can cover %s', (entryId) => {
   expect(findNotes('砂糖／乳化剤、香料', { avoidAdditiveIds: [entryId] })).toEqual([
     { type: 'collectiveName', printedText: '乳化剤', entryIds: [entryId] },

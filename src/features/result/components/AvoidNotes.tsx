@@ -12,6 +12,9 @@ import { useLanguage } from '@/i18n/useLanguage';
 import { spacing } from '@/theme/tokens';
 
 function listAvoidedNames(note: AvoidNote, language: Language): string[] {
+  if (note.type === 'wordOutsideList') {
+    return [];
+  }
   const itemIds = note.type === 'relatedFood' ? note.allergenIds : note.entryIds;
   return itemIds.map((id) => getItemName(id, language));
 }
