@@ -176,3 +176,10 @@ describe('summaries and grids', () => {
     },
   );
 });
+
+it.each(['アレルゲン 卵：あり 乳：なし 小麦：あり', 'アレルゲン 卵：有 乳：無 小麦：有'])(
+  'reports only the names marked as contained in %s',
+  (text) => {
+    expect(getAllergenIds(text)).toEqual(['egg', 'wheat']);
+  },
+);

@@ -25,8 +25,10 @@ const MIN_RARE_COUNT = 3;
 const MAX_CELL_DISTANCE = 8;
 
 /** The marks for "contained" and "absent". */
-const MARK_PATTERNS = [/[●○◯〇]/, /[×✕]/];
-const CONTAINED_MARK_PATTERN = /^:[●○◯〇]/;
+const MARK_PATTERNS = [/[●○◯〇]|あり|:有/, /[×✕]|なし|:無/];
+const MAX_MARK_LENGTH = ':あり'.length;
+const CONTAINED_MARK_PATTERN = /^:(?:[●○◯〇有]|あり)/;
+const ABSENT_MARK_PATTERN = /:(?:[×✕無]|なし)/;
 const DECLARATION_END_PATTERN = toKeyPattern(/^(?:を?含|由来)/);
 const DECLARATION_START_PATTERN = toKeyPattern(/部に$/);
 
@@ -71,7 +73,9 @@ function isGrid(text: ScannedText, field: Field, cells: WordMatch[]): boolean {
     rareCount >= MIN_RARE_COUNT &&
     !/[,・]/.test(text.key.slice(start, end));
   // 卵○ 乳× 小麦○: the text does not show whether a mark is that of the name before or after it.
-  const hasMarks = MARK_PATTERNS.every((pattern) => pattern.test(text.plain.slice(start, end + 2)));
+  const hasMarks = MARK_PATTERNS.every((pattern) =>
+    pattern.test(text.plain.slice(start, end + MAX_MARK_LENGTH)),
+  );
   const hasMostNames =
     mandatoryCount >= MIN_MANDATORY_COUNT || allergenIds.length >= MIN_ALLERGEN_COUNT;
   const isInList =
@@ -115,10 +119,10 @@ export function findAllergenGridCells(
       ? runs.filter(({ field, cells }) => !isListField(field) && isDetached(text, cells))
       : [];
   // In 卵:○ 乳:× the colon ties each mark to its name, so 卵 is contained.
-  const hasCrosses = text.plain.includes(':×');
+  const hasAbsentMarks = ABSENT_MARK_PATTERN.test(text.plain);
+  const isMarkedAsContained = ({ end }: Span): boolean =>
+    hasAbsentMarks && CONTAINED_MARK_PATTERN.test(text.plain.slice(end, end + MAX_MARK_LENGTH));
   return [...gridRuns, ...scatteredRuns]
     .flatMap(({ cells }) => cells)
-    .filter(
-      ({ end }) => !(hasCrosses && CONTAINED_MARK_PATTERN.test(text.plain.slice(end, end + 2))),
-    );
+    .filter((cell) => !isMarkedAsContained(cell));
 }
