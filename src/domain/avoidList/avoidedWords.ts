@@ -33,16 +33,21 @@ const getWordKeys = memoizeByIdentity((words: string[]) => {
   return Array.from(wordsByKey, ([key, word]) => ({ key, word }));
 });
 
-const getIngredientKeys = memoizeByIdentity(({ ingredients }: LabelAnalysis) => {
-  const keys = ingredients.map(({ text }) => toWordKey(text));
-  // A key has no whitespace, so no word matches across two ingredients.
-  return { keys, joinedKeys: keys.join('\n') };
+const getListTokens = memoizeByIdentity(({ ingredients, ingredientNotes }: LabelAnalysis) => {
+  const tokens = [...ingredients, ...ingredientNotes];
+  const keys = tokens.map(({ text }) => toWordKey(text));
+  // A key has no whitespace, so no word matches across two tokens.
+  return { tokens, keys, joinedKeys: keys.join('\n') };
 });
 
-const getTextKey = memoizeByIdentity(({ text }: LabelAnalysis) => toWordKey(text));
-
-/** A kana that continues a kana word is not a misread kanji: 一味 is not in カレー味. */
-function containsKanjiWord(text: string, wordKey: string): boolean {
+/**
+ * Confirms a match of keys. A kana that continues a kana word is not a misread kanji: 一味 is not in
+ * カレー味.
+ */
+function isPrintedAsWord(text: string, word: string, wordKey: string): boolean {
+  if (!LEADING_KANJI_PATTERN.test(word)) {
+    return true;
+  }
   const unfoldedText = toSearchKey(text);
   const textKey = toWordKey(text);
   return textKey
@@ -58,25 +63,17 @@ export function findWordHits(analysis: LabelAnalysis, words: string[]): WordAvoi
   if (words.length === 0) {
     return [];
   }
-  const { keys, joinedKeys } = getIngredientKeys(analysis);
+  const { tokens, keys, joinedKeys } = getListTokens(analysis);
   return getWordKeys(words)
     .filter(({ key }) => joinedKeys.includes(key))
     .map(({ key, word }): WordAvoidHit => {
-      const ingredients = analysis.ingredients
+      const ingredients = tokens
         .filter((_, index) => keys[index]?.includes(key))
-        .filter(({ text }) => !LEADING_KANJI_PATTERN.test(word) || containsKanjiWord(text, key));
+        .filter(({ text }) => isPrintedAsWord(text, word, key));
       const ranges = ingredients.map(({ range }) => range);
       return { type: 'word', id: `word:${key}`, word, key, ingredients, ranges };
     })
     .filter(({ ingredients }) => ingredients.length > 0);
-}
-
-/** Returns the words that the label prints, but not as an ingredient. */
-export function findWordsOutsideList(analysis: LabelAnalysis, words: string[]): string[] {
-  const { joinedKeys } = getIngredientKeys(analysis);
-  return getWordKeys(words)
-    .filter(({ key }) => !joinedKeys.includes(key) && getTextKey(analysis).includes(key))
-    .map(({ word }) => word);
 }
 
 const getSynonymKeys = memoizeByIdentity((allergen: Allergen) =>
@@ -84,6 +81,24 @@ const getSynonymKeys = memoizeByIdentity((allergen: Allergen) =>
     .filter((name) => !PARTIAL_ALLERGEN_NAMES.includes(name))
     .map(toWordKey),
 );
+
+function isAllergenName(wordKey: string): boolean {
+  return getAllAllergens().some((allergen) => getSynonymKeys(allergen).includes(wordKey));
+}
+
+/**
+ * Returns the words that the label prints although no item of its list holds them. The name of an
+ * allergen is left to the matcher, which knows that 直射日光をさけ is not salmon.
+ */
+export function findMentionedWords(analysis: LabelAnalysis, words: string[]): string[] {
+  const { joinedKeys } = getListTokens(analysis);
+  const textKey = toWordKey(analysis.text);
+  return getWordKeys(words)
+    .filter(({ key }) => textKey.includes(key))
+    .filter(({ key }) => !joinedKeys.includes(key) && !isAllergenName(key))
+    .filter(({ key, word }) => isPrintedAsWord(analysis.text, word, key))
+    .map(({ word }) => word);
+}
 
 /** Includes an allergen that a word names, so that the word ピーナッツ also finds 落花生. */
 export const getAvoidedAllergenIds = memoizeByIdentity((avoidList: AvoidList) => {

@@ -4,7 +4,7 @@ import type { LabelAnalysis } from '@/domain/label/labelAnalysis';
 import type { AvoidList } from '@/domain/profile/profile';
 
 import { findOverlappingEntries } from './avoidedAdditives';
-import { findWordsOutsideList, getAvoidedAllergenIds } from './avoidedWords';
+import { findMentionedWords, getAvoidedAllergenIds } from './avoidedWords';
 import { findAvoidHits } from './findAvoidHits';
 
 /** A printed name such as 乳化剤, which can stand for additives on the avoid list. */
@@ -22,19 +22,19 @@ export interface RelatedFoodNote {
 }
 
 /** One of the user's words in other text than the list, such as a shared-equipment statement. */
-export interface WordOutsideListNote {
-  type: 'wordOutsideList';
+export interface MentionedWordNote {
+  type: 'mentionedWord';
   printedText: string;
 }
 
-export type AvoidNote = WordOutsideListNote | RelatedFoodNote | CollectiveNameNote;
+export type AvoidNote = MentionedWordNote | RelatedFoodNote | CollectiveNameNote;
 
-function findWordOutsideListNotes(
+function findMentionedWordNotes(
   analysis: LabelAnalysis,
   { avoidWords }: AvoidList,
-): WordOutsideListNote[] {
-  return findWordsOutsideList(analysis, avoidWords).map((word) => ({
-    type: 'wordOutsideList',
+): MentionedWordNote[] {
+  return findMentionedWords(analysis, avoidWords).map((word) => ({
+    type: 'mentionedWord',
     printedText: word,
   }));
 }
@@ -74,7 +74,7 @@ function findCollectiveNameNotes(
 /** Returns what bears on `avoidList` without being a hit. Notes are neither highlighted nor counted. */
 export function findAvoidNotes(analysis: LabelAnalysis, avoidList: AvoidList): AvoidNote[] {
   return [
-    ...findWordOutsideListNotes(analysis, avoidList),
+    ...findMentionedWordNotes(analysis, avoidList),
     ...findRelatedFoodNotes(analysis, avoidList),
     ...findCollectiveNameNotes(analysis, avoidList),
   ];

@@ -5,6 +5,7 @@ import { downgradeWeakHits } from './allergens/downgradeWeakHits';
 import { matchListAllergens } from './allergens/matchListAllergens';
 import { matchPanelAllergens } from './allergens/matchPanelAllergens';
 import { findWarnings } from './findWarnings';
+import { isNegatedNote } from './items/isNote';
 import { parseItems } from './items/parseItems';
 import type { LabelAnalysis } from './labelAnalysis';
 import { scanWords, type ScannedText } from './lexicon/scanWords';
@@ -13,6 +14,7 @@ import { collectSuggestions } from './suggestions/collectSuggestions';
 import { resolveUnknownNames } from './suggestions/resolveUnknownNames';
 import { joinSpans, type PrefixedSpan } from './text/joinSpans';
 import { getPrintedText, toLabelToken, toSourceRange } from './text/labelToken';
+import { getKey } from './text/normalizedText';
 import { normalizeText } from './text/normalizeText';
 
 /** Scans the joined text again, since a word can run across a heading that was in the list. */
@@ -40,6 +42,7 @@ export function analyzeLabel(text: string): LabelAnalysis {
   );
 
   const [productName] = sections.productNames;
+  const notes = tree.items.filter((item) => item.isNote && !isNegatedNote(getKey(list, item)));
 
   return {
     text,
@@ -48,6 +51,7 @@ export function analyzeLabel(text: string): LabelAnalysis {
     allergens: collectAllergens(list, hits, panel, matchPanelAllergens(panel, sections)),
     relatedFoods: collectRelatedFoods(list, hits),
     ingredients: ingredients.map((ingredient) => toLabelToken(list, ingredient)),
+    ingredientNotes: notes.map((note) => toLabelToken(list, note)),
     unmatchedTokens: unmatched.map((name) => toLabelToken(list, name)),
     suggestions: collectSuggestions(list, nearMisses, listHits),
     warnings: findWarnings({

@@ -63,6 +63,8 @@ export interface LabelAnalysis {
    * Origins, free-from claims and the other fields of the panel are excluded.
    */
   ingredients: LabelToken[];
+  /** What the list affirms of its ingredients: 中国産 or 遺伝子組換え, but not 遺伝子組換えでない. */
+  ingredientNotes: LabelToken[];
   unmatchedTokens: LabelToken[];
   suggestions: SpellingSuggestion[];
   warnings: LabelWarning[];

@@ -38,8 +38,7 @@ export const result: typeof japanese = {
     possible: '{{name}} (possible)',
   },
   notes: {
-    wordOutsideList:
-      '“{{printedText}}” appears outside the ingredient list. Check the notes on the pack.',
+    mentionedWord: 'The label mentions “{{printedText}}”: check the text around it',
     collectiveName: '“{{printedText}}” is a label name that can also stand for {{names}}',
     relatedFood: '“{{printedText}}” is not an allergen statement, but may be related to {{names}}',
   },

@@ -36,7 +36,7 @@ export const result = {
     possible: '{{name}}（可能性あり）',
   },
   notes: {
-    wordOutsideList: '原材料名以外の部分に「{{printedText}}」とあります。注意書きをご確認ください',
+    mentionedWord: 'ラベルに「{{printedText}}」とあります。前後の文をご確認ください',
     collectiveName: '「{{printedText}}」は{{names}}にも使われる表示名です',
     relatedFood:
       '「{{printedText}}」は、{{names}}のアレルゲン表示ではありませんが、関連する可能性があります',

@@ -31,7 +31,7 @@ it("notes the user's word in a shared-equipment statement", () => {
   const text = '砂糖、食塩\n本品はﾍｰｾﾞﾙ\nﾅｯﾂを含む製品と共通の設備で製造しています。';
 
   expect(findNotes(text, { avoidWords: ['ヘーゼルナッツ'] })).toEqual([
-    { type: 'wordOutsideList', printedText: 'ヘーゼルナッツ' },
+    { type: 'mentionedWord', printedText: 'ヘーゼルナッツ' },
   ]);
 });
 
@@ -41,6 +41,14 @@ it.each(['砂糖、ヘーゼルナッツ', '砂糖、食塩'])(
     expect(findNotes(text, { avoidWords: ['ヘーゼルナッツ'] })).toEqual([]);
   },
 );
+
+it.each([
+  ['一味', '名称 カレー味せんべい\n原材料名 米、食塩'],
+  ['さけ', '原材料名 米、食塩\n保存方法 直射日光をさけて保存'],
+  ['卵', '米、食塩\n本品は卵を含む製品と共通の設備で製造しています。'],
+])('does not note the word %s for %j', (word, text) => {
+  expect(findNotes(text, { avoidWords: [word] })).toEqual([]);
+});
 
 it.each(['vegetable_lecithin', 'lecithin'])('notes that 乳化剤 can cover %s', (entryId) => {
   expect(findNotes('砂糖／乳化剤、香料', { avoidAdditiveIds: [entryId] })).toEqual([

@@ -19,6 +19,7 @@ const NOTE_PATTERN = toKeyPattern(
     /^[^a-z\u00c0-\u1fffア-ヺ\u3400-\ud7ff〓]*$/,
   ]),
 );
+const NEGATION_PATTERN = toKeyPattern(/不使用|無添加|無着色|^非|で[なは]|混入|分別生産/);
 /** The 5%未満 of 国産5%未満. */
 const QUANTITY_PATTERN = toKeyPattern(/\d{1,4}(?:%|k?g|m[gl])(?:未満|以上|以下)?(?:使用)?$/);
 /** The 又は of カナダ又は国産. */
@@ -37,6 +38,11 @@ function isSingleNote(key: string): boolean {
 /** Tests for an item that is not an ingredient: an origin, a GM note, a share or a process. */
 export function isNote(key: string): boolean {
   return key.replace(QUANTITY_PATTERN, '').split(ALTERNATIVE_PATTERN).every(isSingleNote);
+}
+
+/** Tests for a note that says what a food is not: 遺伝子組換えでない. */
+export function isNegatedNote(key: string): boolean {
+  return NEGATION_PATTERN.test(key);
 }
 
 /** An origin can also follow its food with no bracket, and then the item is that food: 米 国産. */

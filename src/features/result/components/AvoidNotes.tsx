@@ -12,7 +12,7 @@ import { useLanguage } from '@/i18n/useLanguage';
 import { spacing } from '@/theme/tokens';
 
 function listAvoidedNames(note: AvoidNote, language: Language): string[] {
-  if (note.type === 'wordOutsideList') {
+  if (note.type === 'mentionedWord') {
     return [];
   }
   const itemIds = note.type === 'relatedFood' ? note.allergenIds : note.entryIds;
