@@ -20,6 +20,14 @@ function rejectUnsupportedEnvFiles(projectRoot: string): void {
   }
 }
 
+function readHasTrackingPrompt(): boolean {
+  const value = process.env.TRACKING_PROMPT || 'on';
+  if (value !== 'on' && value !== 'off') {
+    throw new Error(`TRACKING_PROMPT=${value} must be on or off`);
+  }
+  return value === 'on';
+}
+
 function getUsageDescriptions(
   texts: SystemTexts,
   hasTrackingPrompt: boolean,
@@ -46,7 +54,7 @@ export default function addBuildSettings({
   config,
   projectRoot,
 }: ConfigContext): Partial<ExpoConfig> {
-  const hasTrackingPrompt = process.env.TRACKING_PROMPT !== 'off';
+  const hasTrackingPrompt = readHasTrackingPrompt();
   const releaseSettings = Object.fromEntries(
     Object.entries(process.env).filter(
       ([name, value]) => RELEASE_SETTING_NAMES.includes(name) && value !== '',

@@ -166,6 +166,12 @@ describe('a release build', () => {
     });
   });
 
+  it('fails with a TRACKING_PROMPT that is neither on nor off', () => {
+    expect(() =>
+      evaluateReleaseConfig({ '.env': `${RELEASE_ENV_FILE}TRACKING_PROMPT=false\n` }),
+    ).toThrow('TRACKING_PROMPT=false must be on or off');
+  });
+
   it('fails with an HTTP API address', () => {
     expect(() => evaluateReleaseConfig({ '.env': 'API_BASE_URL=http://api.example.com' })).toThrow(
       'API_BASE_URL must be an https:// URL',
