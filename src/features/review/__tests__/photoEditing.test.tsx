@@ -1,8 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { setSmallWindow } from '@dev/testing/deviceState';
+import { findRerenderedElements } from '@dev/testing/findRerenderedElements';
 import { relaunchApp, renderApp } from '@dev/testing/renderApp';
 import { editSavedScan, photographLabel, renderReview, scanLabel } from '@dev/testing/scanActions';
 import { readStoredScans } from '@dev/testing/storedState';
@@ -36,16 +37,6 @@ async function readCropOfReread(services) {
   const transformImage = jest.spyOn(services.imageEditor, 'transformImage');
   await pressButton('範囲を再読み取り');
   return transformImage.mock.calls[0][1].crop;
-}
-
-/** React gives a host element a new props object whenever its owner renders. */
-async function findRerenderedElements(action: () => Promise<void>) {
-  const elements = screen.UNSAFE_root.findAll(({ type }) => typeof type === 'string');
-  const earlierProps = elements.map(({ props }) => props);
-  await action();
-  return elements
-    .filter(({ props }, index) => props !== earlierProps[index])
-    .map(({ type }) => type);
 }
 
 describe('the crop box', () => {
@@ -124,14 +115,18 @@ it('shrinks the photo to its crop while the keyboard is open', async () => {
   expect(field).toBeOnTheScreen();
 });
 
-it("hides Analyse above a narrow window's keyboard", async () => {
-  Dimensions.set({ window: { width: 320, height: 568, scale: 2, fontScale: 1 } });
-  const { keyboardVisibility } = await renderReview(FIRST_TEXT);
+it.each(['写真から', '文字を入力'])(
+  "after %s, hides Analyse above a narrow window's keyboard",
+  async (buttonName) => {
+    setSmallWindow({ fontScale: 1 });
+    const { keyboardVisibility } = await renderApp();
+    await pressButton(buttonName);
 
-  act(() => keyboardVisibility.setIsVisible(true));
+    act(() => keyboardVisibility.setIsVisible(true));
 
-  expect(screen.queryByRole('button', { name: 'この内容で調べる' })).not.toBeOnTheScreen();
-});
+    expect(screen.queryByRole('button', { name: 'この内容で調べる' })).not.toBeOnTheScreen();
+  },
+);
 
 it('shows a read list without the line breaks of the pack', async () => {
   await renderReview('原材料名 砂糖、全粉\n乳、食塩');

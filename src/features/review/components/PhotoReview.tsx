@@ -12,8 +12,6 @@ import { ConfirmationSheet } from '@/components/sheet/ConfirmationSheet';
 import { AiReadFailureNotice, AiReadSheet } from '@/features/aiRead';
 import { ReportSheet } from '@/features/report';
 import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useScanDraft } from '@/hooks/useScanDraft';
 import { spacing } from '@/theme/tokens';
 
@@ -27,19 +25,17 @@ import { ReviewHeader } from './ReviewHeader';
 import { ReviewLinks } from './ReviewLinks';
 import { SelectedPhoto } from './SelectedPhoto';
 import { UnreadablePanel } from './UnreadablePanel';
+import { useHasRoomForAnalyze } from '../hooks/useHasRoomForAnalyze';
 import { usePhotoReview } from '../hooks/usePhotoReview';
 
 export function PhotoReview(): ReactElement {
   const { t } = useTranslation();
   const partIds = useScanDraft((draft) => draft.parts.map(({ id }) => id));
-  const isLargeText = useIsLargeText();
-  const isNarrowWindow = useIsNarrowWindow();
+  const hasRoomForAnalyze = useHasRoomForAnalyze();
   const isKeyboardVisible = useIsKeyboardVisible();
   const review = usePhotoReview();
   const { aiRead, hasPhoto, isReading, isBlank, requestRead } = review;
   const hasSeveralParts = partIds.length > 1;
-  // On a small phone or with large text, the keyboard and the footer would leave two lines of text.
-  const hasRoomForFooter = !isKeyboardVisible || !(isNarrowWindow || isLargeText);
   const canRead = hasPhoto && !isReading;
   const aiReadNotice = aiRead.failure && <AiReadFailureNotice failure={aiRead.failure} />;
 
@@ -63,7 +59,7 @@ export function PhotoReview(): ReactElement {
             {isKeyboardVisible && <CompactCrop />}
           </>
         }
-        footer={hasRoomForFooter && (!isBlank || hasSeveralParts) && <AnalyzeButton />}
+        footer={hasRoomForAnalyze && (!isBlank || hasSeveralParts) && <AnalyzeButton />}
       >
         {!isKeyboardVisible && (
           <>

@@ -16,12 +16,14 @@ import { DraftWarnings } from './DraftWarnings';
 import { IngredientsField, type IngredientsFieldHandle } from './IngredientsField';
 import { ReviewHeader } from './ReviewHeader';
 import { SeparatorKeys } from './SeparatorKeys';
+import { useHasRoomForAnalyze } from '../hooks/useHasRoomForAnalyze';
 
 /** Review for a draft without photos. */
 export function TypedReview(): ReactElement {
   const { t } = useTranslation();
   const isNewScan = useScanDraft((draft) => draft.savedScan === null);
   const isKeyboardVisible = useIsKeyboardVisible();
+  const hasRoomForAnalyze = useHasRoomForAnalyze();
   const fieldRef = useRef<IngredientsFieldHandle>(null);
   const separatorKeys = (
     <SeparatorKeys onInsert={(character) => fieldRef.current?.insertText(character)} />
@@ -35,7 +37,7 @@ export function TypedReview(): ReactElement {
         <View style={{ gap: spacing.sm }}>
           {/* Below the field, the keyboard would cover them. */}
           {isKeyboardVisible && separatorKeys}
-          <AnalyzeButton />
+          {hasRoomForAnalyze && <AnalyzeButton />}
         </View>
       }
     >
