@@ -1,5 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { advanceTime } from './deviceState';
+
+const SEARCH_DEBOUNCE_DELAY_MS = 200;
+
 type AccessibleName = string | RegExp;
 
 /** Waits for an enabled control, presses it, and lets the promises that it starts settle. */
@@ -30,4 +34,10 @@ export async function doubleTapButton(name: AccessibleName): Promise<void> {
     fireEvent.press(button);
     fireEvent.press(button);
   });
+}
+
+/** Types into a search field and waits until it reports the query. */
+export async function enterQuery(label: AccessibleName, query: string): Promise<void> {
+  await enterText(label, query);
+  await advanceTime(SEARCH_DEBOUNCE_DELAY_MS);
 }

@@ -4,7 +4,13 @@ import { EXHAUSTED_QUOTA } from '@dev/seed/seedBilling';
 import type { StorageSeed } from '@dev/seed/seedStorage';
 import { renderProfiles } from '@dev/testing/profileActions';
 import { renderApp } from '@dev/testing/renderApp';
-import { enterText, openTab, pressButton, pressControl } from '@dev/testing/userActions';
+import {
+  enterQuery,
+  enterText,
+  openTab,
+  pressButton,
+  pressControl,
+} from '@dev/testing/userActions';
 
 async function renderDictionary(seed: StorageSeed = {}) {
   const services = await renderProfiles(seed);
@@ -12,8 +18,8 @@ async function renderDictionary(seed: StorageSeed = {}) {
   return services;
 }
 
-function enterQuery(query: string) {
-  return enterText('名前・よみ・INS番号で検索', query);
+function searchDictionary(query: string) {
+  return enterQuery('名前・よみ・INS番号で検索', query);
 }
 
 it.each(['あすぱるてーむ', 'ｱｽﾊﾟﾙﾃｰﾑ', 'Aspartame', 'INS 951'])(
@@ -21,7 +27,7 @@ it.each(['あすぱるてーむ', 'ｱｽﾊﾟﾙﾃｰﾑ', 'Aspartame', 'INS 
   async (query) => {
     await renderDictionary();
 
-    await enterQuery(query);
+    await searchDictionary(query);
 
     expect(screen.getByRole('button', { name: 'アスパルテーム' })).toBeOnTheScreen();
   },
@@ -29,7 +35,7 @@ it.each(['あすぱるてーむ', 'ｱｽﾊﾟﾙﾃｰﾑ', 'Aspartame', 'INS 
 
 it.each(['アドバンテーム', 'くるみ'])('opens the card of %s with no scans left', async (name) => {
   await renderDictionary({ quota: EXHAUSTED_QUOTA });
-  await enterQuery(name);
+  await searchDictionary(name);
 
   await pressButton(name);
 
@@ -42,7 +48,7 @@ it.each([
   ['酸味料', '乳酸'],
 ])('narrows the matches of 乳 with the filter %s', async (filterName, expectedName) => {
   await renderDictionary();
-  await enterQuery('乳');
+  await searchDictionary('乳');
 
   await pressControl('radio', filterName);
 
@@ -56,7 +62,7 @@ describe('when no match belongs to the filter', () => {
   beforeEach(async () => {
     await renderDictionary();
     await pressControl('radio', '着色料');
-    await enterQuery('アドバンテーム');
+    await searchDictionary('アドバンテーム');
   });
 
   it('says so', () => {
@@ -71,7 +77,7 @@ describe('when no match belongs to the filter', () => {
 it('says when nothing matches', async () => {
   await renderDictionary();
 
-  await enterQuery('{{name}}');
+  await searchDictionary('{{name}}');
 
   expect(screen.getByText('辞書に見つかりませんでした')).toBeOnTheScreen();
 });
@@ -81,7 +87,7 @@ it('shows the name that labels print beside the English one', async () => {
   await openTab('Family');
   await pressButton('Dictionary');
 
-  await enterText('Name or INS number', 'advantame');
+  await enterQuery('Name or INS number', 'advantame');
 
   expect(screen.getByRole('button', { name: 'Advantame' })).toHaveTextContent(/アドバンテーム/);
 });
@@ -89,7 +95,7 @@ it('shows the name that labels print beside the English one', async () => {
 it('reports the visit once, without the query', async () => {
   const { analyticsSink } = await renderDictionary();
 
-  await enterQuery('アドバンテーム');
+  await searchDictionary('アドバンテーム');
 
   expect(analyticsSink.queuedEvents).toEqual([{ name: 'dictionaryOpened' }]);
 });

@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -17,24 +17,18 @@ export function DictionaryBrowser(resultsProps: DictionaryBrowserProps): ReactEl
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<DictionaryFilter>('all');
-  // A keystroke renders the field first and the list afterwards.
-  const deferredQuery = useDeferredValue(query);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.browser}>
       <View style={styles.search}>
-        <SearchField
-          placeholder={t('dictionary.searchPlaceholder')}
-          value={query}
-          onChangeText={setQuery}
-        />
+        <SearchField placeholder={t('dictionary.searchPlaceholder')} onQueryChange={setQuery} />
       </View>
       <FilterChips
         filters={FILTERS_BY_SCOPE[resultsProps.scope]}
         selectedFilter={filter}
         onSelect={setFilter}
       />
-      <DictionaryResults {...resultsProps} query={deferredQuery} filter={filter} />
+      <DictionaryResults {...resultsProps} query={query} filter={filter} />
     </KeyboardAvoidingView>
   );
 }

@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useMemo } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { InlineNotice } from '@/components/status/InlineNotice';
@@ -21,7 +21,7 @@ export interface DictionaryResultsProps extends Pick<DictionaryListProps, 'rende
 }
 
 /** When `filter` would hide every match, shows them all below a notice. */
-export const DictionaryResults = memo(function DictionaryResults({
+export function DictionaryResults({
   scope,
   query,
   filter,
@@ -57,4 +57,4 @@ export const DictionaryResults = memo(function DictionaryResults({
       }
     />
   );
-});
+}

@@ -1,13 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createDeferred } from '@dev/testing/deferred';
-import { advanceTime } from '@dev/testing/deviceState';
 import { renderHistory } from '@dev/testing/historyActions';
 import { renderApp } from '@dev/testing/renderApp';
-import { enterText, openTab } from '@dev/testing/userActions';
+import { enterQuery, enterText, openTab } from '@dev/testing/userActions';
 
 const SEARCH_FIELD = '商品名・原材料・添加物で検索';
-const DEBOUNCE_DELAY_MS = 200;
 const SCANS = [
   { productName: 'ビスケット', rawText: '小麦粉、砂糖／着色料（赤102）' },
   { productName: 'せんべい', rawText: '原材料名 うるち米、食塩\n着色料不使用' },
@@ -16,9 +14,8 @@ const SCANS = [
   { productName: 'ウインナー', rawText: '豚肉、食塩／保存料（ソルビン酸）' },
 ];
 
-async function typeQuery(query: string) {
-  await enterText(SEARCH_FIELD, query);
-  await advanceTime(DEBOUNCE_DELAY_MS);
+function typeQuery(query: string) {
+  return enterQuery(SEARCH_FIELD, query);
 }
 
 async function searchHistory(query: string) {

@@ -4,7 +4,7 @@ import * as sectionModule from '@/components/layout/Section';
 import { setSmallWindow } from '@dev/testing/deviceState';
 import { renderProfileEditor, saveProfile } from '@dev/testing/profileActions';
 import { performSystemBack } from '@dev/testing/systemBack';
-import { enterText, pressButton, pressControl } from '@dev/testing/userActions';
+import { enterQuery, enterText, pressButton, pressControl } from '@dev/testing/userActions';
 
 beforeEach(() => jest.setSystemTime(new Date('2027-03-01T00:00')));
 
@@ -99,7 +99,7 @@ describe('ids that the dictionary lacks', () => {
 describe('additives', () => {
   async function searchPicker(query: string) {
     await pressButton('辞書から選ぶ');
-    await enterText('名前・よみ・INS番号で検索', query);
+    await enterQuery('名前・よみ・INS番号で検索', query);
   }
 
   it.each([

@@ -5,7 +5,13 @@ import { renderProfileEditor, renderProfiles, saveProfile } from '@dev/testing/p
 import { relaunchApp, renderApp } from '@dev/testing/renderApp';
 import { readStoredProfiles } from '@dev/testing/storedState';
 import { performSystemBack } from '@dev/testing/systemBack';
-import { doubleTapButton, enterText, openTab, pressButton } from '@dev/testing/userActions';
+import {
+  doubleTapButton,
+  enterQuery,
+  enterText,
+  openTab,
+  pressButton,
+} from '@dev/testing/userActions';
 
 const WEIGHT_RULE = '体重は1〜200 kg、小数第1位までで入力してください';
 
@@ -21,7 +27,7 @@ async function renderNewProfileEditor() {
 
 async function openAdvantameCard() {
   await pressButton('辞書');
-  await enterText('名前・よみ・INS番号で検索', 'アドバンテーム');
+  await enterQuery('名前・よみ・INS番号で検索', 'アドバンテーム');
   await pressButton(/アドバンテーム/);
 }
 
