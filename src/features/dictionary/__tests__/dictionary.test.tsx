@@ -4,13 +4,7 @@ import { EXHAUSTED_QUOTA } from '@dev/seed/seedBilling';
 import type { StorageSeed } from '@dev/seed/seedStorage';
 import { renderProfiles } from '@dev/testing/profileActions';
 import { renderApp } from '@dev/testing/renderApp';
-import {
-  enterQuery,
-  enterText,
-  openTab,
-  pressButton,
-  pressControl,
-} from '@dev/testing/userActions';
+import { enterQuery, openTab, pressButton, pressControl } from '@dev/testing/userActions';
 
 async function renderDictionary(seed: StorageSeed = {}) {
   const services = await renderProfiles(seed);
