@@ -40,6 +40,8 @@ const getListTokens = memoizeByIdentity(({ ingredients, ingredientNotes }: Label
   return { tokens, keys, joinedKeys: keys.join('\n') };
 });
 
+const getTextKey = memoizeByIdentity(({ text }: LabelAnalysis) => toWordKey(text));
+
 /**
  * Confirms a match of keys. A kana that continues a kana word is not a misread kanji: 一味 is not in
  * カレー味.
@@ -92,9 +94,8 @@ function isAllergenName(wordKey: string): boolean {
  */
 export function findMentionedWords(analysis: LabelAnalysis, words: string[]): string[] {
   const { joinedKeys } = getListTokens(analysis);
-  const textKey = toWordKey(analysis.text);
   return getWordKeys(words)
-    .filter(({ key }) => textKey.includes(key))
+    .filter(({ key }) => getTextKey(analysis).includes(key))
     .filter(({ key }) => !joinedKeys.includes(key) && !isAllergenName(key))
     .filter(({ key, word }) => isPrintedAsWord(analysis.text, word, key))
     .map(({ word }) => word);

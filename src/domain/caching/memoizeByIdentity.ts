@@ -1,5 +1,5 @@
 /** Caches `computeValue` for as long as its argument lives. The argument must be immutable. */
-export function memoizeByIdentity<Key extends object, Value extends object>(
+export function memoizeByIdentity<Key extends object, Value extends object | string>(
   computeValue: (key: Key) => Value,
 ): (key: Key) => Value {
   const cache = new WeakMap<Key, Value>();
