@@ -177,9 +177,16 @@ describe('summaries and grids', () => {
   );
 });
 
-it.each(['アレルゲン 卵：あり 乳：なし 小麦：あり', 'アレルゲン 卵：有 乳：無 小麦：有'])(
-  'reports only the names marked as contained in %s',
-  (text) => {
-    expect(getAllergenIds(text)).toEqual(['egg', 'wheat']);
-  },
-);
+it.each([
+  'アレルゲン 卵：あり 乳：なし 小麦：あり',
+  'アレルゲン 卵：有 乳：無 小麦：有',
+  'アレルゲン 卵あり 乳なし 小麦あり',
+  'アレルギー物質 卵 あり 小麦 あり 乳 なし',
+  '原材料名 米、食塩\nアレルギー物質 卵あり、小麦あり、乳なし',
+])('reports only the names marked as contained in %s', (text) => {
+  expect(getAllergenIds(text)).toEqual(['egg', 'wheat']);
+});
+
+it('does not take a pear and the あり of another word for marks', () => {
+  expect(getAllergenIds('りんご 訳あり なし もも バナナ')).toEqual(['apple', 'peach', 'banana']);
+});

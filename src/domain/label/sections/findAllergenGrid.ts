@@ -24,11 +24,13 @@ const MIN_RARE_COUNT = 3;
 /** Room between two cells for marks and for a cell that OCR misread. */
 const MAX_CELL_DISTANCE = 8;
 
-/** The marks for "contained" and "absent". */
-const MARK_PATTERNS = [/[●○◯〇]|あり|:有/, /[×✕]|なし|:無/];
+/** The symbols for "contained" and "absent". */
+const SYMBOL_PATTERNS = [/[●○◯〇]/, /[×✕]/];
+const CONTAINED_SYMBOL_PATTERN = /^:[●○◯〇]/;
+/** Unlike a symbol, a word always follows its name: 卵あり, 乳:無. */
+const CONTAINED_WORD_PATTERN = /^(?::?あり|:有)/;
+const ABSENT_WORD_PATTERN = /^(?::?なし|:無)/;
 const MAX_MARK_LENGTH = ':あり'.length;
-const CONTAINED_MARK_PATTERN = /^:(?:[●○◯〇有]|あり)/;
-const ABSENT_MARK_PATTERN = /:(?:[×✕無]|なし)/;
 const DECLARATION_END_PATTERN = toKeyPattern(/^(?:を?含|由来)/);
 const DECLARATION_START_PATTERN = toKeyPattern(/部に$/);
 
@@ -61,6 +63,18 @@ function findCellRuns(text: ScannedText, field: Field, statementMask: Uint8Array
   return runs;
 }
 
+function hasMark(text: ScannedText, { end }: Span, markPattern: RegExp): boolean {
+  return markPattern.test(text.plain.slice(end, end + MAX_MARK_LENGTH));
+}
+
+/** Every name needs its word, since なし is also a pear. */
+function hasWordMarks(text: ScannedText, cells: Span[]): boolean {
+  const otherCells = cells.filter((cell) => !hasMark(text, cell, CONTAINED_WORD_PATTERN));
+  return (
+    otherCells.length > 0 && otherCells.every((cell) => hasMark(text, cell, ABSENT_WORD_PATTERN))
+  );
+}
+
 function isGrid(text: ScannedText, field: Field, cells: WordMatch[]): boolean {
   const allergenIds = [...new Set(cells.flatMap((cell) => getNamedAllergenId(cell) ?? []))];
   const mandatoryCount = allergenIds.filter((id) => getAllergen(id).tier === 'mandatory').length;
@@ -73,8 +87,8 @@ function isGrid(text: ScannedText, field: Field, cells: WordMatch[]): boolean {
     rareCount >= MIN_RARE_COUNT &&
     !/[,・]/.test(text.key.slice(start, end));
   // 卵○ 乳× 小麦○: the text does not show whether a mark is that of the name before or after it.
-  const hasMarks = MARK_PATTERNS.every((pattern) =>
-    pattern.test(text.plain.slice(start, end + MAX_MARK_LENGTH)),
+  const hasSymbols = SYMBOL_PATTERNS.every((pattern) =>
+    pattern.test(text.plain.slice(start, end + 2)),
   );
   const hasMostNames =
     mandatoryCount >= MIN_MANDATORY_COUNT || allergenIds.length >= MIN_ALLERGEN_COUNT;
@@ -82,7 +96,7 @@ function isGrid(text: ScannedText, field: Field, cells: WordMatch[]): boolean {
     (isListField(field) && start === field.start) ||
     DECLARATION_START_PATTERN.test(text.key.slice(Math.max(0, start - 2), start)) ||
     DECLARATION_END_PATTERN.test(text.key.slice(end, end + MAX_CELL_DISTANCE));
-  return (hasMostNames || isPartialGrid || hasMarks) && !isInList;
+  return (hasMostNames || isPartialGrid || hasSymbols || hasWordMarks(text, cells)) && !isInList;
 }
 
 /** Tests for names that nothing attaches to a list: no separator, and no ingredient around them. */
@@ -119,9 +133,10 @@ export function findAllergenGridCells(
       ? runs.filter(({ field, cells }) => !isListField(field) && isDetached(text, cells))
       : [];
   // In 卵:○ 乳:× the colon ties each mark to its name, so 卵 is contained.
-  const hasAbsentMarks = ABSENT_MARK_PATTERN.test(text.plain);
-  const isMarkedAsContained = ({ end }: Span): boolean =>
-    hasAbsentMarks && CONTAINED_MARK_PATTERN.test(text.plain.slice(end, end + MAX_MARK_LENGTH));
+  const hasCrosses = /:[×✕]/.test(text.plain);
+  const isMarkedAsContained = (cell: Span): boolean =>
+    hasMark(text, cell, CONTAINED_WORD_PATTERN) ||
+    (hasCrosses && hasMark(text, cell, CONTAINED_SYMBOL_PATTERN));
   return [...gridRuns, ...scatteredRuns]
     .flatMap(({ cells }) => cells)
     .filter((cell) => !isMarkedAsContained(cell));
