@@ -1,5 +1,6 @@
 import { getAllergen } from '@/domain/dictionary/allergens';
-import { getEntry, getEntryName } from '@/domain/dictionary/entries';
+import { getEntry } from '@/domain/dictionary/entries';
+import { getDisplayName } from '@/domain/dictionary/getDisplayName';
 import { analyzeLabel } from '@/domain/label/analyzeLabel';
 import type { LabelWarning } from '@/domain/label/labelAnalysis';
 
@@ -17,7 +18,7 @@ export function formatAnalysis({ id, text }: LabelRow): string {
       const entry = getEntry(entryId);
       return {
         id: entryId,
-        name: getEntryName(entry, 'ja'),
+        name: getDisplayName(entry, 'ja'),
         matchedText,
         purpose,
         isCollective: entry.isCollective,

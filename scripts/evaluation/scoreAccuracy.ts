@@ -74,7 +74,7 @@ function omitUnknownSubstances(analysis: LabelAnalysis): LabelAnalysis {
 }
 
 /** Applies the last suggestion first, which keeps the ranges of the others valid. */
-export function acceptAllSuggestions({ text, suggestions }: LabelAnalysis): string {
+function acceptAllSuggestions({ text, suggestions }: LabelAnalysis): string {
   return suggestions.reduceRight(
     (edited, { range, replacement }) =>
       edited.slice(0, range.start) + replacement + edited.slice(range.end),

@@ -1,6 +1,7 @@
 import { memoizeByIdentity } from '@/domain/caching/memoizeByIdentity';
 import { type DictionaryEntry, isNameOfUse } from '@/domain/dictionary/dictionaryEntry';
-import { findEntry, getEntry, getEntryName } from '@/domain/dictionary/entries';
+import { findEntry, getEntry } from '@/domain/dictionary/entries';
+import { getDisplayName } from '@/domain/dictionary/getDisplayName';
 import type { Purpose } from '@/domain/dictionary/purpose';
 import { PURPOSE_NAMES } from '@/domain/dictionary/purposeNames';
 import type { AdditiveMatch } from '@/domain/label/labelAnalysis';
@@ -90,7 +91,7 @@ export function listAvoidanceReasons(
     ...avoidList.avoidPurposes
       .filter((purpose) => purposes.includes(purpose))
       .map((purpose) => PURPOSE_NAMES[purpose][language]),
-    ...entries.map((other) => getEntryName(other, language)),
+    ...entries.map((other) => getDisplayName(other, language)),
   ];
   return [...new Set(names)];
 }

@@ -1,5 +1,6 @@
 import { isNameOfUse } from '@/domain/dictionary/dictionaryEntry';
-import { getEntry, getEntryName } from '@/domain/dictionary/entries';
+import { getEntry } from '@/domain/dictionary/entries';
+import { getDisplayName } from '@/domain/dictionary/getDisplayName';
 import type { LabelAnalysis } from '@/domain/label/labelAnalysis';
 import type { AvoidList } from '@/domain/profile/profile';
 
@@ -67,7 +68,7 @@ function findCollectiveNameNotes(
         .map(({ id }) => id);
       return entryIds.length === 0
         ? []
-        : { type: 'collectiveName', printedText: getEntryName(entry, 'ja'), entryIds };
+        : { type: 'collectiveName', printedText: getDisplayName(entry, 'ja'), entryIds };
     });
 }
 

@@ -1,5 +1,4 @@
 import { createLazyGetter } from '@/domain/caching/createLazyGetter';
-import type { Language } from '@/domain/language';
 
 import allergenRecords from './data/allergens.json';
 import { parseEnumValue } from './parseEnumValue';
@@ -60,8 +59,4 @@ export function getAllergen(allergenId: string): Allergen {
     throw new Error(`allergenId=${allergenId} is not in the dictionary`);
   }
   return allergen;
-}
-
-export function getAllergenName(allergen: Allergen, language: Language): string {
-  return language === 'ja' ? (allergen.names[0] ?? allergen.englishName) : allergen.englishName;
 }

@@ -1,5 +1,4 @@
 import { createLazyGetter } from '@/domain/caching/createLazyGetter';
-import type { Language } from '@/domain/language';
 
 import { buildEntry, type EntryRecord } from './buildEntry';
 import classNames from './data/classNames.json';
@@ -61,10 +60,6 @@ export function getEntry(entryId: string): DictionaryEntry {
     throw new Error(`entryId=${entryId} is not in the dictionary`);
   }
   return entry;
-}
-
-export function getEntryName(entry: DictionaryEntry, language: Language): string {
-  return language === 'ja' ? (entry.names[0] ?? entry.englishName) : entry.englishName;
 }
 
 /** Counts the designated and existing additives. Entries of other kinds are counted apart. */

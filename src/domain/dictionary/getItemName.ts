@@ -1,10 +1,10 @@
 import type { Language } from '@/domain/language';
 
-import { findAllergen, getAllergenName } from './allergens';
-import { getEntry, getEntryName } from './entries';
+import { findAllergen } from './allergens';
+import { getEntry } from './entries';
+import { getDisplayName } from './getDisplayName';
 
 /** Names an allergen or an entry. Their ids are unique across both. */
 export function getItemName(itemId: string, language: Language): string {
-  const allergen = findAllergen(itemId);
-  return allergen ? getAllergenName(allergen, language) : getEntryName(getEntry(itemId), language);
+  return getDisplayName(findAllergen(itemId) ?? getEntry(itemId), language);
 }

@@ -4,7 +4,8 @@ import {
   type AdiStatus,
 } from '@/domain/dictionary/adiEvaluations';
 import { type DictionaryEntry, isNameOfUse } from '@/domain/dictionary/dictionaryEntry';
-import { getEntry, getEntryName } from '@/domain/dictionary/entries';
+import { getEntry } from '@/domain/dictionary/entries';
+import { getDisplayName } from '@/domain/dictionary/getDisplayName';
 
 import type { IntakeGuide, MemberGuide, NonNumericGuide, SubstanceGuide } from './intakeGuide';
 
@@ -29,7 +30,7 @@ const GUIDE_TYPE_BY_STATUS: Partial<Record<AdiStatus, NonNumericGuide['type']>> 
 };
 
 function listSubstances(entry: DictionaryEntry): Substance[] {
-  const name = { ja: getEntryName(entry, 'ja'), en: getEntryName(entry, 'en') };
+  const name = { ja: getDisplayName(entry, 'ja'), en: getDisplayName(entry, 'en') };
   if (entry.adiEvaluations.length === 0) {
     return [{ name, entryId: entry.id, evaluations: [] }];
   }

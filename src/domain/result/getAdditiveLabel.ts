@@ -1,4 +1,5 @@
-import { getEntry, getEntryName } from '@/domain/dictionary/entries';
+import { getEntry } from '@/domain/dictionary/entries';
+import { getDisplayName } from '@/domain/dictionary/getDisplayName';
 import type { AdditiveMatch } from '@/domain/label/labelAnalysis';
 import type { Language } from '@/domain/language';
 import { toSearchKey } from '@/domain/text/searchKey';
@@ -15,7 +16,7 @@ export function getAdditiveLabel(
   { entryId, matchedText }: AdditiveMatch,
   language: Language,
 ): AdditiveLabel {
-  const name = getEntryName(getEntry(entryId), language);
+  const name = getDisplayName(getEntry(entryId), language);
   if (language !== 'ja') {
     return { name, printedText: matchedText };
   }

@@ -1,4 +1,5 @@
-import { findAllergen, getAllAllergens, getAllergen, getAllergenName } from '../allergens';
+import { findAllergen, getAllAllergens, getAllergen } from '../allergens';
+import { getDisplayName } from '../getDisplayName';
 
 function getIdsOfTier(tier: string) {
   return getAllAllergens()
@@ -41,7 +42,7 @@ describe('allergens', () => {
     ['ja', '落花生'],
     ['en', 'Peanut'],
   ] as const)('returns the %s display name', (language, expectedName) => {
-    expect(getAllergenName(getAllergen('peanut'), language)).toBe(expectedName);
+    expect(getDisplayName(getAllergen('peanut'), language)).toBe(expectedName);
   });
 
   it('finds nothing for an unknown id', () => {

@@ -2,13 +2,8 @@ import { toSearchKey } from '@/domain/text/searchKey';
 
 import { getAllAllergens } from '../allergens';
 import type { DictionaryEntry } from '../dictionaryEntry';
-import {
-  findEntry,
-  getAllEntries,
-  getEntry,
-  getEntryName,
-  getListedAdditiveCount,
-} from '../entries';
+import { findEntry, getAllEntries, getEntry, getListedAdditiveCount } from '../entries';
+import { getDisplayName } from '../getDisplayName';
 
 function findDuplicates(values: string[]) {
   return values.filter((value, index) => values.indexOf(value) !== index);
@@ -132,11 +127,11 @@ describe('findEntry', () => {
   });
 });
 
-describe('getEntryName', () => {
+describe('getDisplayName', () => {
   it.each([
     ['ja', '食用赤色102号'],
     ['en', 'Red No. 102'],
   ] as const)('returns the %s display name', (language, expectedName) => {
-    expect(getEntryName(getEntry('red_102'), language)).toBe(expectedName);
+    expect(getDisplayName(getEntry('red_102'), language)).toBe(expectedName);
   });
 });

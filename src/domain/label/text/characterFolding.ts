@@ -1,4 +1,5 @@
 import { createLazyGetter } from '@/domain/caching/createLazyGetter';
+import { toKatakana } from '@/domain/text/kana';
 
 import characterFolding from '../data/characterFolding.json';
 
@@ -7,7 +8,6 @@ export const ILLEGIBLE_CHARACTER = '〓';
 
 const FIRST_HIRAGANA_CODE = 'ぁ'.charCodeAt(0);
 const LAST_HIRAGANA_CODE = 'ゖ'.charCodeAt(0);
-const HIRAGANA_TO_KATAKANA_OFFSET = 'ァ'.charCodeAt(0) - FIRST_HIRAGANA_CODE;
 
 const getFoldedCharacters = createLazyGetter(() => {
   const foldedCharacters = new Map<string, string>();
@@ -17,8 +17,9 @@ const getFoldedCharacters = createLazyGetter(() => {
     }
   }
   for (let code = FIRST_HIRAGANA_CODE; code <= LAST_HIRAGANA_CODE; code += 1) {
-    const katakana = String.fromCharCode(code + HIRAGANA_TO_KATAKANA_OFFSET);
-    foldedCharacters.set(String.fromCharCode(code), foldedCharacters.get(katakana) ?? katakana);
+    const hiragana = String.fromCharCode(code);
+    const katakana = toKatakana(hiragana);
+    foldedCharacters.set(hiragana, foldedCharacters.get(katakana) ?? katakana);
   }
   for (const letter of 'ABCDEFGHIJKLMNOPQRSTUVWXYZ') {
     foldedCharacters.set(letter, letter.toLowerCase());

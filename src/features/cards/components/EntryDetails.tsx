@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { InlineNotice } from '@/components/status/InlineNotice';
-import { getEntryName } from '@/domain/dictionary/entries';
+import { getDisplayName } from '@/domain/dictionary/getDisplayName';
 import { getIntakeGuide } from '@/domain/intakeGuide/getIntakeGuide';
 import { listCardSources } from '@/domain/result/listCardSources';
 import { useFormatDate } from '@/i18n/useFormatDate';
@@ -39,7 +39,7 @@ export function EntryDetails({
   const { purposeColors } = useTheme();
   const { entry, purpose, match } = subject;
   const guide = getIntakeGuide(entry, useGuideProfile().weightKg);
-  const title = getEntryName(entry, language);
+  const title = getDisplayName(entry, language);
 
   return (
     <>

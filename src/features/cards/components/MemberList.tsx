@@ -5,7 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { Section } from '@/components/layout/Section';
 import { ListRow } from '@/components/lists/ListRow';
 import type { DictionaryEntry } from '@/domain/dictionary/dictionaryEntry';
-import { getEntry, getEntryName } from '@/domain/dictionary/entries';
+import { getEntry } from '@/domain/dictionary/entries';
+import { getDisplayName } from '@/domain/dictionary/getDisplayName';
 import type { IntakeGuide, SubstanceGuide } from '@/domain/intakeGuide/intakeGuide';
 import type { LocalizedText } from '@/domain/language';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
@@ -79,7 +80,7 @@ function MemberRow({ member, onOpenMember }: MemberRowProps): ReactElement {
 
 function toMember(entryId: string): Member {
   const entry = getEntry(entryId);
-  return { entryId, name: { ja: getEntryName(entry, 'ja'), en: getEntryName(entry, 'en') } };
+  return { entryId, name: { ja: getDisplayName(entry, 'ja'), en: getDisplayName(entry, 'en') } };
 }
 
 interface MemberListProps extends Pick<MemberRowProps, 'onOpenMember'> {

@@ -5,9 +5,9 @@ import { getAllergenIcon } from '@/components/icons/getAllergenIcon';
 import { IconTile } from '@/components/icons/IconTile';
 import { PurposeTile } from '@/components/icons/PurposeTile';
 import { ListRow, type ListRowProps } from '@/components/lists/ListRow';
-import { type Allergen, getAllergenName } from '@/domain/dictionary/allergens';
+import { type Allergen } from '@/domain/dictionary/allergens';
 import type { DictionaryEntry } from '@/domain/dictionary/dictionaryEntry';
-import { getEntryName } from '@/domain/dictionary/entries';
+import { getDisplayName } from '@/domain/dictionary/getDisplayName';
 import type { DictionaryItem } from '@/domain/dictionary/searchDictionary';
 import { useLanguage } from '@/i18n/useLanguage';
 import { useTheme } from '@/theme/theme';
@@ -25,9 +25,9 @@ function AllergenRow({ allergen, ...rowProps }: RowProps & { allergen: Allergen 
   return (
     <ListRow
       {...rowProps}
-      title={getAllergenName(allergen, language)}
+      title={getDisplayName(allergen, language)}
       detail={joinDetails([
-        language !== 'ja' && getAllergenName(allergen, 'ja'),
+        language !== 'ja' && getDisplayName(allergen, 'ja'),
         t('dictionary.allergenDetail', { tier: t(`common.tiers.${allergen.tier}`) }),
       ])}
       leading={
@@ -43,7 +43,7 @@ function AllergenRow({ allergen, ...rowProps }: RowProps & { allergen: Allergen 
 function EntryRow({ entry, ...rowProps }: RowProps & { entry: DictionaryEntry }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const name = getEntryName(entry, language);
+  const name = getDisplayName(entry, language);
   const otherLabelName = entry.names.find((labelName) => labelName !== name);
   const category = entry.isCollective ? t('common.collectiveName') : entry.use?.name[language];
   return (

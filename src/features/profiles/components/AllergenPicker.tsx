@@ -11,8 +11,8 @@ import {
   type AllergenTier,
   findAllergen,
   getAllAllergens,
-  getAllergenName,
 } from '@/domain/dictionary/allergens';
+import { getDisplayName } from '@/domain/dictionary/getDisplayName';
 import { useLanguage } from '@/i18n/useLanguage';
 import { useTheme } from '@/theme/theme';
 import { iconSizes, spacing } from '@/theme/tokens';
@@ -62,7 +62,7 @@ export function AllergenPicker({ isCompact = false }: AllergenPickerProps): Reac
     return (
       <CheckboxAvoidChip
         key={allergen.id}
-        name={getAllergenName(allergen, language)}
+        name={getDisplayName(allergen, language)}
         isAvoided={selectedIds.includes(allergen.id)}
         onPress={() => toggleValue(allergen.id)}
       />
@@ -77,7 +77,7 @@ export function AllergenPicker({ isCompact = false }: AllergenPickerProps): Reac
           {mandatory.map((allergen) => (
             <AllergenCheckbox
               key={allergen.id}
-              name={getAllergenName(allergen, language)}
+              name={getDisplayName(allergen, language)}
               icon={getAllergenIcon(allergen.id)}
               isAvoided={selectedIds.includes(allergen.id)}
               onPress={() => toggleValue(allergen.id)}

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { findAllergen, getAllergenName } from '@/domain/dictionary/allergens';
-import { findEntry, getEntryName } from '@/domain/dictionary/entries';
+import { findAllergen } from '@/domain/dictionary/allergens';
+import { findEntry } from '@/domain/dictionary/entries';
+import { getDisplayName } from '@/domain/dictionary/getDisplayName';
 import { PURPOSES } from '@/domain/dictionary/purpose';
 import { PURPOSE_NAMES } from '@/domain/dictionary/purposeNames';
 import type { AvoidList } from '@/domain/profile/profile';
@@ -16,11 +17,11 @@ export function useAvoidedItemName(): (listName: keyof AvoidList, value: string)
     switch (listName) {
       case 'avoidAllergenIds': {
         const allergen = findAllergen(value);
-        return allergen && getAllergenName(allergen, language);
+        return allergen && getDisplayName(allergen, language);
       }
       case 'avoidAdditiveIds': {
         const entry = findEntry(value);
-        return entry && getEntryName(entry, language);
+        return entry && getDisplayName(entry, language);
       }
       case 'avoidPurposes': {
         const purpose = PURPOSES.find((other) => other === value);

@@ -4,7 +4,8 @@ import { StyleSheet } from 'react-native';
 
 import { Touchable } from '@/components/buttons/Touchable';
 import { TierTag } from '@/components/chips/TierTag';
-import { getAllergen, getAllergenName } from '@/domain/dictionary/allergens';
+import { getAllergen } from '@/domain/dictionary/allergens';
+import { getDisplayName } from '@/domain/dictionary/getDisplayName';
 import type { AllergenMatch } from '@/domain/label/labelAnalysis';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useLanguage } from '@/i18n/useLanguage';
@@ -25,7 +26,7 @@ export function AllergenTile({ match, isAvoided, onPress }: AllergenItemProps): 
   const { t } = useTranslation();
   const describeItem = useDescribeItem();
   const allergen = getAllergen(match.allergenId);
-  const name = getAllergenName(allergen, useLanguage());
+  const name = getDisplayName(allergen, useLanguage());
   const tierName = t(`common.tiers.${allergen.tier}`);
   const isFullWidth = useIsLargeText() || name.length + tierName.length > MAX_HALF_WIDTH_LENGTH;
 
